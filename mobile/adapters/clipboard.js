@@ -1,0 +1,3 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export default { copyText: (text) => setStringAsync(text) };

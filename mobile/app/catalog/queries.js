@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchCatalog } from '../../services/api/catalog';
+
+const EMPTY_CATALOG = { roles: [], licenses: [], ports: [], currencies: [] };
+
+function findByCode(entries, code) {
+  return entries.find((entry) => entry.code === code);
+}
+
+function addLookups(catalog) {
+  return {
+    ...catalog,
+    isLoaded: catalog !== EMPTY_CATALOG,
+    getRole: (code) => findByCode(catalog.roles, code),
+    getLicense: (code) => findByCode(catalog.licenses, code),
+    getPort: (code) => findByCode(catalog.ports, code),
+    getCurrency: (code) => findByCode(catalog.currencies, code),
+    getRoleLabel: (code) => findByCode(catalog.roles, code)?.label ?? code,
+    getLicenseLabel: (code) => findByCode(catalog.licenses, code)?.label ?? code,
+  };
+}
+
+/** The catalog changes only with a server release, so it is fetched once per app start. */
+export function useCatalogQuery() {
+  return useQuery({ queryKey: ['catalog'], queryFn: fetchCatalog, select: addLookups, staleTime: Infinity });
+}
+
+/** Returns the catalog's lists and their look-ups by code. It is loaded before any signed-in screen renders. */
+export function useCatalog() {
+  return useCatalogQuery().data ?? addLookups(EMPTY_CATALOG);
+}
