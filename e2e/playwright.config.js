@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+import { APP_URL, SERVER_PORT, SERVER_URL, getDatabaseUrl } from './support/environment';
+
+export default defineConfig({
+  // The tests share one server, whose data and clock are reset for each file.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  outputDir: 'output',
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'tests', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 300_000, use: { isSeeded: true } },
+  ],
+  webServer: [
+    {
+      name: 'server',
+      cwd: '../server',
+      command: '.venv/bin/python -m dev --no-seed --recreate',
+      env: { PORT: String(SERVER_PORT), DATABASE_URL: getDatabaseUrl() },
+      url: `${SERVER_URL}/api/health`,
+      timeout: 120_000,
+    },
+    { name: 'preview', command: 'vite preview', url: APP_URL },
+  ],
+});

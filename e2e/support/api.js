@@ -1,0 +1,56 @@
+import axios from 'axios';
+import { SERVER_URL } from './environment';
+
+function throwRequestError({ config, response, message }) {
+  const outcome = response ? `${response.status} ${JSON.stringify(response.data)}` : message;
+  throw new Error(`${config.method.toUpperCase()} ${config.url} failed: ${outcome}`);
+}
+
+function createClient(pathPrefix, headers) {
+  const client = axios.create({
+    baseURL: `${SERVER_URL}${pathPrefix}`,
+    headers,
+    proxy: false,
+    paramsSerializer: { indexes: null },
+  });
+  client.interceptors.response.use((response) => response.data, throwRequestError);
+  return client;
+}
+
+/** Returns an axios client for `/api` whose methods resolve to the response body. */
+export function createApiClient(token) {
+  return createClient('/api', token ? { Authorization: `Bearer ${token}` } : {});
+}
+
+export const devClient = createClient('/dev');
+
+/** Resets the data, the clock, the fake providers and the rate limits. */
+export function resetServer({ seed = false } = {}) {
+  return devClient.post('/reset', { seed });
+}
+
+export function advanceClock({ days = 0, hours = 0, minutes = 0, seconds = 0 }) {
+  return devClient.post('/clock', { advanceSeconds: ((days * 24 + hours) * 60 + minutes) * 60 + seconds });
+}
+
+/** Runs every scheduled task once. */
+export function runScheduler() {
+  return devClient.post('/scheduler');
+}
+
+export function setEscrowMode(mode) {
+  return devClient.post('/escrow', { mode });
+}
+
+export async function readSignInCode(recipient) {
+  const { code } = await devClient.get('/codes', { params: { recipient } });
+  return code;
+}
+
+/** Returns the UTC date that is `dayOffset` days after the server clock's, as `YYYY-MM-DD`. */
+export async function getServerDate(dayOffset = 0) {
+  const response = await fetch(`${SERVER_URL}/api/health`);
+  const date = new Date(response.headers.get('X-Server-Time'));
+  date.setUTCDate(date.getUTCDate() + dayOffset);
+  return date.toISOString().slice(0, 10);
+}

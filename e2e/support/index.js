@@ -1,0 +1,14 @@
+export { expect } from '@playwright/test';
+export {
+  advanceClock,
+  createApiClient,
+  getServerDate,
+  readSignInCode,
+  resetServer,
+  runScheduler,
+  setEscrowMode,
+} from './api';
+export { captureScreen } from './captureScreen';
+export { test } from './fixtures';
+export { signInThroughScreens } from './signInThroughScreens';
+export { createEmailAddress, createStaff, createUser, registerStaff, signInUser } from './users';

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient, devClient, readSignInCode } from './api';
+
+/**
+ * @typedef {object} TestUser
+ * @property {string} id
+ * @property {string} email
+ * @property {string} [name] Undefined before onboarding.
+ * @property {string} referralCode
+ * @property {string} token
+ * @property {import('axios').AxiosInstance} api Authenticated; resolves to the response body.
+ */
+
+export function createEmailAddress() {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/**
+ * Signs in through the code flow of the API. An unknown address gets an account without a profile.
+ *
+ * @returns {Promise<TestUser>}
+ */
+export async function signInUser(email = createEmailAddress()) {
+  const address = { channel: 'email', recipient: email };
+  const anonymousApi = createApiClient();
+  await anonymousApi.post('/auth/codes', address);
+  const code = await readSignInCode(email);
+  const { token } = await anonymousApi.post('/auth/sessions', { ...address, code, deviceName: 'Chromium' });
+  const api = createApiClient(token);
+  const { id, referralCode, profile } = await api.get('/me');
+  return { id, email, name: profile?.name, referralCode, token, api };
+}
+
+/**
+ * Creates an onboarded account. Options other than `email` override the body of `POST /me/profile`.
+ *
+ * @returns {Promise<TestUser>}
+ */
+export async function createUser({ email, name = 'Maya Lindqvist', ...onboarding } = {}) {
+  const user = await signInUser(email);
+  await user.api.post('/me/profile', {
+    name,
+    role: 'deckhand',
+    homePort: { portCode: 'antibes' },
+    mode: 'crew',
+    timeZone: 'Europe/Paris',
+    acceptedTerms: true,
+    ...onboarding,
+  });
+  return { ...user, name };
+}
+
+/** Creates a staff account that has not signed in, and returns its email address. */
+export async function registerStaff(email = createEmailAddress()) {
+  await devClient.post('/staff', { email });
+  return email;
+}
+
+/** @returns {Promise<TestUser>} */
+export async function createStaff({ email } = {}) {
+  return signInUser(await registerStaff(email));
+}
