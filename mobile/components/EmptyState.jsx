@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { createStyles } from '../context/ThemeContext';
+import Button from './Button';
+import IconTile from './IconTile';
+import Illustration from './Illustration';
+import Text from './Text';
+
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {string} [props.icon] Replaces the illustration, for errors and small areas.
+ * @param {string} [props.tone] The tone of `icon`.
+ * @param {object} [props.action] Props of the primary `Button`.
+ * @param {object} [props.secondaryAction] Props of the secondary `Button`.
+ */
+export default function EmptyState({ title, message, icon, tone, action, secondaryAction, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, style]}>
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size={72} style={styles.disc} />
+      ) : (
+        <Illustration name="empty" style={styles.art} />
+      )}
+      <View style={styles.section}>
+        <Text role="heading" aria-level={2} variant={icon ? 'title' : 'titleLarge'} align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action || secondaryAction ? (
+        <View style={[styles.section, styles.actions]}>
+          {action ? <Button {...action} /> : null}
+          {secondaryAction ? <Button variant="secondary" {...secondaryAction} /> : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii }) => ({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: 24 },
+  art: { width: 220, height: 200 },
+  disc: { borderRadius: radii.round },
+  section: { width: '100%', maxWidth: 280, gap: 8 },
+  actions: { maxWidth: 310, marginTop: 4 },
+}));

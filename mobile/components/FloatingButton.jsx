@@ -1,0 +1,39 @@
+import { useBottomInset } from '../context/BottomInsetContext';
+import { createStyles } from '../context/ThemeContext';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/**
+ * Floats over the bottom right corner of a fixed `Screen` body.
+ *
+ * @param {{icon: string, label: string, onPress: () => void}} props
+ */
+export default function FloatingButton({ icon, label, onPress }) {
+  const styles = useStyles();
+  const marginBottom = useBottomInset();
+  return (
+    <Touchable
+      feedback="scale"
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { marginBottom }]}
+    >
+      <Icon name={icon} size={24} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    ...shadows.floating,
+  },
+}));

@@ -1,0 +1,116 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomInsetContext } from '../context/BottomInsetContext';
+import { Backdrop, createStyles, useTheme } from '../context/ThemeContext';
+import OfflineBanner from './OfflineBanner';
+import { useToastAnchor } from './overlay/useToastAnchor';
+import { useRefreshControl } from './useRefreshControl';
+
+// Leaves room under a focused input for its error message.
+const FOCUSED_INPUT_MARGIN = 48;
+
+/**
+ * The frame of every screen: header, offline banner, body and sticky footer.
+ *
+ * @param {object} props
+ * @param {React.ReactElement} [props.header] A `Header`. With `tone="overlay"` it floats over the body.
+ * @param {string} [props.offlineDetail] The second line of the offline banner.
+ * @param {'background'|'surface'|'navy'} [props.background] Forms use `surface`.
+ * @param {boolean} [props.scroll] A padded, scrolling body. Leave it off around a list.
+ * @param {React.Ref} [props.scrollRef]
+ * @param {() => Promise<*>} [props.onRefresh] Enables pull to refresh on a scrolling body.
+ * @param {object} [props.contentStyle]
+ * @param {React.ReactNode} [props.footer] Stays above the keyboard and the home bar.
+ * @param {object} [props.footerStyle]
+ */
+export default function Screen({
+  header,
+  offlineDetail,
+  background = 'background',
+  scroll = false,
+  scrollRef,
+  onRefresh,
+  contentStyle,
+  footer,
+  footerStyle,
+  children,
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const refreshControl = useRefreshControl(onRefresh);
+  const screenInset = hasTabBar ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : screenInset;
+  const handleBodyLayout = useToastAnchor(bodyInset);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!scroll}
+      keyboardVerticalOffset={-screenInset}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <View style={header?.props.tone === 'overlay' ? styles.floatingHeader : null}>
+        {header}
+        {header ? <OfflineBanner detail={offlineDetail} /> : null}
+      </View>
+      <Backdrop color={background}>
+        <BottomInsetContext value={bodyInset}>
+          <View onLayout={handleBodyLayout} style={[styles.fill, !scroll && contentStyle]}>
+            {scroll ? (
+              <KeyboardAwareScrollView
+                ref={scrollRef}
+                bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={refreshControl}
+                contentContainerStyle={[styles.scrollContainer, { paddingBottom: bodyInset }]}
+              >
+                <View
+                  style={[styles.scrollContent, background === 'surface' && styles.formContent, contentStyle]}
+                >
+                  {children}
+                </View>
+              </KeyboardAwareScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </BottomInsetContext>
+      </Backdrop>
+      {footer ? (
+        <KeyboardStickyView
+          enabled={scroll}
+          offset={{ opened: screenInset }}
+          style={[styles.footer, { paddingBottom: screenInset }]}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footerContent, footerStyle]}
+          >
+            <Backdrop color="surface">{footer}</Backdrop>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  fill: { flex: 1 },
+  floatingHeader: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1, pointerEvents: 'box-none' },
+  scrollContainer: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, gap: spacing.cardGap, padding: spacing.gutter },
+  formContent: { gap: spacing.fieldGap },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  footerContent: { gap: 8, paddingHorizontal: spacing.gutter, paddingVertical: 12 },
+}));

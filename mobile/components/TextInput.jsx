@@ -1,0 +1,52 @@
+import { useLayoutEffect, useState } from 'react';
+import { TextInput as NativeTextInput } from 'react-native';
+
+import { MAX_FONT_SCALE } from '../config/theme';
+import { createStyles, useTheme } from '../context/ThemeContext';
+
+/**
+ * A themed input with no outline. Takes the props of React Native's `TextInput`.
+ *
+ * Inside a `Sheet`, a `value` owned by the screen arrives one commit after the keystroke. The typed
+ * text is rendered for that commit, because a stale `value` would reset the native text and caret.
+ */
+export default function TextInput({ value, onChangeText, style, ...inputProps }) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [pendingText, setPendingText] = useState(null);
+
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- Batched with the portal's update.
+    if (pendingText !== null) setPendingText(null);
+  }, [pendingText]);
+
+  function handleChangeText(text) {
+    setPendingText(text);
+    onChangeText?.(text);
+  }
+
+  return (
+    <NativeTextInput
+      value={pendingText ?? value}
+      onChangeText={handleChangeText}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textTertiary}
+      cursorColor={colors.primary}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, fonts }) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    color: colors.textPrimary,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

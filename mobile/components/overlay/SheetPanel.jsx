@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Backdrop, createStyles } from '../../context/ThemeContext';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import Scrim from './Scrim';
+
+const DISMISS_DISTANCE = 80;
+
+/** The visible part of `Sheet`, which documents the props. */
+export default function SheetPanel({
+  title,
+  onClose,
+  header,
+  footer,
+  scroll = true,
+  fullHeight = false,
+  contentStyle,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE) onClose();
+      dragOffset.set(withTiming(0));
+    });
+
+  return (
+    <Backdrop color="surfaceRaised">
+      <Scrim onDismiss={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={[styles.container, { paddingTop: insets.top }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(240)}
+          exiting={SlideOutDown.duration(180)}
+          style={[styles.frame, fullHeight && styles.fullHeight]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                <View style={styles.titleRow}>
+                  <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+                </View>
+              </View>
+            </GestureDetector>
+            {header ? <View style={styles.header}>{header}</View> : null}
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.body}
+                contentContainerStyle={[styles.content, contentStyle]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, contentStyle]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Backdrop>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  frame: { maxHeight: '90%' },
+  fullHeight: { height: '90%' },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surfaceRaised,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: 8,
+    borderRadius: radii.round,
+    backgroundColor: colors.borderStrong,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 2,
+    paddingRight: 8,
+    paddingBottom: 6,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  header: { gap: 12, paddingHorizontal: spacing.gutter, paddingBottom: 12 },
+  body: { flexGrow: 1, flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  content: { gap: spacing.fieldGap, padding: spacing.gutter },
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
