@@ -1,0 +1,49 @@
+import { ShieldAlert } from 'lucide-react';
+import { Suspense } from 'react';
+import { Outlet } from 'react-router-dom';
+import { signOut, useCurrentUser } from '../services/auth';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import LoadingState from './LoadingState';
+import QueryState from './QueryState';
+import Sidebar from './Sidebar';
+
+export default function Layout({ sections }) {
+  const currentUserQuery = useCurrentUser();
+
+  if (currentUserQuery.data?.isStaff === false) {
+    return (
+      <main className="grid h-dvh place-items-center">
+        <title>Staff only · Fairlead</title>
+        <EmptyState
+          icon={ShieldAlert}
+          title="Staff only"
+          message="This account has no staff access. Sign in with your staff address."
+        >
+          <Button onClick={signOut}>Sign out</Button>
+        </EmptyState>
+      </main>
+    );
+  }
+
+  return (
+    <QueryState query={currentUserQuery}>
+      {(currentUser) => (
+        <div className="flex min-h-dvh flex-col lg:h-dvh lg:flex-row">
+          <a
+            href="#main"
+            className="fixed -top-20 left-3 z-10 rounded-xl bg-surface p-3 font-semibold focus:top-3"
+          >
+            Skip to content
+          </a>
+          <Sidebar sections={sections} currentUser={currentUser} />
+          <main id="main" className="flex min-w-0 flex-1 flex-col">
+            <Suspense fallback={<LoadingState />}>
+              <Outlet />
+            </Suspense>
+          </main>
+        </div>
+      )}
+    </QueryState>
+  );
+}

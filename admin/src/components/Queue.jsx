@@ -1,0 +1,66 @@
+import { Fragment, useState } from 'react';
+import { useHotkeys } from 'react-hotkeys-hook';
+import Card from './Card';
+import LoadMoreButton from './LoadMoreButton';
+import QueryState from './QueryState';
+import QueueRow from './QueueRow';
+
+const HOTKEY_OPTIONS = { ignoreEventWhen: () => document.querySelector('dialog[open]') !== null };
+
+/**
+ * A list beside the details of its selected item. The J and K keys move the selection.
+ *
+ * @param {object} props
+ * @param {string} props.label The list's accessible name.
+ * @param {object} props.query The result of `usePagedQuery`.
+ * @param {object} props.empty The props of the `EmptyState`.
+ * @param {(item: object) => {user: object, title?: string, caption: string, createdAt: string}} props.describeItem
+ * @param {(item: object) => import('react').ReactNode} props.children Renders the middle and right columns.
+ */
+export default function Queue({ label, query, empty, describeItem, children }) {
+  const items = query.data ?? [];
+  const [selection, setSelection] = useState({ id: null, index: 0 });
+
+  // When a decision removes the selected item, the item that takes its index is selected.
+  const matchingIndex = items.findIndex((item) => item.id === selection.id);
+  const selectedIndex = matchingIndex >= 0 ? matchingIndex : Math.min(selection.index, items.length - 1);
+  const selectedItem = items[selectedIndex];
+
+  function selectIndex(index) {
+    if (items[index]) setSelection({ id: items[index].id, index });
+  }
+
+  // Storing the id keeps the same item open when a refetch inserts others before it.
+  if (selectedItem && selectedItem.id !== selection.id) selectIndex(selectedIndex);
+
+  useHotkeys('j', () => selectIndex(selectedIndex + 1), HOTKEY_OPTIONS);
+  useHotkeys('k', () => selectIndex(selectedIndex - 1), HOTKEY_OPTIONS);
+
+  return (
+    <QueryState query={query} empty={empty}>
+      {() => (
+        <div className="grid grid-cols-1 gap-4 xl:min-h-0 xl:flex-1 xl:grid-cols-[minmax(14rem,2fr)_minmax(0,3fr)_21rem] xl:grid-rows-1">
+          <Card isFlush className="flex flex-col max-xl:max-h-72">
+            <div className="flex-1 overflow-y-auto">
+              <ul aria-label={label}>
+                {items.map((item, index) => (
+                  <QueueRow
+                    key={item.id}
+                    {...describeItem(item)}
+                    isSelected={item === selectedItem}
+                    onSelect={() => selectIndex(index)}
+                  />
+                ))}
+              </ul>
+              <LoadMoreButton query={query} />
+            </div>
+            <p className="border-t border-border px-4 py-2 text-xs text-secondary *:rounded *:bg-surface-muted *:px-1.5 *:py-0.5 *:font-sans *:font-semibold">
+              <kbd>J</kbd> next · <kbd>K</kbd> previous
+            </p>
+          </Card>
+          <Fragment key={selectedItem.id}>{children(selectedItem)}</Fragment>
+        </div>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,23 @@
+import '@fontsource-variable/inter';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { Toaster } from 'react-hot-toast';
+import { BrowserRouter } from 'react-router-dom';
+import App from './App';
+import './index.css';
+import { queryClient } from './services/queryClient';
+
+createRoot(document.getElementById('root')).render(
+  <StrictMode>
+    <QueryClientProvider client={queryClient}>
+      <BrowserRouter basename="/admin">
+        <App />
+      </BrowserRouter>
+      <Toaster
+        position="bottom-center"
+        toastOptions={{ className: 'bg-navy-raised! text-on-navy! rounded-xl!' }}
+      />
+    </QueryClientProvider>
+  </StrictMode>,
+);

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { formatCode } from '../utils/format';
+import { apiClient } from './client';
+
+const EMPTY_CATALOG = { roles: [], licenses: [] };
+
+function findLabel(entries, code) {
+  return entries.find((entry) => entry.code === code)?.label ?? formatCode(code);
+}
+
+export function useCatalog() {
+  const { data: catalog = EMPTY_CATALOG } = useQuery({
+    queryKey: ['catalog'],
+    queryFn: () => apiClient.get('/catalog'),
+    staleTime: 'static',
+  });
+  return {
+    licenses: catalog.licenses,
+    getLicenseLabel: (code) => findLabel(catalog.licenses, code),
+    getRoleLabel: (code) => findLabel(catalog.roles, code),
+  };
+}

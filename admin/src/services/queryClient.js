@@ -1,0 +1,14 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: (failureCount, error) => !error.response && failureCount < 1 },
+    mutations: { networkMode: 'always' },
+  },
+  // A decision changes its queue, the sidebar counts and the audit log, and a refused one means that they are stale.
+  mutationCache: new MutationCache({
+    onSettled: () => {
+      queryClient.invalidateQueries();
+    },
+  }),
+});

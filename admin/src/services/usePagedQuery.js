@@ -1,0 +1,12 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+/** Loads an `{items, nextCursor}` list. The result's `data` is the items of all loaded pages. */
+export function usePagedQuery({ queryKey, fetchPage }) {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+  });
+}
