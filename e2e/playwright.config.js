@@ -24,7 +24,13 @@ export default defineConfig({
       name: 'server',
       cwd: '../server',
       command: '.venv/bin/python -m dev --no-seed --recreate',
-      env: { PORT: String(SERVER_PORT), DATABASE_URL: getDatabaseUrl() },
+      env: {
+        PORT: String(SERVER_PORT),
+        DATABASE_URL: getDatabaseUrl(),
+        ADMIN_DIRECTORY: '../admin/dist',
+        // Lets the server start without an admin build, for tests of the phone app alone.
+        FASTAPI_ENV: 'development',
+      },
       url: `${SERVER_URL}/api/health`,
       timeout: 120_000,
     },
