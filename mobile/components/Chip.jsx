@@ -68,7 +68,7 @@ export default function Chip({
   );
 }
 
-const useStyles = createStyles(({ backdrop, colors, isDark, radii, spacing }) => ({
+const useStyles = createStyles(({ backdrop, colors, radii, spacing }) => ({
   // The padding extends the 36-point chip to a 44-point target without changing the layout.
   target: { maxWidth: '100%', marginVertical: -4, paddingVertical: 4 },
   chip: {
@@ -86,7 +86,7 @@ const useStyles = createStyles(({ backdrop, colors, isDark, radii, spacing }) =>
   unselected:
     backdrop === 'background'
       ? { borderColor: colors.border, backgroundColor: colors.surface }
-      : { borderColor: isDark ? colors.border : colors.transparent, backgroundColor: colors.surfaceMuted },
+      : { backgroundColor: colors.surfaceMuted },
   selected: { backgroundColor: colors.primary },
   tag: { backgroundColor: colors.primarySoft },
   disabled: { opacity: 0.5 },

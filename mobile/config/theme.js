@@ -129,6 +129,8 @@ function createTheme(isDark, backdrop) {
   const isOnNavy = backdrop === 'navy';
   const colors = {
     ...(isOnNavy ? navyColors : schemeColors),
+    // The dark `surfaceMuted` is too close to `surfaceRaised` to show on a sheet.
+    ...(isDark && backdrop === 'surfaceRaised' && { surfaceMuted: darkColors.border }),
     backdrop: schemeColors[backdrop],
     navyFill: isDark || isOnNavy ? sharedColors.navyRaised : sharedColors.navy,
   };
