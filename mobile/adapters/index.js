@@ -2,6 +2,7 @@ import { io } from 'socket.io-client';
 
 import camera from './camera';
 import clipboard from './clipboard';
+import crashReporter from './crashReporter';
 import documentPicker from './documentPicker';
 import fileCache from './fileCache';
 import haptics from './haptics';
@@ -25,6 +26,7 @@ import sharing from './sharing';
 export default {
   camera,
   clipboard,
+  crashReporter,
   createSocket: io,
   documentPicker,
   fileCache,

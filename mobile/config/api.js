@@ -11,5 +11,5 @@ export function resolveServerUrl() {
   if (configuredUrl) return configuredUrl;
 
   const [hostname] = Constants.expoConfig.hostUri.split(':');
-  return `http://${hostname}:${DEVELOPMENT_SERVER_PORT}`;
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT || DEVELOPMENT_SERVER_PORT}`;
 }

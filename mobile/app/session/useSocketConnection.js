@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAdapters } from '../../context/AdaptersContext';
+import { addConnectListener, openSocket } from '../../services/socket';
+import chat from '../chat/socketHandlers';
+import contracts from '../contracts/socketHandlers';
+import daywork from '../daywork/socketHandlers';
+import notifications from '../notifications/socketHandlers';
+import rewards from '../rewards/socketHandlers';
+import sites from '../sites/socketHandlers';
+
+const FEATURE_HANDLERS = [chat, contracts, daywork, notifications, rewards, sites];
+
+/** Keeps the session's socket open and passes each server event to every feature that handles it. */
+export function useSocketConnection() {
+  const { createSocket } = useAdapters();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    let hasConnected = false;
+    // The server does not replay events, so a reconnection fetches everything again over HTTP.
+    const removeConnectListener = addConnectListener(() => {
+      if (hasConnected) queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'catalog' });
+      hasConnected = true;
+    });
+    const closeSocket = openSocket({
+      createSocket,
+      onEvent: (event, payload) => FEATURE_HANDLERS.forEach((handlers) => handlers[event]?.(queryClient, payload)),
+    });
+    return () => {
+      removeConnectListener();
+      closeSocket();
+    };
+  }, [createSocket, queryClient]);
+}

@@ -1,0 +1,46 @@
+import '../locales';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { setUpTests } from 'react-native-reanimated';
+
+import { syncServerClock } from '../services/serverClock';
+import { setIsOnline } from '../stores/connectivity';
+import { resetUserStores } from '../stores/createUserStore';
+import { usePreferencesStore } from '../stores/preferences';
+import { endSession } from '../stores/session';
+import { closeSideMenu } from '../stores/sideMenu';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+// TanStack Query notifies components from a timer, outside any `act` scope of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+let consoleErrors = [];
+console.error = (...values) => consoleErrors.push(format(...values));
+
+beforeEach(async () => {
+  endSession();
+  resetUserStores();
+  closeSideMenu();
+  setIsOnline(true);
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  syncServerClock(new Date().toISOString());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  await AsyncStorage.clear();
+  consoleErrors = [];
+});
+
+afterEach(() => {
+  if (consoleErrors.length > 0) throw new Error(`console.error was called:\n${consoleErrors.join('\n')}`);
+});
