@@ -1,8 +1,17 @@
-import { captureException, dedupeIntegration, init, reactNativeErrorHandlersIntegration } from '@sentry/react-native';
+import {
+  captureException,
+  createReactNativeRewriteFrames,
+  dedupeIntegration,
+  init,
+  reactNativeErrorHandlersIntegration,
+} from '@sentry/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const BUNDLE_FILE_NAME = Platform.select({ ios: 'app:///main.jsbundle', android: 'app:///index.android.bundle' });
+const BUNDLE_FILE_NAME = Platform.select({
+  ios: 'app:///main.jsbundle',
+  android: 'app:///index.android.bundle',
+});
 
 /** A line of an error message can be parsed as a frame, so only positions are kept. Source maps restore names. */
 function filterFrame({ lineno, colno }) {
@@ -43,7 +52,11 @@ export function startCrashReporter(dsn) {
     enableNative: false,
     enableNativeNagger: false,
     sendClientReports: false,
-    defaultIntegrations: [reactNativeErrorHandlersIntegration(), dedupeIntegration()],
+    defaultIntegrations: [
+      reactNativeErrorHandlersIntegration(),
+      createReactNativeRewriteFrames(),
+      dedupeIntegration(),
+    ],
     beforeSend: filterEvent,
   });
 }

@@ -1,22 +1,12 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 
 import { isConnectionError } from './api/client';
 
 const MAX_CONNECTION_RETRIES = 2;
 
-/**
- * Creates the query client of one session.
- *
- * @param {object} options
- * @param {(error: Error) => void} options.onMutationError Skipped for `meta: {showErrorToast: false}`.
- */
-export function createQueryClient({ onMutationError }) {
+/** Each session has its own client, so a late response for one user never reaches the next. */
+export function createQueryClient() {
   return new QueryClient({
-    mutationCache: new MutationCache({
-      onError(error, _variables, _onMutateResult, mutation) {
-        if (mutation.meta?.showErrorToast !== false) onMutationError(error);
-      },
-    }),
     defaultOptions: {
       queries: {
         // Restored queries have no observer until their screen opens, and must still be there offline.

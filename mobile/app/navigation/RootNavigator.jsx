@@ -1,0 +1,50 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useUserId } from '../../stores/session';
+import { useCurrentUserQuery } from '../auth/queries';
+import { useCatalogQuery } from '../catalog/queries';
+import SessionLoadingScreen from '../session/SessionLoadingScreen';
+import SessionServices from '../session/SessionServices';
+import { STACK_ROUTE_NAMES, TABS_ROUTE_NAME } from './routes';
+import { onboardingScreens, signedInScreens, signedOutScreens } from './screens';
+import SideMenuLayout from './SideMenuLayout';
+import TabNavigator from './TabNavigator';
+import { useContinueAfterOnboarding } from './useContinueAfterOnboarding';
+
+const Stack = createNativeStackNavigator();
+
+const stackScreens = {
+  [TABS_ROUTE_NAME]: TabNavigator,
+  ...Object.fromEntries(STACK_ROUTE_NAMES.map((name) => [name, signedInScreens[name]])),
+};
+
+function renderStack(screens) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function SignedInNavigator() {
+  const userQuery = useCurrentUserQuery();
+  const catalogQuery = useCatalogQuery();
+  useContinueAfterOnboarding(userQuery.data);
+
+  const pendingQuery = [userQuery, catalogQuery].find((query) => query.data === undefined);
+  if (pendingQuery) return <SessionLoadingScreen query={pendingQuery} />;
+  if (userQuery.data.profile === null) return renderStack(onboardingScreens);
+
+  return (
+    <SideMenuLayout>
+      {renderStack(stackScreens)}
+      <SessionServices />
+    </SideMenuLayout>
+  );
+}
+
+export default function RootNavigator() {
+  return useUserId() === null ? renderStack(signedOutScreens) : <SignedInNavigator />;
+}

@@ -1,0 +1,19 @@
+import { renderAsync } from '@testing-library/react-native';
+
+import App from '../app/App';
+import { restoreSession, storeSession } from '../services/sessionStorage';
+import { createFakes } from './createFakes';
+
+/**
+ * Cold-starts the whole app on a device where `currentUser` signed in earlier.
+ *
+ * @param {import('./createFakes').FakeOptions} [options]
+ */
+export async function renderApp(options) {
+  const fakes = createFakes(options);
+  // The first launch writes the install marker, without which a stored session is discarded.
+  await restoreSession(fakes.adapters.secureStorage);
+  if (fakes.session) await storeSession(fakes.adapters.secureStorage, fakes.session);
+  await renderAsync(<App adapters={fakes.adapters} />);
+  return fakes;
+}
