@@ -1,0 +1,49 @@
+"""The development entry point: the real server with fake providers, seed data and /dev routes."""
+
+import argparse
+import asyncio
+import os
+import sys
+
+import asyncpg
+import uvicorn
+
+from dev import routes
+from dev.database import create_database_if_missing, drop_database, get_database_url
+from dev.environment import DevEnvironment
+from dev.seed import seed_empty_database
+from fairlead.schema import migrate_database
+
+DEFAULT_PORT = 8000
+
+
+def prepare_database(database_url: str, *, recreate: bool) -> None:
+    try:
+        if recreate:
+            asyncio.run(drop_database(database_url))
+        asyncio.run(create_database_if_missing(database_url))
+    except (OSError, asyncpg.PostgresError) as error:
+        sys.exit(f"Cannot use PostgreSQL ({error}). Start it, or set DATABASE_URL to a running server.")
+    migrate_database(database_url)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument("--no-seed", action="store_true", help="do not seed an empty database")
+    parser.add_argument("--recreate", action="store_true", help="drop the database first")
+    arguments = parser.parse_args()
+
+    database_url = get_database_url()
+    prepare_database(database_url, recreate=arguments.recreate)
+    if not arguments.no_seed:
+        asyncio.run(seed_empty_database(DevEnvironment(database_url)))
+
+    environment = DevEnvironment(database_url)
+    environment.app.state.dev_environment = environment
+    environment.app.include_router(routes.router)
+    port = int(os.environ.get("PORT", DEFAULT_PORT))
+    uvicorn.run(environment.app, host="0.0.0.0", port=port, access_log=False, proxy_headers=False)
+
+
+if __name__ == "__main__":
+    main()

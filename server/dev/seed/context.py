@@ -1,0 +1,34 @@
+from contextlib import AbstractAsyncContextManager
+from datetime import date, timedelta
+from uuid import UUID
+
+from dev.environment import DevEnvironment
+from fairlead.core.clock import get_local_date
+from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
+from fairlead.scheduler import FREQUENT_TASKS
+
+
+class SeedContext:
+    """The clock, and the ids that earlier seed steps created, by short key."""
+
+    def __init__(self, environment: DevEnvironment) -> None:
+        self.environment = environment
+        self.today = get_local_date(environment.clock.now(), "Europe/Paris")
+        self.users: dict[str, UUID] = {}
+        self.organizations: dict[str, UUID] = {}
+        self.jobs: dict[str, UUID] = {}
+        self.contracts: dict[str, UUID] = {}
+
+    def get_date(self, days_from_today: int) -> date:
+        return self.today + timedelta(days=days_from_today)
+
+    def set_time_ago(self, **duration: float) -> None:
+        """Set the clock to `duration` (the keyword arguments of timedelta) before the present."""
+        self.environment.clock.offset = -timedelta(**duration)
+
+    def begin_unit_of_work(self) -> AbstractAsyncContextManager[UnitOfWork]:
+        return begin_unit_of_work(self.environment.runtime)
+
+    async def run_frequent_tasks(self) -> None:
+        for task in FREQUENT_TASKS:
+            await task(self.environment.runtime)

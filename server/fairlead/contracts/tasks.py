@@ -1,0 +1,3 @@
+from fairlead.core.scheduling import Task
+
+FREQUENT_TASKS: list[Task] = []

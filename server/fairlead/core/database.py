@@ -1,0 +1,50 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID
+
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+from uuid_utils.compat import uuid7
+
+POOL_SIZE = 15
+
+# Version 7 UUIDs sort by creation order, so they break ties between equal timestamps.
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=lambda: uuid7())]
+UserReference = Annotated[UUID, mapped_column(ForeignKey("user_account.id"))]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[str]: ARRAY(Text),
+        dict[str, Any]: JSONB,
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_database_engine(database_url: str, *, pool_size: int = POOL_SIZE) -> AsyncEngine:
+    # asyncpg parses the DSN itself, so postgres://, postgresql:// and ?sslmode= all work.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": database_url, "timeout": 10, "server_settings": {"jit": "off"}},
+        pool_size=pool_size,
+        hide_parameters=True,
+    )

@@ -1,0 +1,59 @@
+"""Converts every exception to an ApiError, for HTTP responses and socket acknowledgements."""
+
+from collections.abc import Sequence
+from http import HTTPStatus
+from typing import Any
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from fairlead.core.errors import ApiError, InternalError, InvalidInputError, ServiceUnavailableError
+from fairlead.core.schemas import ErrorResponse, FieldError
+
+logger = structlog.get_logger()
+
+LIMIT_KEYS = ("max_length", "min_length", "le", "lt", "ge", "gt")
+
+
+def convert_validation_errors(errors: Sequence[Any], *, skipped_part_count: int) -> InvalidInputError:
+    """Name each invalid field and its limit, without echoing the input."""
+    fields = {}
+    descriptions = []
+    for error in errors:
+        field = ".".join(str(part) for part in error["loc"][skipped_part_count:]) or "request"
+        context = error.get("ctx", {})
+        limit = next((context[key] for key in LIMIT_KEYS if key in context), None)
+        fields[field] = FieldError(code=error["type"], limit=limit)
+        descriptions.append(f"{field}: {error['msg']}")
+    api_error = InvalidInputError("; ".join(descriptions))
+    api_error.fields = fields
+    return api_error
+
+
+def convert_exception(error: Exception) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, RequestValidationError):
+        # The first part of a request error's location is "body", "query" or "path".
+        return convert_validation_errors(error.errors(), skipped_part_count=1)
+    if isinstance(error, OSError):
+        logger.error("dependency unavailable", exc_info=error)
+        return ServiceUnavailableError("a dependency of the server is unavailable; retry the request")
+    logger.error("unhandled exception", exc_info=error)
+    return InternalError("the server failed to process the request")
+
+
+async def render_exception(request: Request, error: Exception) -> JSONResponse:
+    if isinstance(error, HTTPException):
+        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail, fields={})
+        return JSONResponse(body.model_dump(mode="json"), error.status_code, error.headers)
+    api_error = convert_exception(error)
+    return JSONResponse(api_error.build_response().model_dump(mode="json"), api_error.status_code)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    for exception_class in (ApiError, HTTPException, RequestValidationError, OSError, Exception):
+        app.add_exception_handler(exception_class, render_exception)

@@ -1,0 +1,4 @@
+from fairlead.core.scheduling import Task
+
+FREQUENT_TASKS: list[Task] = []
+NIGHTLY_TASKS: list[Task] = []

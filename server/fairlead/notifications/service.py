@@ -1,0 +1,42 @@
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.notifications.models import Notification, NotificationSubject
+from fairlead.notifications.schemas import NotificationSummary
+
+
+async def notify_user(
+    uow: UnitOfWork,
+    *,
+    user_id: UUID,
+    subject: NotificationSubject,
+    subject_id: UUID | None = None,
+    title: str,
+    body: str,
+    by_email_or_sms: bool = False,
+    idempotency_key: str | None = None,
+) -> None:
+    """Add a notification to the inbox of `user_id` and push it. A repeated `idempotency_key` does nothing."""
+    notification = await uow.session.scalar(
+        insert(Notification)
+        .values(
+            user_id=user_id,
+            subject=subject,
+            subject_id=subject_id,
+            title=title,
+            body=body,
+            idempotency_key=idempotency_key,
+            delivery_due_at=uow.now if by_email_or_sms else None,
+            created_at=uow.now,
+        )
+        .on_conflict_do_nothing()
+        .returning(Notification)
+    )
+    if notification is None:
+        return
+    uow.emit_event([user_id], "notification:new", NotificationSummary.model_validate(notification))
+    data = {"subject": subject.value, "subjectId": str(subject_id) if subject_id else None}
+    uow.run_after_commit(partial(uow.runtime.providers.push.send, user_id, title, body, data))

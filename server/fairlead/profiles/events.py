@@ -1,0 +1,3 @@
+from fairlead.auth.sockets import SocketEvent
+
+SOCKET_EVENTS: list[SocketEvent] = []

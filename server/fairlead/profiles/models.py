@@ -1,0 +1,68 @@
+from datetime import date, datetime, time
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fairlead.core.database import Base, PrimaryKey, UserReference
+from fairlead.core.money import Currency, RateUnit
+
+
+class Profile(Base):
+    __tablename__ = "profile"
+
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    headline: Mapped[str] = mapped_column(default="")
+    bio: Mapped[str] = mapped_column(default="")
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_file.id"), index=True)
+    roles: Mapped[list[str]]
+    license_tags: Mapped[list[str]] = mapped_column(default=list)
+    experience_years: Mapped[int | None]
+    time_zone: Mapped[str]
+    home_location_id: Mapped[int] = mapped_column(ForeignKey("location.id"))
+    current_location_id: Mapped[int | None] = mapped_column(ForeignKey("location.id"))
+    # The user's toggle. Being online also needs a recent Presence.last_seen_at.
+    online: Mapped[bool] = mapped_column(default=True)
+    hidden: Mapped[bool] = mapped_column(default=False)
+    verified: Mapped[bool] = mapped_column(default=False)
+
+    xp: Mapped[int] = mapped_column(default=0)
+    level: Mapped[int] = mapped_column(default=1)
+    streak_days: Mapped[int] = mapped_column(default=0)
+    last_active_date: Mapped[date | None]
+    # The average rating multiplied by 10; 0 without reviews.
+    rating_tenths: Mapped[int] = mapped_column(default=0)
+    rating_count: Mapped[int] = mapped_column(default=0)
+
+    search_location_id: Mapped[int] = mapped_column(
+        Computed("coalesce(current_location_id, home_location_id)", persisted=True)
+    )
+    # Self-declared and verified licenses, and every lower license that they satisfy.
+    search_licenses: Mapped[list[str]] = mapped_column(default=list)
+    search_text: Mapped[str]
+
+    @property
+    def rating_avg(self) -> float | None:
+        return self.rating_tenths / 10 if self.rating_count else None
+
+
+class Presence(Base):
+    """Separate from Profile and unindexed, so that a heartbeat rewrites one small row."""
+
+    __tablename__ = "presence"
+
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    last_seen_at: Mapped[datetime]
+
+
+class AvailabilityRange(Base):
+    __tablename__ = "availability_range"
+    __table_args__ = (CheckConstraint("start_date <= end_date", name="date_order"),)
+
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    start_date: Mapped[date] = mapped_column(primary_key=True)
+    # Inclusive. A user's overlapping or adjacent ranges are merged when they are saved.
+    end_date: Mapped[date]

@@ -1,0 +1,3 @@
+from fairlead.core.scheduling import Task
+
+NIGHTLY_TASKS: list[Task] = []
