@@ -15,6 +15,10 @@ from dev.seed import seed_empty_database
 from fairlead.schema import migrate_database
 
 DEFAULT_PORT = 8000
+SEEDED_ACCOUNTS_NOTICE = """Seeded accounts (the sign-in code is printed here):
+  maya@example.com  crew
+  tom@example.com   employer and site operator
+  rosa@example.com  staff, for the admin app"""
 
 
 def prepare_database(database_url: str, *, recreate: bool) -> None:
@@ -37,6 +41,7 @@ def main() -> None:
     prepare_database(database_url, recreate=arguments.recreate)
     if not arguments.no_seed:
         asyncio.run(seed_empty_database(DevEnvironment(database_url)))
+        print(SEEDED_ACCOUNTS_NOTICE, flush=True)
 
     environment = DevEnvironment(database_url)
     environment.app.state.dev_environment = environment

@@ -24,11 +24,13 @@ def replace_database_name(database_url: str, database_name: str) -> str:
 
 
 async def execute_on_server(database_url: str, statement_template: str) -> None:
-    """Run `statement_template` in the maintenance database, with %I as the database name of `database_url`."""
+    """Run `statement_template` in the maintenance database. %I is the database name in `database_url`."""
     database_name = unquote(urlsplit(database_url).path.removeprefix("/"))
     connection = await asyncpg.connect(replace_database_name(database_url, "postgres"), timeout=5)
     try:
-        statement = await connection.fetchval("SELECT format($1, $2::text)", statement_template, database_name)
+        statement = await connection.fetchval(
+            "SELECT format($1, $2::text)", statement_template, database_name
+        )
         await connection.execute(statement)
     finally:
         await connection.close()

@@ -51,7 +51,11 @@ class DevEnvironment:
         self.push = FakePushService()
         self.escrow = FakeEscrowProvider()
         providers = Providers(
-            mail=self.mail, sms=self.sms, push=self.push, escrow=self.escrow, realtime=Realtime(settings.redis_url)
+            mail=self.mail,
+            sms=self.sms,
+            push=self.push,
+            escrow=self.escrow,
+            realtime=Realtime(settings.redis_url),
         )
         self.app = create_app(settings, providers, self.clock)
         self.runtime: Runtime = self.app.state.runtime

@@ -51,6 +51,10 @@ def create_scheduler(runtime: Runtime, *, interval_seconds: int) -> AsyncIOSched
     scheduler.add_job(run_tasks, "interval", args=[runtime, FREQUENT_TASKS], seconds=interval_seconds)
     # The nightly tasks also run at start-up, in case the server was down at the scheduled hour.
     scheduler.add_job(
-        run_tasks, "cron", args=[runtime, NIGHTLY_TASKS], hour=NIGHTLY_HOUR_UTC, next_run_time=datetime.now(UTC)
+        run_tasks,
+        "cron",
+        args=[runtime, NIGHTLY_TASKS],
+        hour=NIGHTLY_HOUR_UTC,
+        next_run_time=datetime.now(UTC),
     )
     return scheduler

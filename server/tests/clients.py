@@ -67,7 +67,9 @@ async def create_user_client(
         await client.post_json("/me/profile", build_onboarding_body(name=name, **onboarding_fields))
     if profile_values:
         async with begin_unit_of_work(runtime) as uow:
-            await uow.session.execute(update(Profile).where(Profile.user_id == user.id).values(profile_values))
+            await uow.session.execute(
+                update(Profile).where(Profile.user_id == user.id).values(profile_values)
+            )
     return client
 
 

@@ -1,27 +1,46 @@
 """Invented data, created through the services and dated relative to today."""
+
 from sqlalchemy import exists, select
+
 from dev.environment import DevEnvironment
+from dev.seed.chat import seed_chat
 from dev.seed.context import SeedContext
-from fairlead.auth.models import User
-from fairlead.core.unit_of_work import begin_unit_of_work
-from dev.seed.users import seed_users
+from dev.seed.contracts import seed_contracts
+from dev.seed.credentials import seed_credentials
+from dev.seed.daywork import seed_daywork
+from dev.seed.feed import seed_feed
+from dev.seed.jobs import seed_jobs
+from dev.seed.moderation import seed_moderation
+from dev.seed.network import seed_network
 from dev.seed.organizations import seed_organizations
 from dev.seed.profiles import seed_profiles
-from dev.seed.credentials import seed_credentials
-from dev.seed.jobs import seed_jobs
-from dev.seed.chat import seed_chat
-from dev.seed.wallet import seed_wallet
-from dev.seed.contracts import seed_contracts
 from dev.seed.reviews import seed_reviews
-from dev.seed.network import seed_network
-from dev.seed.feed import seed_feed
 from dev.seed.rewards import seed_rewards
-from dev.seed.sites import seed_sites
-from dev.seed.daywork import seed_daywork
 from dev.seed.saved import seed_saved
-from dev.seed.moderation import seed_moderation
+from dev.seed.sites import seed_sites
+from dev.seed.users import seed_users
+from dev.seed.wallet import seed_wallet
+from fairlead.auth.models import User
+from fairlead.core.unit_of_work import begin_unit_of_work
 
-SEED_STEPS = (seed_users, seed_organizations, seed_profiles, seed_credentials, seed_jobs, seed_chat, seed_wallet, seed_contracts, seed_reviews, seed_network, seed_feed, seed_rewards, seed_sites, seed_daywork, seed_saved, seed_moderation, )
+SEED_STEPS = (
+    seed_users,
+    seed_organizations,
+    seed_profiles,
+    seed_credentials,
+    seed_jobs,
+    seed_chat,
+    seed_wallet,
+    seed_contracts,
+    seed_reviews,
+    seed_network,
+    seed_feed,
+    seed_rewards,
+    seed_sites,
+    seed_daywork,
+    seed_saved,
+    seed_moderation,
+)
 
 
 async def seed_database(environment: DevEnvironment) -> None:

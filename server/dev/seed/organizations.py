@@ -18,14 +18,23 @@ async def seed_organizations(context: SeedContext) -> None:
     context.set_time_ago(days=230)
     for key, owner_key, name, vessel_type, length_meters, flag, commercial in VESSELS:
         details = OrganizationInput(
-            kind=OrganizationKind.VESSEL, name=name, vessel_type=vessel_type, length_meters=length_meters, flag=flag, commercial=commercial
+            kind=OrganizationKind.VESSEL,
+            name=name,
+            vessel_type=vessel_type,
+            length_meters=length_meters,
+            flag=flag,
+            commercial=commercial,
         )
         await seed_organization(context, key, owner_key, details)
     for key, owner_key, name in COMPANIES:
-        await seed_organization(context, key, owner_key, OrganizationInput(kind=OrganizationKind.COMPANY, name=name))
+        await seed_organization(
+            context, key, owner_key, OrganizationInput(kind=OrganizationKind.COMPANY, name=name)
+        )
 
 
-async def seed_organization(context: SeedContext, key: str, owner_key: str, details: OrganizationInput) -> None:
+async def seed_organization(
+    context: SeedContext, key: str, owner_key: str, details: OrganizationInput
+) -> None:
     async with context.begin_unit_of_work() as uow:
         organization = await create_organization(uow, owner_id=context.users[owner_key], details=details)
     context.organizations[key] = organization.id

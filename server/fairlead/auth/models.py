@@ -16,7 +16,11 @@ class Mode(StrEnum):
 class User(Base):
     __tablename__ = "user_account"
     __table_args__ = (
-        Index("ix_user_account_inactive", "id", postgresql_where=text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL")),
+        Index(
+            "ix_user_account_inactive",
+            "id",
+            postgresql_where=text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -2,7 +2,14 @@ from fastapi import APIRouter
 
 from fairlead.auth import codes, referral_codes, service, sessions
 from fairlead.auth.dependencies import AccountDep
-from fairlead.auth.schemas import CodeReceipt, CodeRequest, PublicConfig, ReferralCode, SessionToken, SignInRequest
+from fairlead.auth.schemas import (
+    CodeReceipt,
+    CodeRequest,
+    PublicConfig,
+    ReferralCode,
+    SessionToken,
+    SignInRequest,
+)
 from fairlead.core.dependencies import ClientAddressDep, UnitOfWorkDep
 from fairlead.core.schemas import RequiredShortText
 
@@ -30,5 +37,7 @@ async def sign_out(uow: UnitOfWorkDep, viewer: AccountDep) -> None:
 
 
 @router.get("/referral-codes/{code}")
-async def check_referral_code(uow: UnitOfWorkDep, viewer: AccountDep, code: RequiredShortText) -> ReferralCode:
+async def check_referral_code(
+    uow: UnitOfWorkDep, viewer: AccountDep, code: RequiredShortText
+) -> ReferralCode:
     return await referral_codes.check_referral_code(uow, code)

@@ -28,7 +28,9 @@ RoleCode = Annotated[RequiredShortText, require_code_in(ROLES)]
 LicenseCode = Annotated[RequiredShortText, require_code_in(LICENSES)]
 PortCode = Annotated[RequiredShortText, require_code_in(PORTS)]
 RoleCodes = Annotated[list[RoleCode], Field(max_length=MAX_TAG_COUNT), AfterValidator(remove_duplicates)]
-LicenseCodes = Annotated[list[LicenseCode], Field(max_length=MAX_TAG_COUNT), AfterValidator(remove_duplicates)]
+LicenseCodes = Annotated[
+    list[LicenseCode], Field(max_length=MAX_TAG_COUNT), AfterValidator(remove_duplicates)
+]
 
 
 class LocationInput(ApiModel):

@@ -1,13 +1,10 @@
-from datetime import date, datetime, time
-from enum import StrEnum
-from typing import Any
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fairlead.core.database import Base, PrimaryKey, UserReference
-from fairlead.core.money import Currency, RateUnit
 
 
 class Post(Base):

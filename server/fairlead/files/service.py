@@ -41,7 +41,9 @@ async def remove_file(path: Path) -> None:
 
 async def enforce_upload_limits(uow: UnitOfWork, owner_id: UUID, content: bytes) -> None:
     if len(content) > MAX_UPLOAD_BYTES:
-        raise FileTooLargeError(f"file exceeds {MAX_UPLOAD_BYTES} bytes", field="file", limit=MAX_UPLOAD_BYTES)
+        raise FileTooLargeError(
+            f"file exceeds {MAX_UPLOAD_BYTES} bytes", field="file", limit=MAX_UPLOAD_BYTES
+        )
     await uow.enforce_rate_limit(UPLOAD_RATE_LIMIT, owner_id)
 
 
@@ -75,7 +77,9 @@ async def store_photo(
     """Store a JPG or PNG. Unless `is_private`, every signed-in user can read it."""
     await enforce_upload_limits(uow, owner_id, content)
     jpeg = await asyncio.to_thread(encode_image, content, max_edge_pixels=max_edge_pixels)
-    return await save_file(uow, owner_id=owner_id, content=jpeg, content_type="image/jpeg", is_private=is_private)
+    return await save_file(
+        uow, owner_id=owner_id, content=jpeg, content_type="image/jpeg", is_private=is_private
+    )
 
 
 async def store_document(uow: UnitOfWork, *, owner_id: UUID, content: bytes) -> StoredFile:
@@ -84,7 +88,9 @@ async def store_document(uow: UnitOfWork, *, owner_id: UUID, content: bytes) -> 
     document, content_type = await asyncio.to_thread(
         encode_document, content, max_edge_pixels=MAX_DOCUMENT_EDGE_PIXELS
     )
-    return await save_file(uow, owner_id=owner_id, content=document, content_type=content_type, is_private=True)
+    return await save_file(
+        uow, owner_id=owner_id, content=document, content_type=content_type, is_private=True
+    )
 
 
 async def get_shared_file(uow: UnitOfWork, file_id: UUID) -> StoredFile:

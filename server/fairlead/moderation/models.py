@@ -1,13 +1,9 @@
-from datetime import date, datetime, time
-from enum import StrEnum
-from typing import Any
-from uuid import UUID
+from datetime import datetime
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fairlead.core.database import Base, PrimaryKey, UserReference
-from fairlead.core.money import Currency, RateUnit
+from fairlead.core.database import Base, UserReference
 
 
 class Block(Base):

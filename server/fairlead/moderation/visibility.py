@@ -17,7 +17,9 @@ def is_visible_to(user_id_column: Any, viewer_id: Any) -> ColumnElement[bool]:
     excluded_ids = union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate(None),
         select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate(None),
-        select(User.id).where(or_(User.suspended_at.is_not(None), User.deleted_at.is_not(None))).correlate(None),
+        select(User.id)
+        .where(or_(User.suspended_at.is_not(None), User.deleted_at.is_not(None)))
+        .correlate(None),
     )
     condition: ColumnElement[bool] = user_id_column.not_in(excluded_ids)
     return condition

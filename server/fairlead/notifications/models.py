@@ -1,13 +1,11 @@
-from datetime import date, datetime, time
+from datetime import datetime
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped
 
 from fairlead.core.database import Base, PrimaryKey, UserReference
-from fairlead.core.money import Currency, RateUnit
 
 
 class NotificationSubject(StrEnum):
@@ -32,7 +30,10 @@ class NotificationSubject(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notification"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"), UniqueConstraint("user_id", "idempotency_key"))
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        UniqueConstraint("user_id", "idempotency_key"),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserReference]

@@ -10,7 +10,9 @@ router = APIRouter(tags=["organizations"])
 
 
 @router.post("/organizations", status_code=201)
-async def create_organization(uow: UnitOfWorkDep, viewer: ViewerDep, body: OrganizationInput) -> OrganizationSummary:
+async def create_organization(
+    uow: UnitOfWorkDep, viewer: ViewerDep, body: OrganizationInput
+) -> OrganizationSummary:
     return await service.create_organization(uow, owner_id=viewer.id, details=body)
 
 

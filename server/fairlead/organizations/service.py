@@ -77,7 +77,9 @@ def apply_organization_input(organization: Organization, details: OrganizationIn
     organization.commercial = details.commercial and is_vessel
 
 
-async def create_organization(uow: UnitOfWork, *, owner_id: UUID, details: OrganizationInput) -> OrganizationSummary:
+async def create_organization(
+    uow: UnitOfWork, *, owner_id: UUID, details: OrganizationInput
+) -> OrganizationSummary:
     await uow.enforce_rate_limit(CREATE_RATE_LIMIT, owner_id)
     organization = Organization(owner_id=owner_id, photo_id=None, created_at=uow.now)
     apply_organization_input(organization, details)

@@ -1,13 +1,10 @@
-from datetime import date, datetime, time
-from enum import StrEnum
-from typing import Any
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fairlead.core.database import Base, PrimaryKey, UserReference
-from fairlead.core.money import Currency, RateUnit
+from fairlead.core.database import Base, UserReference
 
 
 class Profile(Base):

@@ -1,6 +1,5 @@
 from dataclasses import dataclass
 from typing import Protocol
-from uuid import UUID
 
 from fairlead.core.errors import ServiceUnavailableError
 from fairlead.core.realtime import Realtime

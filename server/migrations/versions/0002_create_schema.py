@@ -1,0 +1,554 @@
+"""create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "location",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("port_code", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_location")),
+        sa.UniqueConstraint("key", name=op.f("uq_location_key")),
+    )
+    op.create_table(
+        "sign_in_code",
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("recipient", name=op.f("pk_sign_in_code")),
+    )
+    op.create_table(
+        "user_account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "mode", sa.Enum("crew", "employer", name="mode", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("is_staff", sa.Boolean(), nullable=False),
+        sa.Column("email_notices", sa.Boolean(), nullable=False),
+        sa.Column("referral_code", sa.Text(), nullable=True),
+        sa.Column("referred_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["referred_by_id"], ["user_account.id"], name=op.f("fk_user_account_referred_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_account")),
+        sa.UniqueConstraint("email", name=op.f("uq_user_account_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_user_account_phone")),
+        sa.UniqueConstraint("referral_code", name=op.f("uq_user_account_referral_code")),
+    )
+    op.create_index(
+        "ix_user_account_inactive",
+        "user_account",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_user_account_referred_by_id"), "user_account", ["referred_by_id"], unique=False)
+    op.create_table(
+        "audit_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["staff_id"], ["user_account.id"], name=op.f("fk_audit_entry_staff_id")),
+        sa.ForeignKeyConstraint(["subject_id"], ["user_account.id"], name=op.f("fk_audit_entry_subject_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entry")),
+    )
+    op.create_index(op.f("ix_audit_entry_created_at_id"), "audit_entry", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_audit_entry_subject_id"), "audit_entry", ["subject_id"], unique=False)
+    op.create_table(
+        "auth_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_auth_session_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session")),
+    )
+    op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "availability_range",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_availability_range_date_order")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_availability_range_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "start_date", name=op.f("pk_availability_range")),
+    )
+    op.create_table(
+        "block",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_block_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["user_account.id"], name=op.f("fk_block_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["user_account.id"], name=op.f("fk_block_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_block")),
+    )
+    op.create_index(op.f("ix_block_blocked_id"), "block", ["blocked_id"], unique=False)
+    op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "applicants",
+                "community",
+                "contract",
+                "conversation",
+                "credentials",
+                "job",
+                "network",
+                "organization",
+                "payout_account",
+                "post",
+                "profile",
+                "reviews",
+                "rewards",
+                "site",
+                "urgent_responses",
+                name="notificationsubject",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_notification_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_notification_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notification_user_id_created_at_id"),
+        "notification",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "presence",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_presence_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presence")),
+    )
+    op.create_table(
+        "stored_file",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user_account.id"], name=op.f("fk_stored_file_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_file")),
+    )
+    op.create_index(op.f("ix_stored_file_owner_id"), "stored_file", ["owner_id"], unique=False)
+    op.create_table(
+        "credential",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("expiry", sa.Date(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "expired",
+                name="credentialstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_note", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_file.id"], name=op.f("fk_credential_file_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_credential_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credential")),
+    )
+    op.create_index(op.f("ix_credential_file_id"), "credential", ["file_id"], unique=False)
+    op.create_index(op.f("ix_credential_user_id"), "credential", ["user_id"], unique=False)
+    op.create_table(
+        "organization",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("vessel", "company", name="organizationkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "vessel_type",
+            sa.Enum(
+                "motor_yacht",
+                "sailing_yacht",
+                "catamaran",
+                "explorer",
+                "cruise_ship",
+                "workboat",
+                "other",
+                name="vesseltype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("length_meters", sa.Integer(), nullable=True),
+        sa.Column("flag", sa.Text(), nullable=False),
+        sa.Column("commercial", sa.Boolean(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user_account.id"], name=op.f("fk_organization_owner_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["stored_file.id"], name=op.f("fk_organization_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
+    )
+    op.create_index(op.f("ix_organization_owner_id"), "organization", ["owner_id"], unique=False)
+    op.create_table(
+        "post",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user_account.id"], name=op.f("fk_post_author_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["stored_file.id"], name=op.f("fk_post_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post")),
+    )
+    op.create_index(op.f("ix_post_photo_id"), "post", ["photo_id"], unique=False)
+    op.create_table(
+        "profile",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("headline", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("license_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("experience_years", sa.Integer(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("home_location_id", sa.Integer(), nullable=False),
+        sa.Column("current_location_id", sa.Integer(), nullable=True),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("streak_days", sa.Integer(), nullable=False),
+        sa.Column("last_active_date", sa.Date(), nullable=True),
+        sa.Column("rating_tenths", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "search_location_id",
+            sa.Integer(),
+            sa.Computed("coalesce(current_location_id, home_location_id)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("search_licenses", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["current_location_id"], ["location.id"], name=op.f("fk_profile_current_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_location_id"], ["location.id"], name=op.f("fk_profile_home_location_id")
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["stored_file.id"], name=op.f("fk_profile_photo_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_profile_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profile")),
+    )
+    op.create_index(op.f("ix_profile_photo_id"), "profile", ["photo_id"], unique=False)
+    op.create_table(
+        "session_socket",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["auth_session.id"], name=op.f("fk_session_socket_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_session_socket")),
+    )
+    op.create_index(op.f("ix_session_socket_session_id"), "session_socket", ["session_id"], unique=False)
+    op.create_table(
+        "comment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user_account.id"], name=op.f("fk_comment_author_id")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["post.id"], name=op.f("fk_comment_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comment")),
+    )
+    op.create_index(op.f("ix_comment_author_id"), "comment", ["author_id"], unique=False)
+    op.create_index(op.f("ix_comment_post_id"), "comment", ["post_id"], unique=False)
+    op.create_table(
+        "job",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("employer_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "full_time", "part_time", "temp", "freelance", name="jobtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("role_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("license_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("min_experience", sa.Integer(), nullable=False),
+        sa.Column("location_id", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("rate_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "rate_unit",
+            sa.Enum("hour", "day", "month", "fixed", name="rateunit", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("employer_covers_fee", sa.Boolean(), nullable=False),
+        sa.Column("positions", sa.Integer(), nullable=False),
+        sa.Column("filled_positions", sa.Integer(), nullable=False),
+        sa.Column("urgent", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("draft", "open", "filled", "closed", name="jobstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["employer_id"], ["user_account.id"], name=op.f("fk_job_employer_id")),
+        sa.ForeignKeyConstraint(["location_id"], ["location.id"], name=op.f("fk_job_location_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organization.id"], name=op.f("fk_job_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job")),
+    )
+    op.create_index(op.f("ix_job_employer_id"), "job", ["employer_id"], unique=False)
+    op.create_index(op.f("ix_job_organization_id"), "job", ["organization_id"], unique=False)
+    op.create_table(
+        "organization_manager",
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organization.id"], name=op.f("fk_organization_manager_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_organization_manager_user_id")
+        ),
+        sa.PrimaryKeyConstraint("organization_id", "user_id", name=op.f("pk_organization_manager")),
+    )
+    op.create_index(
+        op.f("ix_organization_manager_user_id"), "organization_manager", ["user_id"], unique=False
+    )
+    op.create_table(
+        "application",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "applied",
+                "offered",
+                "declined",
+                "withdrawn",
+                name="applicationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["crew_id"], ["user_account.id"], name=op.f("fk_application_crew_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["job.id"], name=op.f("fk_application_job_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_application")),
+        sa.UniqueConstraint("job_id", "crew_id", name=op.f("uq_application_job_id_crew_id")),
+    )
+    op.create_index(op.f("ix_application_crew_id"), "application", ["crew_id"], unique=False)
+    op.create_table(
+        "contract",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("employer_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("organization_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "proposed",
+                "countered",
+                "declined",
+                "accepted",
+                "funded",
+                "in_progress",
+                "submitted",
+                "completed",
+                "disputed",
+                "refunded",
+                "cancelled",
+                name="contractstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("blocks_dates", sa.Boolean(), nullable=False),
+        sa.Column("rate_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "rate_unit",
+            sa.Enum("hour", "day", "month", "fixed", name="rateunit", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("funded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["crew_id"], ["user_account.id"], name=op.f("fk_contract_crew_id")),
+        sa.ForeignKeyConstraint(["employer_id"], ["user_account.id"], name=op.f("fk_contract_employer_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["job.id"], name=op.f("fk_contract_job_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organization.id"], name=op.f("fk_contract_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract")),
+    )
+    op.create_index(op.f("ix_contract_crew_id"), "contract", ["crew_id"], unique=False)
+    op.create_index(op.f("ix_contract_employer_id"), "contract", ["employer_id"], unique=False)
+    op.create_index(op.f("ix_contract_job_id"), "contract", ["job_id"], unique=False)
+    op.create_index(op.f("ix_contract_organization_id"), "contract", ["organization_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_contract_organization_id"), table_name="contract")
+    op.drop_index(op.f("ix_contract_job_id"), table_name="contract")
+    op.drop_index(op.f("ix_contract_employer_id"), table_name="contract")
+    op.drop_index(op.f("ix_contract_crew_id"), table_name="contract")
+    op.drop_table("contract")
+    op.drop_index(op.f("ix_application_crew_id"), table_name="application")
+    op.drop_table("application")
+    op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
+    op.drop_table("organization_manager")
+    op.drop_index(op.f("ix_job_organization_id"), table_name="job")
+    op.drop_index(op.f("ix_job_employer_id"), table_name="job")
+    op.drop_table("job")
+    op.drop_index(op.f("ix_comment_post_id"), table_name="comment")
+    op.drop_index(op.f("ix_comment_author_id"), table_name="comment")
+    op.drop_table("comment")
+    op.drop_index(op.f("ix_session_socket_session_id"), table_name="session_socket")
+    op.drop_table("session_socket")
+    op.drop_index(op.f("ix_profile_photo_id"), table_name="profile")
+    op.drop_table("profile")
+    op.drop_index(op.f("ix_post_photo_id"), table_name="post")
+    op.drop_table("post")
+    op.drop_index(op.f("ix_organization_owner_id"), table_name="organization")
+    op.drop_table("organization")
+    op.drop_index(op.f("ix_credential_user_id"), table_name="credential")
+    op.drop_index(op.f("ix_credential_file_id"), table_name="credential")
+    op.drop_table("credential")
+    op.drop_index(op.f("ix_stored_file_owner_id"), table_name="stored_file")
+    op.drop_table("stored_file")
+    op.drop_table("presence")
+    op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
+    op.drop_table("notification")
+    op.drop_index(op.f("ix_block_blocked_id"), table_name="block")
+    op.drop_table("block")
+    op.drop_table("availability_range")
+    op.drop_index(op.f("ix_auth_session_user_id"), table_name="auth_session")
+    op.drop_table("auth_session")
+    op.drop_index(op.f("ix_audit_entry_subject_id"), table_name="audit_entry")
+    op.drop_index(op.f("ix_audit_entry_created_at_id"), table_name="audit_entry")
+    op.drop_table("audit_entry")
+    op.drop_index(op.f("ix_user_account_referred_by_id"), table_name="user_account")
+    op.drop_index(
+        "ix_user_account_inactive",
+        table_name="user_account",
+        postgresql_where=sa.text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+    )
+    op.drop_table("user_account")
+    op.drop_table("sign_in_code")
+    op.drop_table("location")
