@@ -7,8 +7,8 @@ import {
   parseISO,
 } from 'date-fns';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { t } from 'i18next';
 
+import i18n from '../locales';
 import { getServerNow } from '../services/serverClock';
 
 const RECENT_DAY_COUNT = 7;
@@ -51,7 +51,7 @@ export function formatDate(value, { weekday = false, year } = {}) {
  * @param {{weekday?: boolean}} [options]
  */
 export function formatDateRange(start, end, { weekday = false } = {}) {
-  if (!end) return t('common.dates.from', { date: formatDate(start, { weekday }) });
+  if (!end) return i18n.t('common.dates.from', { date: formatDate(start, { weekday }) });
   if (start === end) return formatDate(start, { weekday });
 
   const startDate = parseDate(start);
@@ -77,8 +77,8 @@ export function formatDateTime(value, options) {
 /** Formats as "Today", "Yesterday" or "Tue 11 May". */
 export function formatDayLabel(value, now = getServerNow()) {
   const dayCount = differenceInCalendarDays(now, parseDate(value));
-  if (dayCount === 0) return t('common.dates.today');
-  if (dayCount === 1) return t('common.dates.yesterday');
+  if (dayCount === 0) return i18n.t('common.dates.today');
+  if (dayCount === 1) return i18n.t('common.dates.yesterday');
   return formatDate(value, { weekday: true });
 }
 
@@ -95,10 +95,12 @@ export function formatRelativeTime(value, now = getServerNow()) {
   const minuteCount = differenceInMinutes(now, parseDate(value));
   const hourCount = Math.floor(minuteCount / minutesInHour);
   const dayCount = Math.floor(minuteCount / minutesInDay);
-  if (minuteCount < 1) return t('common.dates.justNow');
-  if (hourCount < 1) return t('common.dates.minutesAgo', { count: minuteCount });
-  if (dayCount < 1) return t('common.dates.hoursAgo', { count: hourCount });
-  return dayCount < RECENT_DAY_COUNT ? t('common.dates.daysAgo', { count: dayCount }) : formatDate(value);
+  if (minuteCount < 1) return i18n.t('common.dates.justNow');
+  if (hourCount < 1) return i18n.t('common.dates.minutesAgo', { count: minuteCount });
+  if (dayCount < 1) return i18n.t('common.dates.hoursAgo', { count: hourCount });
+  return dayCount < RECENT_DAY_COUNT
+    ? i18n.t('common.dates.daysAgo', { count: dayCount })
+    : formatDate(value);
 }
 
 /** Formats `end - start` as "19m", "31h 19m" or, above 72 hours, "5d 3h". A negative duration is "0m". */
@@ -106,9 +108,9 @@ export function formatDuration(start, end) {
   const minuteCount = Math.max(0, differenceInMinutes(parseDate(end), parseDate(start)));
   const hours = Math.floor(minuteCount / minutesInHour);
   const minutes = minuteCount % minutesInHour;
-  if (hours === 0) return t('common.dates.minutes', { minutes });
-  if (hours <= MAX_DURATION_HOURS) return t('common.dates.hoursMinutes', { hours, minutes });
-  return t('common.dates.daysHours', { days: Math.floor(hours / 24), hours: hours % 24 });
+  if (hours === 0) return i18n.t('common.dates.minutes', { minutes });
+  if (hours <= MAX_DURATION_HOURS) return i18n.t('common.dates.hoursMinutes', { hours, minutes });
+  return i18n.t('common.dates.daysHours', { days: Math.floor(hours / 24), hours: hours % 24 });
 }
 
 /** Formats the time left until `deadline`, as `formatDuration` does. */

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import i18n from '../locales';
 
 // Constructing an Intl.NumberFormat is slow on Hermes, so instances are reused.
 const formatters = new Map();
@@ -46,5 +46,5 @@ export function formatMoney(amountMinor, currency, { exact = false } = {}) {
  * @param {'hour'|'day'|'month'|'fixed'} rateUnit
  */
 export function formatRate(rateMinor, currency, rateUnit) {
-  return t(`common.rate.${rateUnit}`, { amount: formatMoney(rateMinor, currency) });
+  return i18n.t(`common.rate.${rateUnit}`, { amount: formatMoney(rateMinor, currency) });
 }
