@@ -1,0 +1,53 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import DateField from './DateField';
+import FieldRow from './FieldRow';
+
+/**
+ * A start date and an end date side by side, bound to two form fields.
+ *
+ * @param {object} props
+ * @param {import('react-hook-form').Control} props.control
+ * @param {string} [props.startName]
+ * @param {string} [props.endName]
+ * @param {string} [props.startLabel]
+ * @param {string} [props.endLabel]
+ * @param {boolean} [props.optionalEnd]
+ * @param {string} [props.minDate]
+ * @param {string} [props.maxDate]
+ * @param {() => void} [props.onChange] Called after either date changes.
+ */
+export default function DateRangeField({
+  control,
+  startName = 'start',
+  endName = 'end',
+  startLabel,
+  endLabel,
+  optionalEnd,
+  minDate,
+  ...dateFieldProps
+}) {
+  const { t } = useTranslation();
+  const start = useWatch({ control, name: startName });
+  return (
+    <FieldRow>
+      <DateField
+        control={control}
+        name={startName}
+        dependentName={endName}
+        label={startLabel ?? t('form.date.start')}
+        minDate={minDate}
+        {...dateFieldProps}
+      />
+      <DateField
+        control={control}
+        name={endName}
+        label={endLabel ?? t('form.date.end')}
+        optional={optionalEnd}
+        minDate={start || minDate}
+        {...dateFieldProps}
+      />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,29 @@
+import i18n from '../../locales';
+
+/** @typedef {{ portCode: string } | { lat: number, lng: number, name: string } | { name: string }} LocationInput */
+
+/**
+ * Convert a location in an API response to the value of a `LocationField`.
+ *
+ * @param {{ name: string, portCode: string | null, lat?: number, lng?: number } | null} location
+ * @returns {LocationInput | null}
+ */
+export function createLocationInput(location) {
+  if (!location) return null;
+  const { portCode, name, lat, lng } = location;
+  if (portCode) return { portCode };
+  return typeof lat === 'number' ? { lat, lng, name } : { name };
+}
+
+/** @param {LocationInput | null} location */
+export function isFreeTextLocation(location) {
+  return Boolean(location) && !location.portCode && location.lat === undefined;
+}
+
+/** Return the display text of a location input, such as "Palma, Spain". */
+export function formatLocationInput(location, catalog) {
+  const port = catalog.getPort(location.portCode);
+  return port
+    ? i18n.t('form.location.withCountry', { name: port.name, country: port.country })
+    : location.name;
+}

@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+import { createUserStore } from '../../stores/createUserStore';
+
+const useDraftStore = createUserStore('formDrafts', () => ({ drafts: {} }));
+
+function setDraft(draftKey, values) {
+  useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: values } }));
+}
+
+/**
+ * Persist the form's unsaved values for the signed-in user, and restore them when the form mounts again.
+ *
+ * @param {string} draftKey Identifies the form and its subject, such as `job.${jobId}`.
+ * @param {import('react-hook-form').UseFormReturn} form
+ * @returns {() => void} Deletes the draft and stops recording. Call it after a save or a discard.
+ */
+export function useFormDraft(draftKey, { getValues, reset, subscribe }) {
+  const unsubscribeRef = useRef(null);
+
+  useEffect(() => {
+    const draft = useDraftStore.getState().drafts[draftKey];
+    if (draft) reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
+
+    unsubscribeRef.current = subscribe({
+      formState: { values: true, isDirty: true },
+      callback: ({ values, isDirty }) => setDraft(draftKey, isDirty ? values : undefined),
+    });
+    return unsubscribeRef.current;
+  }, [draftKey, getValues, reset, subscribe]);
+
+  return useCallback(() => {
+    unsubscribeRef.current?.();
+    setDraft(draftKey, undefined);
+  }, [draftKey]);
+}
