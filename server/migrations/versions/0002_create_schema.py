@@ -429,11 +429,15 @@ def upgrade() -> None:
     op.create_table(
         "contract",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("employer_id", sa.Uuid(), nullable=False),
         sa.Column("crew_id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=True),
         sa.Column("organization_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_contract_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("blocks_dates", sa.Boolean(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -455,17 +459,39 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("offer_author_id", sa.Uuid(), nullable=False),
+        sa.Column("holds_position", sa.Boolean(), nullable=False),
+        sa.Column(
+            "cancel_reason",
+            sa.Enum(
+                "withdrawn",
+                "expired",
+                "not_funded",
+                "by_employer",
+                "by_crew",
+                name="cancelreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renewal_reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("funded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
-        sa.Column("time_zone", sa.Text(), nullable=False),
-        sa.Column("blocks_dates", sa.Boolean(), nullable=False),
         sa.Column("rate_minor", sa.Integer(), nullable=False),
         sa.Column(
             "rate_unit",
             sa.Enum("hour", "day", "month", "fixed", name="rateunit", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
         sa.Column(
             "currency",
             sa.Enum(
@@ -485,28 +511,203 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("funded_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("employer_covers_fee", sa.Boolean(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_contract_positive_amount")),
+        sa.CheckConstraint("employer_id <> crew_id", name=op.f("ck_contract_distinct_parties")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_contract_date_order")),
         sa.ForeignKeyConstraint(["crew_id"], ["user_account.id"], name=op.f("fk_contract_crew_id")),
         sa.ForeignKeyConstraint(["employer_id"], ["user_account.id"], name=op.f("fk_contract_employer_id")),
         sa.ForeignKeyConstraint(["job_id"], ["job.id"], name=op.f("fk_contract_job_id")),
         sa.ForeignKeyConstraint(
+            ["offer_author_id"], ["user_account.id"], name=op.f("fk_contract_offer_author_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["organization_id"], ["organization.id"], name=op.f("fk_contract_organization_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["previous_contract_id"], ["contract.id"], name=op.f("fk_contract_previous_contract_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contract")),
+        sa.UniqueConstraint(
+            "employer_id", "crew_id", "client_id", name=op.f("uq_contract_employer_id_crew_id_client_id")
+        ),
     )
     op.create_index(op.f("ix_contract_crew_id"), "contract", ["crew_id"], unique=False)
-    op.create_index(op.f("ix_contract_employer_id"), "contract", ["employer_id"], unique=False)
+    op.create_index(op.f("ix_contract_deadline_at"), "contract", ["deadline_at"], unique=False)
     op.create_index(op.f("ix_contract_job_id"), "contract", ["job_id"], unique=False)
     op.create_index(op.f("ix_contract_organization_id"), "contract", ["organization_id"], unique=False)
+    op.create_index(
+        op.f("ix_contract_previous_contract_id"), "contract", ["previous_contract_id"], unique=False
+    )
+    op.create_index(op.f("ix_contract_reminder_at"), "contract", ["reminder_at"], unique=False)
+    op.create_index(
+        op.f("ix_contract_renewal_reminder_at"), "contract", ["renewal_reminder_at"], unique=False
+    )
+    op.create_index(
+        "uq_contract_open_offer",
+        "contract",
+        ["job_id", "crew_id"],
+        unique=True,
+        postgresql_where=sa.text("state IN ('proposed', 'countered')"),
+    )
+    op.create_table(
+        "contract_event",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "propose",
+                "counter",
+                "accept",
+                "decline",
+                "withdraw",
+                "expire",
+                "fund",
+                "cancel",
+                "start",
+                "submit",
+                "confirm",
+                "dispute",
+                "release",
+                "refund",
+                name="contractaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "actor",
+            sa.Enum("employer", "crew", "staff", "system", name="actor", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "proposed",
+                "countered",
+                "declined",
+                "accepted",
+                "funded",
+                "in_progress",
+                "submitted",
+                "completed",
+                "disputed",
+                "refunded",
+                "cancelled",
+                name="contractstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_contract_event_contract_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_event")),
+    )
+    op.create_index(op.f("ix_contract_event_contract_id"), "contract_event", ["contract_id"], unique=False)
+    op.create_table(
+        "dispute",
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "cause",
+            sa.Enum(
+                "by_employer",
+                "by_crew",
+                "abandoned",
+                "suspension",
+                name="disputecause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_dispute_contract_id")),
+        sa.PrimaryKeyConstraint("contract_id", name=op.f("pk_dispute")),
+    )
+    op.create_table(
+        "offer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("rate_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "rate_unit",
+            sa.Enum("hour", "day", "month", "fixed", name="rateunit", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("employer_covers_fee", sa.Boolean(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user_account.id"], name=op.f("fk_offer_author_id")),
+        sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_offer_contract_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offer")),
+        sa.UniqueConstraint("contract_id", "version", name=op.f("uq_offer_contract_id_version")),
+    )
+    op.create_table(
+        "dispute_statement",
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["user_account.id"], name=op.f("fk_dispute_statement_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["dispute.contract_id"], name=op.f("fk_dispute_statement_contract_id")
+        ),
+        sa.PrimaryKeyConstraint("contract_id", "author_id", name=op.f("pk_dispute_statement")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("dispute_statement")
+    op.drop_table("offer")
+    op.drop_table("dispute")
+    op.drop_index(op.f("ix_contract_event_contract_id"), table_name="contract_event")
+    op.drop_table("contract_event")
+    op.drop_index(
+        "uq_contract_open_offer",
+        table_name="contract",
+        postgresql_where=sa.text("state IN ('proposed', 'countered')"),
+    )
+    op.drop_index(op.f("ix_contract_renewal_reminder_at"), table_name="contract")
+    op.drop_index(op.f("ix_contract_reminder_at"), table_name="contract")
+    op.drop_index(op.f("ix_contract_previous_contract_id"), table_name="contract")
     op.drop_index(op.f("ix_contract_organization_id"), table_name="contract")
     op.drop_index(op.f("ix_contract_job_id"), table_name="contract")
-    op.drop_index(op.f("ix_contract_employer_id"), table_name="contract")
+    op.drop_index(op.f("ix_contract_deadline_at"), table_name="contract")
     op.drop_index(op.f("ix_contract_crew_id"), table_name="contract")
     op.drop_table("contract")
     op.drop_index(op.f("ix_application_crew_id"), table_name="application")
