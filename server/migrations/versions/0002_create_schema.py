@@ -156,6 +156,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "payout_account",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("last4", sa.Text(), nullable=False),
+        sa.Column("is_iban", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_payout_account_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_payout_account")),
+    )
+    op.create_table(
         "presence",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
@@ -633,6 +643,105 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("contract_id", name=op.f("pk_dispute")),
     )
     op.create_table(
+        "escrow_transaction",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("hold", "release", "refund", "fee", name="transactionkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "succeeded", "failed", name="transferstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("instructions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("timed_out", sa.Boolean(), nullable=False),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "expired",
+                "wrong_amount",
+                "insufficient_balance",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_minor >= 0", name=op.f("ck_escrow_transaction_amount_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["contract.id"], name=op.f("fk_escrow_transaction_contract_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_escrow_transaction")),
+    )
+    op.create_index(
+        op.f("ix_escrow_transaction_contract_id"), "escrow_transaction", ["contract_id"], unique=False
+    )
+    op.create_index(
+        "ix_escrow_transaction_pending",
+        "escrow_transaction",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_escrow_transaction_retry_at"),
+        "escrow_transaction",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_escrow_transaction_fee",
+        "escrow_transaction",
+        ["contract_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'fee' AND state <> 'failed'"),
+    )
+    op.create_index(
+        "uq_escrow_transaction_hold",
+        "escrow_transaction",
+        ["contract_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'hold' AND state <> 'failed'"),
+    )
+    op.create_index(
+        "uq_escrow_transaction_settlement",
+        "escrow_transaction",
+        ["contract_id"],
+        unique=True,
+        postgresql_where=sa.text("kind IN ('release', 'refund') AND state <> 'failed'"),
+    )
+    op.create_table(
         "offer",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contract_id", sa.Uuid(), nullable=False),
@@ -694,6 +803,33 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("dispute_statement")
     op.drop_table("offer")
+    op.drop_index(
+        "uq_escrow_transaction_settlement",
+        table_name="escrow_transaction",
+        postgresql_where=sa.text("kind IN ('release', 'refund') AND state <> 'failed'"),
+    )
+    op.drop_index(
+        "uq_escrow_transaction_hold",
+        table_name="escrow_transaction",
+        postgresql_where=sa.text("kind = 'hold' AND state <> 'failed'"),
+    )
+    op.drop_index(
+        "uq_escrow_transaction_fee",
+        table_name="escrow_transaction",
+        postgresql_where=sa.text("kind = 'fee' AND state <> 'failed'"),
+    )
+    op.drop_index(
+        op.f("ix_escrow_transaction_retry_at"),
+        table_name="escrow_transaction",
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_escrow_transaction_pending",
+        table_name="escrow_transaction",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.drop_index(op.f("ix_escrow_transaction_contract_id"), table_name="escrow_transaction")
+    op.drop_table("escrow_transaction")
     op.drop_table("dispute")
     op.drop_index(op.f("ix_contract_event_contract_id"), table_name="contract_event")
     op.drop_table("contract_event")
@@ -734,6 +870,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stored_file_owner_id"), table_name="stored_file")
     op.drop_table("stored_file")
     op.drop_table("presence")
+    op.drop_table("payout_account")
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
     op.drop_table("notification")
     op.drop_index(op.f("ix_block_blocked_id"), table_name="block")

@@ -1,0 +1,49 @@
+from fairlead.contracts.models import Contract
+from fairlead.core.money import format_money
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.escrow.models import EscrowTransaction, TransactionKind
+from fairlead.notifications.models import NotificationSubject
+from fairlead.notifications.service import notify_user
+from fairlead.providers.escrow import TransferState
+
+# The title and body for each result. A succeeded hold is announced by the contract's transition.
+RESULT_NOTICES = {
+    (TransactionKind.HOLD, TransferState.FAILED): (
+        "Your payment didn’t go through",
+        "The {amount} for {title} is not in escrow. Open the contract to see what to do next.",
+    ),
+    (TransactionKind.RELEASE, TransferState.SUCCEEDED): (
+        "You’ve been paid {amount}",
+        "Your pay for {title} was sent to your bank account.",
+    ),
+    (TransactionKind.RELEASE, TransferState.FAILED): (
+        "Your payout is delayed",
+        "The bank didn’t accept your {amount} for {title}. Check your payout account; we’ll try again.",
+    ),
+    (TransactionKind.REFUND, TransferState.SUCCEEDED): (
+        "{amount} refunded",
+        "The money for {title} was sent back to the account you paid from.",
+    ),
+    (TransactionKind.REFUND, TransferState.FAILED): (
+        "Your refund is delayed",
+        "The bank didn’t accept the {amount} refund for {title}. The money is safe and we’ll try again.",
+    ),
+}
+
+
+async def notify_result(uow: UnitOfWork, contract: Contract, transaction: EscrowTransaction) -> None:
+    notice = RESULT_NOTICES.get((transaction.kind, transaction.state))
+    is_failure = transaction.state is TransferState.FAILED
+    if notice is None or (is_failure and transaction.attempt_number > 1):
+        return
+    amount = format_money(transaction.amount_minor, transaction.currency)
+    title, body = (template.format(amount=amount, title=contract.title) for template in notice)
+    await notify_user(
+        uow,
+        user_id=contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id,
+        subject=NotificationSubject.CONTRACT,
+        subject_id=contract.id,
+        title=title,
+        body=body,
+        by_email_or_sms=is_failure,
+    )

@@ -1,0 +1,85 @@
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, select
+
+from fairlead.contracts.models import Contract
+from fairlead.core.runtime import Runtime
+from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
+from fairlead.escrow.models import EscrowTransaction, PayoutAccount, TransactionKind
+from fairlead.escrow.schemas import TransactionStatus, TransactionSummary
+from fairlead.providers.escrow import TransferInstructions, TransferState
+
+
+def has_pending_hold(contract_id: Any) -> ColumnElement[bool]:
+    """Return the SQL condition for `contract_id`, a value or a column."""
+    return exists().where(
+        EscrowTransaction.contract_id == contract_id,
+        EscrowTransaction.kind == TransactionKind.HOLD,
+        EscrowTransaction.state == TransferState.PENDING,
+    )
+
+
+def is_awaiting_bank_details() -> ColumnElement[bool]:
+    """Return the SQL condition for an EscrowTransaction that is joined to its Contract."""
+    return and_(
+        EscrowTransaction.kind == TransactionKind.RELEASE,
+        EscrowTransaction.state == TransferState.PENDING,
+        ~exists().where(PayoutAccount.user_id == Contract.crew_id),
+    )
+
+
+async def list_pending_transaction_ids(runtime: Runtime) -> Sequence[UUID]:
+    """Return the rows for which the provider can be called, oldest first."""
+    async with begin_unit_of_work(runtime) as uow:
+        transaction_ids = await uow.session.scalars(
+            select(EscrowTransaction.id)
+            .join(Contract)
+            .where(EscrowTransaction.state == TransferState.PENDING, ~is_awaiting_bank_details())
+            .order_by(EscrowTransaction.id)
+        )
+        return transaction_ids.all()
+
+
+def get_status(transaction: EscrowTransaction, *, awaits_bank_details: bool) -> TransactionStatus:
+    if awaits_bank_details:
+        return TransactionStatus.AWAITING_BANK_DETAILS
+    if transaction.instructions:
+        return TransactionStatus.AWAITING_TRANSFER
+    if transaction.timed_out:
+        return TransactionStatus.TIMED_OUT
+    return TransactionStatus(transaction.state)
+
+
+async def load_transaction_summaries(
+    uow: UnitOfWork, contract_ids: Iterable[UUID], *, viewer_id: UUID
+) -> defaultdict[UUID, list[TransactionSummary]]:
+    """Load each contract's transactions, oldest first. The caller has checked the viewer's access."""
+    rows = await uow.session.execute(
+        select(EscrowTransaction, Contract.employer_id, is_awaiting_bank_details())
+        .join(Contract)
+        .where(Contract.id.in_(set(contract_ids)))
+        .order_by(EscrowTransaction.created_at, EscrowTransaction.id)
+    )
+    summaries = defaultdict(list)
+    for transaction, employer_id, awaits_bank_details in rows:
+        instructions = transaction.instructions if viewer_id == employer_id else None
+        summaries[transaction.contract_id].append(
+            TransactionSummary(
+                id=transaction.id,
+                kind=transaction.kind,
+                state=transaction.state,
+                status=get_status(transaction, awaits_bank_details=awaits_bank_details),
+                amount_minor=transaction.amount_minor,
+                currency=transaction.currency,
+                failure_reason=transaction.failure_reason,
+                instructions=TransferInstructions.model_validate(instructions) if instructions else None,
+                created_at=transaction.created_at,
+                expires_at=transaction.expires_at,
+                resolved_at=transaction.resolved_at,
+                retry_at=transaction.retry_at,
+            )
+        )
+    return summaries
