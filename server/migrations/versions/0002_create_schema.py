@@ -109,6 +109,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_block_blocked_id"), "block", ["blocked_id"], unique=False)
     op.create_table(
+        "celebration",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("badge_code", sa.Text(), nullable=True),
+        sa.Column("level", sa.Integer(), nullable=True),
+        sa.CheckConstraint("num_nonnulls(badge_code, level) = 1", name=op.f("ck_celebration_one_subject")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_celebration_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_celebration")),
+    )
+    op.create_index(op.f("ix_celebration_user_id"), "celebration", ["user_id"], unique=False)
+    op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -184,6 +195,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_file")),
     )
     op.create_index(op.f("ix_stored_file_owner_id"), "stored_file", ["owner_id"], unique=False)
+    op.create_table(
+        "user_badge",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_user_badge_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_badge")),
+        sa.UniqueConstraint("user_id", "code", name=op.f("uq_user_badge_user_id_code")),
+    )
+    op.create_index(
+        op.f("ix_user_badge_user_id_earned_at_id"), "user_badge", ["user_id", "earned_at", "id"], unique=False
+    )
+    op.create_table(
+        "xp_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "job_complete",
+                "review_5",
+                "streak",
+                "referral",
+                "profile_complete",
+                name="xpreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_xp_event_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_xp_event")),
+        sa.UniqueConstraint("user_id", "reason", "source", name=op.f("uq_xp_event_user_id_reason_source")),
+    )
+    op.create_index(
+        op.f("ix_xp_event_user_id_created_at_id"), "xp_event", ["user_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "credential",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -621,6 +673,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_contract_event_contract_id"), "contract_event", ["contract_id"], unique=False)
     op.create_table(
+        "conversation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=False),
+        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("first_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("second_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("first_user_id < second_user_id", name=op.f("ck_conversation_user_order")),
+        sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_conversation_contract_id")),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["user_account.id"], name=op.f("fk_conversation_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["user_account.id"], name=op.f("fk_conversation_second_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation")),
+        sa.UniqueConstraint(
+            "first_user_id", "second_user_id", name=op.f("uq_conversation_first_user_id_second_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_conversation_second_user_id"), "conversation", ["second_user_id"], unique=False)
+    op.create_table(
         "dispute",
         sa.Column("contract_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -798,9 +874,37 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("contract_id", "author_id", name=op.f("pk_dispute_statement")),
     )
+    op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "offer", "system", name="messagekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_version", sa.Integer(), nullable=True),
+        sa.Column("system_code", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_message_contract_id")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversation.id"], name=op.f("fk_message_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["user_account.id"], name=op.f("fk_message_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_message_conversation_id_sequence")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("message")
     op.drop_table("dispute_statement")
     op.drop_table("offer")
     op.drop_index(
@@ -831,6 +935,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_escrow_transaction_contract_id"), table_name="escrow_transaction")
     op.drop_table("escrow_transaction")
     op.drop_table("dispute")
+    op.drop_index(op.f("ix_conversation_second_user_id"), table_name="conversation")
+    op.drop_table("conversation")
     op.drop_index(op.f("ix_contract_event_contract_id"), table_name="contract_event")
     op.drop_table("contract_event")
     op.drop_index(
@@ -867,12 +973,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_credential_user_id"), table_name="credential")
     op.drop_index(op.f("ix_credential_file_id"), table_name="credential")
     op.drop_table("credential")
+    op.drop_index(op.f("ix_xp_event_user_id_created_at_id"), table_name="xp_event")
+    op.drop_table("xp_event")
+    op.drop_index(op.f("ix_user_badge_user_id_earned_at_id"), table_name="user_badge")
+    op.drop_table("user_badge")
     op.drop_index(op.f("ix_stored_file_owner_id"), table_name="stored_file")
     op.drop_table("stored_file")
     op.drop_table("presence")
     op.drop_table("payout_account")
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
     op.drop_table("notification")
+    op.drop_index(op.f("ix_celebration_user_id"), table_name="celebration")
+    op.drop_table("celebration")
     op.drop_index(op.f("ix_block_blocked_id"), table_name="block")
     op.drop_table("block")
     op.drop_table("availability_range")
