@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
-import { APP_URL, SERVER_PORT, SERVER_URL, getDatabaseUrl } from './support/environment';
+import { APP_PORT, APP_URL, SERVER_PORT, SERVER_URL, getDatabaseUrl } from './support/environment';
 
 export default defineConfig({
   // The tests share one server, whose data and clock are reset for each file.
@@ -34,6 +34,11 @@ export default defineConfig({
       url: `${SERVER_URL}/api/health`,
       timeout: 120_000,
     },
-    { name: 'preview', command: 'vite preview', url: APP_URL },
+    {
+      name: 'preview',
+      command: `vite preview --port ${APP_PORT}`,
+      env: { API_URL: SERVER_URL },
+      url: APP_URL,
+    },
   ],
 });

@@ -1,1 +1,4 @@
-export default {};
+import BlockedUsersScreen from './BlockedUsersScreen';
+import ReportScreen from './ReportScreen';
+
+export default { BlockedUsers: BlockedUsersScreen, Report: ReportScreen };
