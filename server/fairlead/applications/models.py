@@ -15,6 +15,9 @@ class ApplicationState(StrEnum):
     WITHDRAWN = "withdrawn"
 
 
+ACTIVE_STATES = (ApplicationState.APPLIED, ApplicationState.OFFERED)
+
+
 class Application(Base):
     __tablename__ = "application"
     __table_args__ = (UniqueConstraint("job_id", "crew_id"),)

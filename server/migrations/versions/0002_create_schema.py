@@ -437,6 +437,13 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "filled_positions BETWEEN 0 AND positions", name=op.f("ck_job_filled_positions_range")
+        ),
+        sa.CheckConstraint("rate_minor > 0", name=op.f("ck_job_positive_rate")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_job_date_order")),
         sa.ForeignKeyConstraint(["employer_id"], ["user_account.id"], name=op.f("fk_job_employer_id")),
         sa.ForeignKeyConstraint(["location_id"], ["location.id"], name=op.f("fk_job_location_id")),
         sa.ForeignKeyConstraint(

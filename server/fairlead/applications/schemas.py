@@ -1,0 +1,5 @@
+from fairlead.core.schemas import ApiModel, LongText
+
+
+class ApplicationInput(ApiModel):
+    note: LongText = ""
