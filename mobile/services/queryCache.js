@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { hashKey } from '@tanstack/react-query';
 
 import { createCappedStorage } from './cappedStorage';
 
+const KEY_PREFIX = 'cache.';
 /** Increment it when a release cannot render the responses that earlier releases stored. */
 const CACHE_VERSION = '1';
 // Android's AsyncStorage holds 6 MB, which the outbox and the drafts share.
@@ -30,7 +32,7 @@ function serializeQuery({ state, ...query }) {
  * @returns {{restored: Promise<void>, stop: () => void}}
  */
 export function persistQueries({ queryClient, userId, onStorageError }) {
-  const prefix = `cache.${userId}`;
+  const prefix = `${KEY_PREFIX}${userId}`;
   const persister = createQueryPersister({
     prefix,
     buster: CACHE_VERSION,
@@ -59,4 +61,9 @@ export function persistQueries({ queryClient, userId, onStorageError }) {
   });
 
   return { restored: restoreQueries(), stop };
+}
+
+export async function removeStoredQueries() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
 }
