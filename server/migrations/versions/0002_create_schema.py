@@ -469,6 +469,23 @@ def upgrade() -> None:
         op.f("ix_organization_manager_user_id"), "organization_manager", ["user_id"], unique=False
     )
     op.create_table(
+        "site",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("rules", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organization.id"], name=op.f("fk_site_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["user_account.id"], name=op.f("fk_site_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site")),
+    )
+    op.create_index(op.f("ix_site_owner_id"), "site", ["owner_id"], unique=False)
+    op.create_table(
         "application",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
@@ -620,6 +637,75 @@ def upgrade() -> None:
         ["job_id", "crew_id"],
         unique=True,
         postgresql_where=sa.text("state IN ('proposed', 'countered')"),
+    )
+    op.create_table(
+        "site_operator",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_site_operator_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_site_operator_user_id")),
+        sa.PrimaryKeyConstraint("site_id", "user_id", name=op.f("pk_site_operator")),
+    )
+    op.create_index(op.f("ix_site_operator_user_id"), "site_operator", ["user_id"], unique=False)
+    op.create_table(
+        "visitor",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("company", sa.Text(), nullable=False),
+        sa.Column("service", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("last_role", sa.Text(), nullable=True),
+        sa.Column("sort_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_visitor_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_visitor_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visitor")),
+        sa.UniqueConstraint("user_id", "site_id", name=op.f("uq_visitor_user_id_site_id")),
+    )
+    op.create_index(
+        op.f("ix_visitor_search_text"),
+        "visitor",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_visitor_site_id_sort_name_id"), "visitor", ["site_id", "sort_name", "id"], unique=False
+    )
+    op.create_table(
+        "check_in",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_name", sa.Text(), nullable=False),
+        sa.Column("company", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("rules", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("rules_acknowledged", sa.Boolean(), nullable=False),
+        sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "rules_acknowledged OR cardinality(rules) = 0", name=op.f("ck_check_in_rules_acknowledged")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_check_in_site_id")),
+        sa.ForeignKeyConstraint(["visitor_id"], ["visitor.id"], name=op.f("fk_check_in_visitor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in")),
+    )
+    op.create_index(
+        op.f("ix_check_in_site_id_in_at_id"), "check_in", ["site_id", "in_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_check_in_open",
+        "check_in",
+        ["site_id", "visitor_id"],
+        unique=True,
+        postgresql_where=sa.text("out_at IS NULL"),
     )
     op.create_table(
         "contract_event",
@@ -868,6 +954,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("contract_id", "version", name=op.f("uq_offer_contract_id_version")),
     )
     op.create_table(
+        "visitor_document",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("expiry", sa.Date(), nullable=True),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["visitor_id"], ["visitor.id"], name=op.f("fk_visitor_document_visitor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visitor_document")),
+    )
+    op.create_index(op.f("ix_visitor_document_visitor_id"), "visitor_document", ["visitor_id"], unique=False)
+    op.create_table(
         "dispute_statement",
         sa.Column("contract_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -913,6 +1010,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("message")
     op.drop_table("dispute_statement")
+    op.drop_index(op.f("ix_visitor_document_visitor_id"), table_name="visitor_document")
+    op.drop_table("visitor_document")
     op.drop_table("offer")
     op.drop_index(
         "uq_escrow_transaction_settlement",
@@ -946,6 +1045,19 @@ def downgrade() -> None:
     op.drop_table("conversation")
     op.drop_index(op.f("ix_contract_event_contract_id"), table_name="contract_event")
     op.drop_table("contract_event")
+    op.drop_index("uq_check_in_open", table_name="check_in", postgresql_where=sa.text("out_at IS NULL"))
+    op.drop_index(op.f("ix_check_in_site_id_in_at_id"), table_name="check_in")
+    op.drop_table("check_in")
+    op.drop_index(op.f("ix_visitor_site_id_sort_name_id"), table_name="visitor")
+    op.drop_index(
+        op.f("ix_visitor_search_text"),
+        table_name="visitor",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("visitor")
+    op.drop_index(op.f("ix_site_operator_user_id"), table_name="site_operator")
+    op.drop_table("site_operator")
     op.drop_index(
         "uq_contract_open_offer",
         table_name="contract",
@@ -961,6 +1073,8 @@ def downgrade() -> None:
     op.drop_table("contract")
     op.drop_index(op.f("ix_application_crew_id"), table_name="application")
     op.drop_table("application")
+    op.drop_index(op.f("ix_site_owner_id"), table_name="site")
+    op.drop_table("site")
     op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
     op.drop_table("organization_manager")
     op.drop_index(op.f("ix_job_organization_id"), table_name="job")
