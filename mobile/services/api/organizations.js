@@ -1,14 +1,16 @@
 import { apiClient } from './client';
 
 /** @returns {Promise<import('./schema').PageOrganizationSummary>} */
-export function fetchManagedOrganizations({ limit }) {
-  return apiClient.get('/me/organizations', { params: { limit } });
+export async function fetchManagedOrganizations({ limit }) {
+  const response = await apiClient.get('/me/organizations', { params: { limit } });
+  return response.data;
 }
 
 /**
  * @param {import('./schema').OrganizationInput} details
  * @returns {Promise<import('./schema').OrganizationSummary>}
  */
-export function createOrganization(details) {
-  return apiClient.post('/organizations', details);
+export async function createOrganization(details) {
+  const response = await apiClient.post('/organizations', details);
+  return response.data;
 }
