@@ -76,3 +76,14 @@ class PayoutAccount(Base):
     last4: Mapped[str]
     is_iban: Mapped[bool]
     updated_at: Mapped[datetime]
+
+
+class InvariantCheck(Base):
+    """The result of one nightly check of the money invariant."""
+
+    __tablename__ = "invariant_check"
+
+    id: Mapped[PrimaryKey]
+    checked_at: Mapped[datetime]
+    contract_count: Mapped[int]
+    violating_contract_ids: Mapped[list[str]]

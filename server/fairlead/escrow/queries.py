@@ -61,7 +61,7 @@ async def load_transaction_summaries(
         select(EscrowTransaction, Contract.employer_id, is_awaiting_bank_details())
         .join(Contract)
         .where(Contract.id.in_(set(contract_ids)))
-        .order_by(EscrowTransaction.created_at, EscrowTransaction.id)
+        .order_by(EscrowTransaction.id)
     )
     summaries = defaultdict(list)
     for transaction, employer_id, awaits_bank_details in rows:

@@ -2,9 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from fairlead.auth.schemas import OneTimeCode
 from fairlead.core.money import Currency
 from fairlead.core.schemas import ApiModel
 from fairlead.escrow.models import TransactionKind
+from fairlead.providers.bank_details import BankDetails
 from fairlead.providers.escrow import FailureReason, TransferInstructions, TransferState
 
 
@@ -33,3 +35,14 @@ class TransactionSummary(ApiModel):
     expires_at: datetime | None
     resolved_at: datetime | None
     retry_at: datetime | None
+
+
+class PayoutAccountInput(BankDetails):
+    # A fresh sign-in code, required to replace an account.
+    code: OneTimeCode | None = None
+
+
+class PayoutAccountSummary(ApiModel):
+    last4: str
+    is_iban: bool
+    updated_at: datetime

@@ -78,3 +78,6 @@ class EscrowProvider(Protocol):
 
     async def create_payout_account(self, details: BankDetails) -> PayoutAccountResult:
         """Store `details`, or raise an InvalidInputError that names the invalid field."""
+
+    async def delete_payout_account(self, provider_ref: str) -> None:
+        """Erase the stored details. Transfers that already use them are unaffected."""

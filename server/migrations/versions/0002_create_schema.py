@@ -10,6 +10,14 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "invariant_check",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contract_count", sa.Integer(), nullable=False),
+        sa.Column("violating_contract_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invariant_check")),
+    )
+    op.create_table(
         "location",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -954,6 +962,40 @@ def upgrade() -> None:
         sa.UniqueConstraint("contract_id", "version", name=op.f("uq_offer_contract_id_version")),
     )
     op.create_table(
+        "review",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("author_id <> subject_id", name=op.f("ck_review_distinct_users")),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_review_stars_range")),
+        sa.ForeignKeyConstraint(["author_id"], ["user_account.id"], name=op.f("fk_review_author_id")),
+        sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_review_contract_id")),
+        sa.ForeignKeyConstraint(["subject_id"], ["user_account.id"], name=op.f("fk_review_subject_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review")),
+        sa.UniqueConstraint("contract_id", "author_id", name=op.f("uq_review_contract_id_author_id")),
+    )
+    op.create_index(op.f("ix_review_author_id"), "review", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_review_subject_id_created_at_id"), "review", ["subject_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "shown_review_prompt",
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["contract.id"], name=op.f("fk_shown_review_prompt_contract_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_shown_review_prompt_user_id")
+        ),
+        sa.PrimaryKeyConstraint("contract_id", "user_id", name=op.f("pk_shown_review_prompt")),
+    )
+    op.create_table(
         "visitor_document",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("visitor_id", sa.Uuid(), nullable=False),
@@ -1012,6 +1054,10 @@ def downgrade() -> None:
     op.drop_table("dispute_statement")
     op.drop_index(op.f("ix_visitor_document_visitor_id"), table_name="visitor_document")
     op.drop_table("visitor_document")
+    op.drop_table("shown_review_prompt")
+    op.drop_index(op.f("ix_review_subject_id_created_at_id"), table_name="review")
+    op.drop_index(op.f("ix_review_author_id"), table_name="review")
+    op.drop_table("review")
     op.drop_table("offer")
     op.drop_index(
         "uq_escrow_transaction_settlement",
@@ -1123,3 +1169,4 @@ def downgrade() -> None:
     op.drop_table("user_account")
     op.drop_table("sign_in_code")
     op.drop_table("location")
+    op.drop_table("invariant_check")

@@ -95,6 +95,9 @@ class FakeEscrowProvider:
     async def create_payout_account(self, details: BankDetails) -> PayoutAccountResult:
         return PayoutAccountResult(f"fake_{uuid4().hex}", validate_bank_details(details).last4)
 
+    async def delete_payout_account(self, provider_ref: str) -> None:
+        """The fake stores no bank details."""
+
     def _has_balance_for(self, settlement: FakeTransfer) -> bool:
         is_settled = any(
             transfer.hold_ref == settlement.hold_ref
