@@ -1,7 +1,9 @@
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fairlead.core.database import Base, UserReference
@@ -18,6 +20,8 @@ class Profile(Base):
     roles: Mapped[list[str]]
     license_tags: Mapped[list[str]] = mapped_column(default=list)
     experience_years: Mapped[int | None]
+    # Self-declared; each entry is an EarlierVessel.
+    earlier_vessels: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list, server_default="[]")
     time_zone: Mapped[str]
     home_location_id: Mapped[int] = mapped_column(ForeignKey("location.id"))
     current_location_id: Mapped[int | None] = mapped_column(ForeignKey("location.id"))
@@ -44,6 +48,18 @@ class Profile(Base):
     @property
     def rating_avg(self) -> float | None:
         return self.rating_tenths / 10 if self.rating_count else None
+
+    @property
+    def missing_fields(self) -> list[str]:
+        """The API names of the fields that a complete profile has and this one lacks."""
+        is_set_by_field = {
+            "photoUrl": self.photo_id is not None,
+            "headline": bool(self.headline),
+            "roles": bool(self.roles),
+            "experienceYears": self.experience_years is not None,
+            "bio": bool(self.bio),
+        }
+        return [field for field, is_set in is_set_by_field.items() if not is_set]
 
 
 class Presence(Base):

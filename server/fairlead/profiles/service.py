@@ -5,11 +5,11 @@ from fairlead.auth.models import Mode, User
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationSummary
 from fairlead.catalog.service import resolve_location
-from fairlead.core.text import normalize_text
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.schemas import build_photo_url
 from fairlead.profiles.models import Profile
-from fairlead.profiles.schemas import CurrentUser, OnboardingRequest, OwnProfile
+from fairlead.profiles.schemas import CurrentUser, EarlierVessel, OnboardingRequest, OwnProfile
+from fairlead.profiles.search_columns import refresh_search_columns
 
 
 async def load_location_summary(uow: UnitOfWork, location_id: int) -> LocationSummary:
@@ -26,6 +26,8 @@ async def build_own_profile(uow: UnitOfWork, profile: Profile) -> OwnProfile:
         roles=profile.roles,
         license_tags=profile.license_tags,
         experience_years=profile.experience_years,
+        earlier_vessels=[EarlierVessel(**vessel) for vessel in profile.earlier_vessels],
+        missing_fields=profile.missing_fields,
         home_port=await load_location_summary(uow, profile.home_location_id),
         current_port=await load_location_summary(uow, current_location_id) if current_location_id else None,
         verified=profile.verified,
@@ -62,16 +64,16 @@ async def complete_onboarding(uow: UnitOfWork, *, user_id: UUID, request: Onboar
             uow, user, name=request.name, mode=request.mode, referral_code=request.referral_code
         )
         home_location = await resolve_location(uow, request.home_port)
-        uow.session.add(
-            Profile(
-                user_id=user_id,
-                name=request.name,
-                roles=[request.role],
-                time_zone=request.time_zone,
-                home_location_id=home_location.id,
-                search_text=normalize_text(request.name),
-            )
+        profile = Profile(
+            user_id=user_id,
+            name=request.name,
+            roles=[request.role],
+            time_zone=request.time_zone,
+            home_location_id=home_location.id,
+            search_text="",
         )
+        uow.session.add(profile)
+        await refresh_search_columns(uow, profile)
     return await get_current_user(uow, user_id)
 
 

@@ -1,4 +1,4 @@
-"""Writes the Profile columns whose values the rewards and reviews features compute."""
+"""Writes the Profile columns whose values the credentials, rewards and reviews features compute."""
 
 from datetime import date
 from uuid import UUID
@@ -12,6 +12,10 @@ async def lock_profile(uow: UnitOfWork, user_id: UUID) -> Profile:
     return await uow.session.get_one(
         Profile, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+def set_verified(profile: Profile, *, verified: bool) -> None:
+    profile.verified = verified
 
 
 def set_xp(profile: Profile, *, xp: int, level: int) -> None:

@@ -267,11 +267,26 @@ def upgrade() -> None:
         sa.Column("reviewer_note", sa.Text(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("replaces_id", sa.Uuid(), nullable=True),
+        sa.Column("pinned", sa.Boolean(), nullable=False),
+        sa.Column("expiry_notice_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["file_id"], ["stored_file.id"], name=op.f("fk_credential_file_id")),
+        sa.ForeignKeyConstraint(
+            ["replaces_id"], ["credential.id"], name=op.f("fk_credential_replaces_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_credential_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_credential")),
+        sa.UniqueConstraint("replaces_id", name=op.f("uq_credential_replaces_id")),
     )
     op.create_index(op.f("ix_credential_file_id"), "credential", ["file_id"], unique=False)
+    op.create_index(op.f("ix_credential_state_expiry"), "credential", ["state", "expiry"], unique=False)
+    op.create_index(
+        op.f("ix_credential_state_submitted_at_id"),
+        "credential",
+        ["state", "submitted_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_credential_user_id"), "credential", ["user_id"], unique=False)
     op.create_table(
         "organization",
@@ -332,6 +347,9 @@ def upgrade() -> None:
         sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("license_tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("experience_years", sa.Integer(), nullable=True),
+        sa.Column(
+            "earlier_vessels", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("home_location_id", sa.Integer(), nullable=False),
         sa.Column("current_location_id", sa.Integer(), nullable=True),
@@ -1138,6 +1156,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_organization_owner_id"), table_name="organization")
     op.drop_table("organization")
     op.drop_index(op.f("ix_credential_user_id"), table_name="credential")
+    op.drop_index(op.f("ix_credential_state_submitted_at_id"), table_name="credential")
+    op.drop_index(op.f("ix_credential_state_expiry"), table_name="credential")
     op.drop_index(op.f("ix_credential_file_id"), table_name="credential")
     op.drop_table("credential")
     op.drop_index(op.f("ix_xp_event_user_id_created_at_id"), table_name="xp_event")

@@ -1,0 +1,148 @@
+"""The requirement checklist of a person for a job."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from fairlead.catalog.entries import expand_licenses
+from fairlead.contracts.models import Contract
+from fairlead.core.clock import get_local_date
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.credentials.models import Credential, CredentialState
+from fairlead.credentials.queries import load_hidden_codes
+from fairlead.credentials.schemas import (
+    Checklist,
+    ExperienceRequirement,
+    LicenseRequirement,
+    RequirementState,
+)
+from fairlead.jobs.models import Job
+from fairlead.profiles.availability import list_bookings
+from fairlead.profiles.models import Profile
+
+MET_SCORE = 5
+STATE_SCORES = {
+    RequirementState.VERIFIED: MET_SCORE,
+    RequirementState.PENDING: 4,
+    RequirementState.EXPIRES_BEFORE_END: 3,
+    RequirementState.SELF_DECLARED: 2,
+    RequirementState.MISSING: 0,
+}
+# Above the highest sum of requirement scores, so that booked people sort after all others.
+NO_CONFLICT_SCORE = 1000
+
+
+@dataclass(frozen=True)
+class Candidate:
+    profile: Profile
+    credentials: list[Credential]
+    bookings: list[Contract]
+    hidden_codes: frozenset[str]
+    today: date
+
+
+def check_license(code: str, candidate: Candidate, last_day: date) -> LicenseRequirement:
+    """Return the best state that any of the candidate's licenses gives the requirement `code`."""
+    credentials = [entry for entry in candidate.credentials if code in expand_licenses([entry.type])]
+    approved = max(
+        (entry for entry in credentials if entry.is_verified_on(candidate.today)),
+        key=lambda entry: entry.expiry or date.max,
+        default=None,
+    )
+    pending = next((entry for entry in credentials if entry.state == CredentialState.PENDING), None)
+    tag = next((tag for tag in candidate.profile.license_tags if code in expand_licenses([tag])), None)
+
+    if approved and approved.covers_date(last_day):
+        return LicenseRequirement(
+            code=code, state=RequirementState.VERIFIED, held_code=approved.type, expiry=approved.expiry
+        )
+    if pending and (approved is None or pending.covers_date(last_day)):
+        return LicenseRequirement(code=code, state=RequirementState.PENDING, held_code=pending.type)
+    if approved:
+        return LicenseRequirement(
+            code=code,
+            state=RequirementState.EXPIRES_BEFORE_END,
+            held_code=approved.type,
+            expiry=approved.expiry,
+        )
+    if tag:
+        return LicenseRequirement(code=code, state=RequirementState.SELF_DECLARED, held_code=tag)
+    return LicenseRequirement(code=code, state=RequirementState.MISSING)
+
+
+def check_experience(profile: Profile, job: Job) -> ExperienceRequirement | None:
+    if not job.min_experience:
+        return None
+    return ExperienceRequirement(
+        required_years=job.min_experience,
+        actual_years=profile.experience_years,
+        met=(profile.experience_years or 0) >= job.min_experience,
+    )
+
+
+def build_checklist(candidate: Candidate, job: Job) -> Checklist:
+    # A job with no end date needs each license on its first day, and overlaps every later booking.
+    licenses = [
+        check_license(code, candidate, job.end_date or job.start_date)
+        for code in job.license_tags
+        if code not in candidate.hidden_codes
+    ]
+    has_date_conflict = any(
+        booking.job_id != job.id
+        and booking.end_date >= job.start_date
+        and booking.start_date <= (job.end_date or date.max)
+        for booking in candidate.bookings
+    )
+    experience = check_experience(candidate.profile, job)
+    scores = [STATE_SCORES[requirement.state] for requirement in licenses]
+    if experience:
+        scores.append(MET_SCORE if experience.met else 0)
+    return Checklist(
+        licenses=licenses,
+        experience=experience,
+        has_date_conflict=has_date_conflict,
+        met_count=scores.count(MET_SCORE),
+        total_count=len(scores),
+        score=sum(scores) + (0 if has_date_conflict else NO_CONFLICT_SCORE),
+    )
+
+
+async def load_candidates(uow: UnitOfWork, viewer_id: UUID, user_ids: Collection[UUID]) -> list[Candidate]:
+    credentials = defaultdict(list)
+    for credential in await uow.session.scalars(
+        select(Credential).where(Credential.user_id.in_(user_ids)).order_by(Credential.expiry.desc())
+    ):
+        credentials[credential.user_id].append(credential)
+    bookings = defaultdict(list)
+    for booking in await list_bookings(uow, user_ids):
+        bookings[booking.crew_id].append(booking)
+    hidden_codes = await load_hidden_codes(uow, viewer_id=viewer_id, user_ids=user_ids)
+
+    return [
+        Candidate(
+            profile=profile,
+            credentials=credentials[profile.user_id],
+            bookings=bookings[profile.user_id],
+            hidden_codes=hidden_codes[profile.user_id],
+            today=get_local_date(uow.now, profile.time_zone),
+        )
+        for profile in await uow.session.scalars(select(Profile).where(Profile.user_id.in_(user_ids)))
+    ]
+
+
+async def build_checklists(
+    uow: UnitOfWork, *, viewer_id: UUID, user_ids: Collection[UUID], jobs: Sequence[Job]
+) -> dict[tuple[UUID, UUID], Checklist]:
+    """Return the checklist of each (user id, job id) pair, in four queries.
+
+    A requirement for a credential type that is withheld from `viewer_id` is left out.
+    """
+    return {
+        (candidate.profile.user_id, job.id): build_checklist(candidate, job)
+        for candidate in await load_candidates(uow, viewer_id, user_ids)
+        for job in jobs
+    }
