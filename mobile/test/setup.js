@@ -18,15 +18,24 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 // TanStack Query notifies components from a timer, outside any `act` scope of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
+// FlatList renders further rows from its own timer, which no test can wrap in `act`.
+const LIST_TIMER_WARNING = 'An update to VirtualizedList inside a test was not wrapped in act';
+
 let consoleErrors = [];
-console.error = (...values) => consoleErrors.push(format(...values));
+console.error = (...values) => {
+  const message = format(...values);
+  if (!message.startsWith(LIST_TIMER_WARNING)) consoleErrors.push(message);
+};
 
 beforeEach(async () => {
   endSession();
