@@ -18,6 +18,7 @@ class ApiClient(AsyncClient):
     def __init__(self, app, *, token=None, user_id=None, email=None):
         headers = {"Authorization": f"Bearer {token}"} if token else {}
         super().__init__(transport=ASGITransport(app), base_url="http://localhost/api", headers=headers)
+        self.runtime = app.state.runtime
         self.token = token
         self.id = user_id
         self.email = email

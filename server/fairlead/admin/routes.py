@@ -1,6 +1,8 @@
 from fastapi import APIRouter, Depends
 
+from fairlead.admin.disputes import routes as disputes
 from fairlead.auth.dependencies import require_staff
 
 # This one dependency guards every admin route.
 router = APIRouter(prefix="/admin", tags=["admin"], dependencies=[Depends(require_staff)])
+router.include_router(disputes.router)

@@ -74,3 +74,8 @@ def calculate_employer_cancel_deadline(contract: Contract) -> datetime:
 
 def is_deadline_passed(contract: Contract, now: datetime) -> bool:
     return contract.deadline_at is not None and contract.deadline_at <= now
+
+
+def is_submitted_early(contract: Contract) -> bool:
+    end_date_start = get_day_start(contract.end_date, contract.time_zone)
+    return contract.submitted_at is not None and contract.submitted_at < end_date_start

@@ -6,6 +6,7 @@ from datetime import datetime
 from enum import Enum, auto
 
 from fairlead.contracts.deadlines import calculate_employer_cancel_deadline
+from fairlead.contracts.errors import ActionNotAllowedError
 from fairlead.contracts.models import FUNDED_STATES, OFFER_STATES, Actor, Contract
 from fairlead.contracts.models import ContractAction as Action
 from fairlead.contracts.models import ContractState as State
@@ -84,3 +85,20 @@ def get_allowed_transitions(contract: Contract, actor: Actor, now: datetime) -> 
 def get_awaited_actor(contract: Contract) -> Actor | None:
     awaited_actor = AWAITED_ACTORS.get(contract.state)
     return resolve_actor(contract, awaited_actor) if awaited_actor else None
+
+
+def get_timer_action(contract: Contract, now: datetime) -> Action:
+    """Return the action that a passed `contract.deadline_at` triggers."""
+    (action,) = get_allowed_transitions(contract, Actor.SYSTEM, now)
+    return action
+
+
+def require_transition(contract: Contract, action: Action, actor: Actor, now: datetime) -> State:
+    """Return the state that `action` leads to, or raise if TRANSITIONS does not allow it."""
+    to_state = get_allowed_transitions(contract, actor, now).get(action)
+    if to_state is None:
+        raise ActionNotAllowedError(
+            f"action={action} by actor={actor} is not allowed in state={contract.state} "
+            f"of contract_id={contract.id}"
+        )
+    return to_state

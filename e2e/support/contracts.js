@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { getServerDate, runScheduler } from './api';
+
+// Each factory resolves to the contract as its employer sees it. `overrides` replace fields of the offer.
+
+export function fetchContract(user, contract) {
+  return user.api.get(`/contracts/${contract.id}`);
+}
+
+/** Offers five days at €200, starting in three days. */
+export async function createOffer(employer, crew, overrides = {}) {
+  return employer.api.post('/offers', {
+    clientId: randomUUID(),
+    recipientId: crew.id,
+    title: 'Charter deckhand',
+    timeZone: 'Europe/Paris',
+    startDate: await getServerDate(3),
+    endDate: await getServerDate(7),
+    rateMinor: 20000,
+    rateUnit: 'day',
+    currency: 'EUR',
+    ...overrides,
+  });
+}
+
+export async function createAcceptedContract(employer, crew, overrides) {
+  const contract = await createOffer(employer, crew, overrides);
+  await crew.api.post(`/contracts/${contract.id}/accept`, { version: contract.version });
+  return fetchContract(employer, contract);
+}
+
+export async function createFundedContract(employer, crew, overrides) {
+  const contract = await createAcceptedContract(employer, crew, overrides);
+  await employer.api.post(`/contracts/${contract.id}/fund`);
+  await runScheduler();
+  return fetchContract(employer, contract);
+}
+
+/** The contract starts today, so that the clock does not have to move. */
+export async function createStartedContract(employer, crew, overrides) {
+  const dates = { startDate: await getServerDate(0), endDate: await getServerDate(4) };
+  return createFundedContract(employer, crew, { ...dates, ...overrides });
+}
+
+export async function createSubmittedContract(employer, crew, overrides) {
+  const contract = await createStartedContract(employer, crew, overrides);
+  await crew.api.post(`/contracts/${contract.id}/submit`);
+  return fetchContract(employer, contract);
+}
+
+/** The release has succeeded if `crew` has a payout account, and is pending otherwise. */
+export async function createCompletedContract(employer, crew, overrides) {
+  const contract = await createSubmittedContract(employer, crew, overrides);
+  await employer.api.post(`/contracts/${contract.id}/confirm`);
+  await runScheduler();
+  return fetchContract(employer, contract);
+}
