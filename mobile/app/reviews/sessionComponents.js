@@ -1,1 +1,3 @@
-export default [];
+import ReviewPromptOpener from './ReviewPromptOpener';
+
+export default [ReviewPromptOpener];

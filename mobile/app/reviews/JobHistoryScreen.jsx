@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../components/Header';
+import QueryList from '../../components/QueryList';
+import Screen from '../../components/Screen';
+import CompletedJobRow from './CompletedJobRow';
+import { useJobHistory } from './queries';
+
+export default function JobHistoryScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useJobHistory(route.params.userId);
+
+  return (
+    <Screen background="surface" header={<Header title={t('reviews.history.title')} />}>
+      <QueryList
+        variant="rows"
+        query={query}
+        empty={{ title: t('reviews.history.emptyTitle'), message: t('reviews.history.emptyMessage') }}
+        renderItem={({ item }) => <CompletedJobRow job={item} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { applyServerErrors, FormError, useDiscardGuard, useValidatedForm } from '../../components/form';
+import Header from '../../components/Header';
+import Note from '../../components/Note';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useToast } from '../../context/OverlayContext';
+import { useCurrentUser } from '../auth/queries';
+import BankDetailsFields from './BankDetailsFields';
+import PayoutAccountRow from './PayoutAccountRow';
+import { buildPayoutAccountInput, payoutAccountSchema } from './payoutAccountSchema';
+import { usePayoutAccount, useSavePayoutAccount } from './queries';
+
+export default function PayoutAccountScreen({ navigation }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const user = useCurrentUser();
+  const accountQuery = usePayoutAccount();
+  const saveAccount = useSavePayoutAccount();
+  // The form has no draft, so that bank details are never written to the device.
+  const form = useValidatedForm(payoutAccountSchema, {
+    format: 'iban',
+    holderName: user.profile.name,
+    iban: '',
+    accountNumber: '',
+    bankCode: '',
+  });
+  const { control, formState } = form;
+  const disableGuard = useDiscardGuard(formState.isDirty);
+
+  function handleSaved() {
+    disableGuard();
+    showToast(t('wallet.account.saved'), { tone: 'success' });
+    navigation.goBack();
+  }
+
+  const handleSave = form.handleSubmit(async (values) => {
+    try {
+      await saveAccount.mutateAsync(buildPayoutAccountInput(values));
+      handleSaved();
+    } catch (error) {
+      applyServerErrors(form, error);
+    }
+  });
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      <Button label={t('wallet.account.save')} loading={formState.isSubmitting} onPress={handleSave} />
+    </>
+  );
+
+  return (
+    <Screen
+      scroll
+      background="surface"
+      header={<Header title={t('wallet.account.title')} />}
+      footer={accountQuery.data === undefined ? null : footer}
+    >
+      <QueryView query={accountQuery}>
+        {(account) => (
+          <>
+            {account ? (
+              <Card divided>
+                <PayoutAccountRow account={account} />
+              </Card>
+            ) : null}
+            <View style={styles.introduction}>
+              <Text role="heading" aria-level={2} variant="title">
+                {t(account ? 'wallet.account.replaceTitle' : 'wallet.account.addTitle')}
+              </Text>
+              <Text color="textSecondary">
+                {t(account ? 'wallet.account.replaceMessage' : 'wallet.account.addMessage')}
+              </Text>
+            </View>
+            <BankDetailsFields control={control} />
+            <Note tone="neutral" icon="lock-closed-outline">
+              {t('wallet.account.privacy')}
+            </Note>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 4, marginTop: 4 },
+});

@@ -1,0 +1,21 @@
+import { object, string } from 'yup';
+
+import { shortTextRule } from '../../components/form';
+
+function createRuleForFormat(format) {
+  return shortTextRule.when('format', { is: format, then: (rule) => rule.required() });
+}
+
+/** The server checks the numbers themselves. */
+export const payoutAccountSchema = object({
+  format: string(),
+  holderName: shortTextRule.required(),
+  iban: createRuleForFormat('iban'),
+  accountNumber: createRuleForFormat('accountNumber'),
+  bankCode: createRuleForFormat('accountNumber'),
+});
+
+/** @returns {import('../../services/api/schema').PayoutAccountInput} */
+export function buildPayoutAccountInput({ format, holderName, iban, accountNumber, bankCode }) {
+  return format === 'iban' ? { holderName, iban } : { holderName, accountNumber, bankCode };
+}
