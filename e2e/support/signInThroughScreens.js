@@ -2,7 +2,6 @@ import { readSignInCode } from './api';
 
 /** Signs in from the Welcome screen of a page opened with `openApp(null)`. */
 export async function signInThroughScreens(page, email) {
-  await page.getByRole('button', { name: /with email/i }).click();
   await page.getByRole('textbox', { name: /email/i }).fill(email);
   await page.getByRole('button', { name: /send.*code/i }).click();
   const codeInput = page.getByRole('textbox', { name: /code/i });

@@ -1,9 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { fetchConfig } from '../../services/api/auth';
 import { deleteCurrentSession, fetchCurrentUser, updateMode } from '../../services/api/currentUser';
 import { endSession, useUserId } from '../../stores/session';
 
 export const CURRENT_USER_KEY = ['me'];
+
+/** Fetches the sign-in channels, the legal links and the support address. It needs no session. */
+export function useConfigQuery() {
+  return useQuery({ queryKey: ['config'], queryFn: fetchConfig });
+}
 
 export function useCurrentUserQuery() {
   const userId = useUserId();

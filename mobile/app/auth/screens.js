@@ -1,1 +1,3 @@
-export default {};
+import SignInScreen from './SignInScreen';
+
+export default { SignIn: SignInScreen };

@@ -1,1 +1,3 @@
-export default {};
+import OnboardingScreen from './OnboardingScreen';
+
+export default { Onboarding: OnboardingScreen };

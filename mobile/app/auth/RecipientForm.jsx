@@ -1,0 +1,103 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { lazy, object } from 'yup';
+
+import Button from '../../components/Button';
+import {
+  applyServerErrors,
+  createMessage,
+  emailRule,
+  FormError,
+  PhoneField,
+  phoneRule,
+  TextField,
+  useValidatedForm,
+} from '../../components/form';
+import Note from '../../components/Note';
+import SegmentedControl from '../../components/SegmentedControl';
+import Text from '../../components/Text';
+import { isConnectionError } from '../../services/api/client';
+import { getErrorMessage } from '../../services/errors';
+import { useSessionStore } from '../../stores/session';
+import { useSignInStore } from '../../stores/signIn';
+import { useConfigQuery } from './queries';
+import { useSendCode } from './signInQueries';
+
+const CHANNEL_ICONS = { email: 'mail-outline', phone: 'call-outline' };
+const RECIPIENT_RULES = {
+  email: emailRule.required(createMessage('auth.welcome.emailRequired')),
+  phone: phoneRule.required(createMessage('auth.welcome.phoneRequired')),
+};
+const schema = lazy(({ channel }) => object({ [channel]: RECIPIENT_RULES[channel] }));
+
+export default function RecipientForm() {
+  const { t } = useTranslation();
+  const channels = useConfigQuery().data?.signInChannels ?? ['email'];
+  const endReason = useSessionStore((state) => state.endReason);
+  const previous = useSignInStore();
+  const sendCode = useSendCode();
+  const form = useValidatedForm(schema, {
+    channel: previous.channel,
+    email: '',
+    phone: '',
+    [previous.channel]: previous.recipient,
+  });
+  const { control } = form;
+  const channel = useWatch({ control, name: 'channel' });
+
+  const handleSubmit = form.handleSubmit((values) =>
+    sendCode
+      .mutateAsync({ channel, recipient: values[channel] })
+      .catch((error) => applyServerErrors(form, error, { recipient: channel })),
+  );
+
+  function handleChannelChange(newChannel) {
+    form.clearErrors();
+    form.setValue('channel', newChannel);
+  }
+
+  const inputProps = { control, name: channel, enterKeyHint: 'send', onSubmitEditing: handleSubmit };
+  return (
+    <>
+      {endReason ? (
+        <Note tone="warning" icon="alert-circle">
+          {getErrorMessage({ code: endReason })}
+        </Note>
+      ) : null}
+      {channels.length > 1 || channel === 'phone' ? (
+        <SegmentedControl
+          label={t('auth.welcome.channel')}
+          options={Object.entries(CHANNEL_ICONS).map(([value, icon]) => ({
+            value,
+            icon,
+            label: t(`auth.welcome.channels.${value}`),
+          }))}
+          value={channel}
+          onChange={handleChannelChange}
+        />
+      ) : null}
+      {channel === 'phone' ? (
+        <PhoneField label={t('auth.welcome.phone')} {...inputProps} />
+      ) : (
+        <TextField
+          label={t('auth.welcome.email')}
+          placeholder={t('auth.welcome.emailPlaceholder')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          {...inputProps}
+        />
+      )}
+      <FormError control={control} />
+      <Button
+        label={t(isConnectionError(sendCode.error) ? 'common.retry' : 'auth.welcome.sendCode')}
+        loading={sendCode.isPending}
+        onPress={handleSubmit}
+      />
+      <Text variant="meta" color="textSecondary" align="center">
+        {t('auth.welcome.noPassword')}
+      </Text>
+    </>
+  );
+}

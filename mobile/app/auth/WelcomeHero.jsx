@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Illustration from '../../components/Illustration';
+import Logo from '../../components/Logo';
+import Text from '../../components/Text';
+import { Backdrop, createStyles } from '../../context/ThemeContext';
+
+const ART_ASPECT_RATIO = 390 / 580;
+// The height of the art's yacht and moon as a fraction of its width. Text stays above them.
+const SCENE_HEIGHT_RATIO = 0.7;
+const MIN_FULL_SCENE_WINDOW_HEIGHT = 780;
+
+export default function WelcomeHero() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_SCENE_WINDOW_HEIGHT;
+  const sceneHeight = width * (isCompact ? SCENE_HEIGHT_RATIO / 2 : SCENE_HEIGHT_RATIO);
+
+  return (
+    <Backdrop color="navy">
+      <View style={[styles.hero, { paddingTop: insets.top + 16, paddingBottom: sceneHeight }]}>
+        <Illustration
+          name="welcome"
+          style={[
+            styles.art,
+            { width, height: width / ART_ASPECT_RATIO, bottom: isCompact ? -width * 0.17 : 0 },
+          ]}
+        />
+        <Logo wordmark style={styles.logo} />
+        <Text role="heading" variant={isCompact ? 'titleLarge' : 'display'} maxFontSizeMultiplier={1.3}>
+          {`${t('auth.welcome.headline')}\n`}
+          <Text variant={isCompact ? 'titleLarge' : 'display'} color="accent" maxFontSizeMultiplier={1.3}>
+            {t('auth.welcome.headlineAccent')}
+          </Text>
+        </Text>
+        {isCompact ? null : (
+          <Text variant="bodyLarge" color="textSecondary" style={styles.tagline}>
+            {t('auth.welcome.tagline')}
+          </Text>
+        )}
+      </View>
+    </Backdrop>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  hero: { flexGrow: 1, paddingHorizontal: 24, overflow: 'hidden', backgroundColor: colors.navy },
+  art: { position: 'absolute', left: 0 },
+  logo: { marginBottom: 22, marginLeft: -8 },
+  tagline: { maxWidth: 310, marginTop: 12 },
+}));

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import Chip from '../../components/Chip';
+import { CatalogSheet, ChoiceField } from '../../components/form';
+import { useCatalog } from '../catalog/queries';
+
+const COMMON_ROLE_CODES = ['deckhand', 'steward', 'chef', 'engineer', 'captain'];
+
+/** @param {{control: import('react-hook-form').Control, name: string, label: string}} props */
+export default function PrimaryRoleField({ control, name, label }) {
+  const { t } = useTranslation();
+  const { getRoleLabel } = useCatalog();
+  const { field } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const codes = [...new Set([...COMMON_ROLE_CODES, field.value])].filter(Boolean);
+
+  return (
+    <ChoiceField
+      control={control}
+      name={name}
+      label={label}
+      options={codes.map((code) => ({ value: code, label: getRoleLabel(code) }))}
+    >
+      <Chip dropdown label={t('onboarding.moreRoles')} onPress={() => setIsOpen(true)} />
+      <CatalogSheet
+        kind="roles"
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </ChoiceField>
+  );
+}
