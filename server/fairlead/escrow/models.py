@@ -39,7 +39,7 @@ class EscrowTransaction(Base):
         build_unique_index("hold", "kind = 'hold'"),
         build_unique_index("settlement", "kind IN ('release', 'refund')"),
         build_unique_index("fee", "kind = 'fee'"),
-        Index("ix_escrow_transaction_pending", "id", postgresql_where=text("state = 'pending'")),
+        Index(None, "state", "id"),
         Index(None, "retry_at", postgresql_where=text("retry_at IS NOT NULL")),
         CheckConstraint("amount_minor >= 0", name="amount_not_negative"),
     )

@@ -10,6 +10,61 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "bank_account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_details", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_account")),
+    )
+    op.create_table(
+        "bank_hold",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "succeeded", "failed", name="transferstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "expired",
+                "wrong_amount",
+                "insufficient_balance",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_hold")),
+        sa.UniqueConstraint("reference", name=op.f("uq_bank_hold_reference")),
+    )
+    op.create_index(
+        op.f("ix_bank_hold_state_created_at_id"), "bank_hold", ["state", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "invariant_check",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
@@ -127,6 +182,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_celebration")),
     )
     op.create_index(op.f("ix_celebration_user_id"), "celebration", ["user_id"], unique=False)
+    op.create_table(
+        "incoming_transfer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("bank_transaction_id", sa.Text(), nullable=False),
+        sa.Column("hold_id", sa.Uuid(), nullable=True),
+        sa.Column("funds_hold", sa.Boolean(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_sender", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["hold_id"], ["bank_hold.id"], name=op.f("fk_incoming_transfer_hold_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incoming_transfer")),
+        sa.UniqueConstraint("bank_transaction_id", name=op.f("uq_incoming_transfer_bank_transaction_id")),
+    )
+    op.create_index(op.f("ix_incoming_transfer_hold_id"), "incoming_transfer", ["hold_id"], unique=False)
+    op.create_index(
+        "uq_incoming_transfer_funding",
+        "incoming_transfer",
+        ["hold_id"],
+        unique=True,
+        postgresql_where=sa.text("funds_hold"),
+    )
     op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -325,6 +420,70 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
     )
     op.create_index(op.f("ix_organization_owner_id"), "organization", ["owner_id"], unique=False)
+    op.create_table(
+        "outgoing_transfer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("incoming_transfer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("payout", "refund", "return", name="outgoingpurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "exported", "paid", "failed", name="outgoingstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "USD",
+                "GBP",
+                "AUD",
+                "NZD",
+                "CAD",
+                "CHF",
+                "AED",
+                "ZAR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_recipient", sa.LargeBinary(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("export_id", sa.Uuid(), nullable=True),
+        sa.Column("failure_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("exported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["incoming_transfer_id"],
+            ["incoming_transfer.id"],
+            name=op.f("fk_outgoing_transfer_incoming_transfer_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_transfer")),
+    )
+    op.create_index(op.f("ix_outgoing_transfer_export_id"), "outgoing_transfer", ["export_id"], unique=False)
+    op.create_index(
+        op.f("ix_outgoing_transfer_state_created_at_id"),
+        "outgoing_transfer",
+        ["state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_outgoing_transfer_active",
+        "outgoing_transfer",
+        ["incoming_transfer_id"],
+        unique=True,
+        postgresql_where=sa.text("state <> 'failed'"),
+    )
     op.create_table(
         "post",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -902,18 +1061,14 @@ def upgrade() -> None:
         op.f("ix_escrow_transaction_contract_id"), "escrow_transaction", ["contract_id"], unique=False
     )
     op.create_index(
-        "ix_escrow_transaction_pending",
-        "escrow_transaction",
-        ["id"],
-        unique=False,
-        postgresql_where=sa.text("state = 'pending'"),
-    )
-    op.create_index(
         op.f("ix_escrow_transaction_retry_at"),
         "escrow_transaction",
         ["retry_at"],
         unique=False,
         postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_escrow_transaction_state_id"), "escrow_transaction", ["state", "id"], unique=False
     )
     op.create_index(
         "uq_escrow_transaction_fee",
@@ -1092,15 +1247,11 @@ def downgrade() -> None:
         table_name="escrow_transaction",
         postgresql_where=sa.text("kind = 'fee' AND state <> 'failed'"),
     )
+    op.drop_index(op.f("ix_escrow_transaction_state_id"), table_name="escrow_transaction")
     op.drop_index(
         op.f("ix_escrow_transaction_retry_at"),
         table_name="escrow_transaction",
         postgresql_where=sa.text("retry_at IS NOT NULL"),
-    )
-    op.drop_index(
-        "ix_escrow_transaction_pending",
-        table_name="escrow_transaction",
-        postgresql_where=sa.text("state = 'pending'"),
     )
     op.drop_index(op.f("ix_escrow_transaction_contract_id"), table_name="escrow_transaction")
     op.drop_table("escrow_transaction")
@@ -1153,6 +1304,14 @@ def downgrade() -> None:
     op.drop_table("profile")
     op.drop_index(op.f("ix_post_photo_id"), table_name="post")
     op.drop_table("post")
+    op.drop_index(
+        "uq_outgoing_transfer_active",
+        table_name="outgoing_transfer",
+        postgresql_where=sa.text("state <> 'failed'"),
+    )
+    op.drop_index(op.f("ix_outgoing_transfer_state_created_at_id"), table_name="outgoing_transfer")
+    op.drop_index(op.f("ix_outgoing_transfer_export_id"), table_name="outgoing_transfer")
+    op.drop_table("outgoing_transfer")
     op.drop_index(op.f("ix_organization_owner_id"), table_name="organization")
     op.drop_table("organization")
     op.drop_index(op.f("ix_credential_user_id"), table_name="credential")
@@ -1170,6 +1329,11 @@ def downgrade() -> None:
     op.drop_table("payout_account")
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
     op.drop_table("notification")
+    op.drop_index(
+        "uq_incoming_transfer_funding", table_name="incoming_transfer", postgresql_where=sa.text("funds_hold")
+    )
+    op.drop_index(op.f("ix_incoming_transfer_hold_id"), table_name="incoming_transfer")
+    op.drop_table("incoming_transfer")
     op.drop_index(op.f("ix_celebration_user_id"), table_name="celebration")
     op.drop_table("celebration")
     op.drop_index(op.f("ix_block_blocked_id"), table_name="block")
@@ -1190,3 +1354,6 @@ def downgrade() -> None:
     op.drop_table("sign_in_code")
     op.drop_table("location")
     op.drop_table("invariant_check")
+    op.drop_index(op.f("ix_bank_hold_state_created_at_id"), table_name="bank_hold")
+    op.drop_table("bank_hold")
+    op.drop_table("bank_account")

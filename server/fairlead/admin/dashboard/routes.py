@@ -1,0 +1,12 @@
+from fastapi import APIRouter
+
+from fairlead.admin.dashboard import service
+from fairlead.admin.dashboard.schemas import Dashboard
+from fairlead.core.dependencies import UnitOfWorkDep
+
+router = APIRouter()
+
+
+@router.get("/dashboard")
+async def get_dashboard(uow: UnitOfWorkDep) -> Dashboard:
+    return await service.get_dashboard(uow)

@@ -1,0 +1,101 @@
+from collections import Counter
+from collections.abc import Sequence
+from datetime import date
+from typing import Any
+
+from sqlalchemy import Date, Label, Row, cast, func, select
+
+from fairlead.admin.dashboard.schemas import (
+    CurrencyLedger,
+    Dashboard,
+    InvariantResult,
+    MarketplaceCounts,
+    MonthlyRevenue,
+    MonthlySignUps,
+)
+from fairlead.auth.models import User
+from fairlead.contracts.models import Contract, ContractState
+from fairlead.core.money import Currency
+from fairlead.core.months import list_recent_months
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.escrow.invariant import UNSETTLED_STATES, sum_balance, sum_succeeded_amounts
+from fairlead.escrow.models import EscrowTransaction, InvariantCheck, TransactionKind
+from fairlead.jobs.models import Job, JobState
+from fairlead.profiles.models import Profile
+from fairlead.providers.escrow import TransferState
+
+CHART_MONTH_COUNT = 12
+
+
+def truncate_to_month(timestamp_column: Any) -> Label[date]:
+    return cast(func.date_trunc("month", func.timezone("UTC", timestamp_column)), Date).label("month")
+
+
+async def count_marketplace(uow: UnitOfWork) -> MarketplaceCounts:
+    conditions = {
+        "user_count": User.terms_accepted_at.is_not(None) & User.deleted_at.is_(None),
+        "verified_user_count": Profile.verified.is_(True),
+        "open_job_count": (Job.state == JobState.OPEN) & (Job.ends_at.is_(None) | (Job.ends_at > uow.now)),
+        "published_job_count": Job.published_at.is_not(None),
+        "active_contract_count": Contract.state.in_(UNSETTLED_STATES),
+        "completed_contract_count": Contract.state == ContractState.COMPLETED,
+    }
+    counts = [select(func.count()).where(condition).label(name) for name, condition in conditions.items()]
+    return MarketplaceCounts.model_validate((await uow.session.execute(select(*counts))).one())
+
+
+async def list_sign_ups(uow: UnitOfWork, months: Sequence[date]) -> list[MonthlySignUps]:
+    rows = await uow.session.execute(
+        select(truncate_to_month(User.terms_accepted_at), func.count().label("user_count")).group_by("month")
+    )
+    user_counts = {row.month: row.user_count for row in rows}
+    return [MonthlySignUps(month=month, user_count=user_counts.get(month, 0)) for month in months]
+
+
+def build_ledger(
+    currency: Currency, month_rows: Sequence[Row[*tuple[Any, ...]]], months: Sequence[date]
+) -> CurrencyLedger:
+    revenue_by_month = {row.month: MonthlyRevenue.model_validate(row) for row in month_rows}
+    return CurrencyLedger(
+        currency=currency,
+        funded_minor=sum(row.funded_minor for row in month_rows),
+        balance_minor=sum(row.balance_minor for row in month_rows),
+        released_minor=sum(row.released_minor for row in month_rows),
+        fee_minor=sum(row.fee_minor for row in month_rows),
+        refunded_minor=sum(row.refunded_minor for row in month_rows),
+        months=[revenue_by_month.get(month, MonthlyRevenue(month=month)) for month in months],
+    )
+
+
+async def list_ledgers(uow: UnitOfWork, months: Sequence[date]) -> list[CurrencyLedger]:
+    """Return one ledger per currency, the one with the most active months first."""
+    result = await uow.session.execute(
+        select(
+            EscrowTransaction.currency,
+            truncate_to_month(EscrowTransaction.resolved_at),
+            sum_balance().label("balance_minor"),
+            sum_succeeded_amounts(TransactionKind.HOLD).label("funded_minor"),
+            sum_succeeded_amounts(TransactionKind.RELEASE).label("released_minor"),
+            sum_succeeded_amounts(TransactionKind.FEE).label("fee_minor"),
+            sum_succeeded_amounts(TransactionKind.REFUND).label("refunded_minor"),
+        )
+        .where(EscrowTransaction.state == TransferState.SUCCEEDED)
+        .group_by(EscrowTransaction.currency, "month")
+        .order_by(EscrowTransaction.currency)
+    )
+    rows = result.all()
+    return [
+        build_ledger(currency, [row for row in rows if row.currency is currency], months)
+        for currency, _ in Counter(row.currency for row in rows).most_common()
+    ]
+
+
+async def get_dashboard(uow: UnitOfWork) -> Dashboard:
+    months = list_recent_months(uow.now.date(), CHART_MONTH_COUNT)
+    check = await uow.session.scalar(select(InvariantCheck).order_by(InvariantCheck.id.desc()).limit(1))
+    return Dashboard(
+        counts=await count_marketplace(uow),
+        sign_ups=await list_sign_ups(uow, months),
+        ledgers=await list_ledgers(uow, months),
+        invariant_check=InvariantResult.model_validate(check) if check else None,
+    )

@@ -1,0 +1,116 @@
+"""Staff actions on bank transfers. Each is audited, and updates the ledger after the commit."""
+
+from uuid import UUID
+
+from fairlead.admin.payments.schemas import ExportFile
+from fairlead.audit.service import record_audit_entry
+from fairlead.banking import incoming, outgoing
+from fairlead.banking.models import OutgoingTransfer
+from fairlead.banking.schemas import IncomingTransferInput
+from fairlead.contracts.models import Contract
+from fairlead.contracts.payments import process_after_commit
+from fairlead.core.errors import ForbiddenError
+from fairlead.core.money import format_money
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.escrow.models import EscrowTransaction, TransactionKind
+from fairlead.providers.bank_details import BankDetails
+
+
+class OwnPaymentError(ForbiddenError):
+    code = "own_payment"
+
+
+async def finish_action(uow: UnitOfWork, *, staff_id: UUID, action: str, target_id: UUID, note: str) -> None:
+    """Audit `action` and reconcile the ledger row `target_id`, if there is one.
+
+    Raise, which rolls the action back, when `staff_id` is a party to that row's contract.
+    """
+    subject_id = None
+    if transaction := await uow.session.get(EscrowTransaction, target_id):
+        contract = await uow.session.get_one(Contract, transaction.contract_id)
+        if staff_id in contract.party_ids:
+            raise OwnPaymentError(f"staff_id={staff_id} is a party to contract_id={contract.id}")
+        subject_id = contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id
+        process_after_commit(uow, transaction)
+    record_audit_entry(
+        uow, staff_id=staff_id, action=action, target_id=target_id, subject_id=subject_id, note=note
+    )
+
+
+def describe_transfer(transfer: OutgoingTransfer) -> str:
+    return f"{format_money(transfer.amount_minor, transfer.currency)} {transfer.purpose} {transfer.reference}"
+
+
+async def record_incoming_transfer(
+    uow: UnitOfWork, *, staff_id: UUID, details: IncomingTransferInput
+) -> None:
+    credit = await incoming.record_incoming_transfer(uow, details)
+    await finish_action(
+        uow,
+        staff_id=staff_id,
+        action="transfer.confirm" if credit.funds_hold else "transfer.return",
+        target_id=credit.hold_id or credit.id,
+        note=f"{format_money(credit.amount_minor, credit.currency)} credit {credit.bank_transaction_id}",
+    )
+
+
+async def mark_transfer_paid(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID) -> None:
+    transfer = await outgoing.mark_transfer_paid(uow, transfer_id)
+    await finish_action(
+        uow,
+        staff_id=staff_id,
+        action="transfer.mark_paid",
+        target_id=transfer_id,
+        note=describe_transfer(transfer),
+    )
+
+
+async def mark_transfer_failed(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, note: str) -> None:
+    transfer = await outgoing.mark_transfer_failed(uow, transfer_id, note)
+    audit_note = f"{describe_transfer(transfer)}: {note}"
+    await finish_action(
+        uow, staff_id=staff_id, action="transfer.mark_failed", target_id=transfer_id, note=audit_note
+    )
+
+
+async def correct_recipient(
+    uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, details: BankDetails
+) -> None:
+    transfer = await outgoing.correct_recipient(uow, transfer_id, details)
+    note = f"{describe_transfer(transfer)} to {details.holder_name}"
+    await finish_action(
+        uow, staff_id=staff_id, action="transfer.correct_account", target_id=transfer_id, note=note
+    )
+
+
+async def build_export_file(uow: UnitOfWork, export_id: UUID) -> ExportFile:
+    csv = await outgoing.build_export_csv(uow, export_id)
+    return ExportFile(file_name=f"fairlead-transfers-{export_id.hex[-8:]}.csv", csv=csv)
+
+
+async def export_transfers(uow: UnitOfWork, *, staff_id: UUID, transfer_ids: list[UUID]) -> ExportFile:
+    export_id = await outgoing.export_transfers(uow, transfer_ids)
+    file = await build_export_file(uow, export_id)
+    record_audit_entry(
+        uow,
+        staff_id=staff_id,
+        action="transfer.export",
+        target_id=export_id,
+        subject_id=None,
+        note=file.file_name,
+    )
+    return file
+
+
+async def download_export(uow: UnitOfWork, *, staff_id: UUID, export_id: UUID, note: str) -> ExportFile:
+    """Return an existing export again, under the same file name. `note` is the staff member's reason."""
+    file = await build_export_file(uow, export_id)
+    record_audit_entry(
+        uow,
+        staff_id=staff_id,
+        action="transfer.download_again",
+        target_id=export_id,
+        subject_id=None,
+        note=f"{file.file_name}: {note}",
+    )
+    return file
