@@ -11,6 +11,8 @@ from fairlead.core.money import Currency, RateUnit
 from fairlead.core.schemas import ApiModel, RequiredLongText, RequiredShortText
 from fairlead.profiles.schemas import UserSummary
 
+MAX_SEQUENCE = 2**31 - 1
+
 
 class ConversationFilter(StrEnum):
     ALL = "all"
@@ -26,7 +28,7 @@ class MessageInput(ApiModel):
 
 
 class ReadMark(ApiModel):
-    sequence: Annotated[int, Field(ge=0, lt=2**31)]
+    sequence: Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]
 
 
 class ChatMessage(ApiModel):
@@ -83,3 +85,7 @@ class ConversationDetail(ApiModel):
     peer_is_employer: bool
     contract_id: UUID | None
     organization_name: str | None
+
+
+class ConversationPeer(ApiModel):
+    peer_id: UUID

@@ -96,7 +96,10 @@ async def send_message(uow: UnitOfWork, *, sender_id: UUID, details: MessageInpu
     if message is None:
         return ChatMessage.model_validate(await uow.session.scalar(select(Message).filter_by(**message_key)))
 
-    data = {"subject": NotificationSubject.CONVERSATION.value, "subjectId": str(conversation.id)}
+    data: dict[str, str | None] = {
+        "subject": NotificationSubject.CONVERSATION.value,
+        "subjectId": str(conversation.id),
+    }
     uow.run_after_commit(
         partial(
             uow.runtime.providers.push.send, recipient_id, sender_name, message.body[:PREVIEW_LENGTH], data

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
 
 from fairlead.core.database import Base, PrimaryKey, UserReference
 
@@ -32,6 +32,8 @@ class Notification(Base):
     __tablename__ = "notification"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
+        Index("ix_notification_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "delivery_due_at", postgresql_where=text("delivery_due_at IS NOT NULL")),
         UniqueConstraint("user_id", "idempotency_key"),
     )
 
@@ -44,5 +46,6 @@ class Notification(Base):
     idempotency_key: Mapped[str | None]
     # When the email or SMS copy is next attempted; null if none is outstanding.
     delivery_due_at: Mapped[datetime | None]
+    delivery_attempt_count: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]

@@ -1,6 +1,7 @@
 from functools import partial
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from fairlead.core.unit_of_work import UnitOfWork
@@ -40,3 +41,11 @@ async def notify_user(
     uow.emit_event([user_id], "notification:new", NotificationSummary.model_validate(notification))
     data = {"subject": subject.value, "subjectId": str(subject_id) if subject_id else None}
     uow.run_after_commit(partial(uow.runtime.providers.push.send, user_id, title, body, data))
+
+
+async def register_push_token(uow: UnitOfWork, *, user_id: UUID, token: str) -> None:
+    uow.run_after_commit(partial(uow.runtime.providers.push.register_token, user_id, token))
+
+
+async def delete_user_notifications(uow: UnitOfWork, user_id: UUID) -> None:
+    await uow.session.execute(delete(Notification).where(Notification.user_id == user_id))

@@ -1,8 +1,9 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, Row, and_, exists, select
 
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.schemas import build_photo_url
@@ -12,7 +13,7 @@ from fairlead.profiles.schemas import UserSummary
 ONLINE_WINDOW = timedelta(minutes=5)
 
 
-def is_online(now: datetime) -> ColumnElement[bool]:
+def is_online(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Return the condition that a Profile has its toggle on and a heartbeat within ONLINE_WINDOW."""
     return and_(
         Profile.online,
@@ -20,32 +21,38 @@ def is_online(now: datetime) -> ColumnElement[bool]:
     )
 
 
+def list_summary_columns(now: datetime | ColumnElement[datetime]) -> list[Any]:
+    """Return the columns that `build_user_summary` reads, for a statement that already joins Profile."""
+    return [
+        Profile.user_id,
+        Profile.name,
+        Profile.photo_id,
+        Profile.roles,
+        Profile.verified,
+        Profile.level,
+        Profile.rating_tenths,
+        Profile.rating_count,
+        is_online(now).label("online"),
+    ]
+
+
+def build_user_summary(row: Row[*tuple[Any, ...]]) -> UserSummary:
+    return UserSummary(
+        id=row.user_id,
+        name=row.name,
+        photo_url=build_photo_url(row.photo_id),
+        roles=row.roles,
+        verified=row.verified,
+        online=row.online,
+        level=row.level,
+        rating_avg=row.rating_tenths / 10 if row.rating_count else None,
+        rating_count=row.rating_count,
+    )
+
+
 async def load_user_summaries(uow: UnitOfWork, user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
     """Load the summaries of `user_ids` in one query. The caller has checked their visibility."""
     rows = await uow.session.execute(
-        select(
-            Profile.user_id,
-            Profile.name,
-            Profile.photo_id,
-            Profile.roles,
-            Profile.verified,
-            Profile.level,
-            Profile.rating_tenths,
-            Profile.rating_count,
-            is_online(uow.now).label("online"),
-        ).where(Profile.user_id.in_(set(user_ids)))
+        select(*list_summary_columns(uow.now)).where(Profile.user_id.in_(set(user_ids)))
     )
-    return {
-        row.user_id: UserSummary(
-            id=row.user_id,
-            name=row.name,
-            photo_url=build_photo_url(row.photo_id),
-            roles=row.roles,
-            verified=row.verified,
-            online=row.online,
-            level=row.level,
-            rating_avg=row.rating_tenths / 10 if row.rating_count else None,
-            rating_count=row.rating_count,
-        )
-        for row in rows
-    }
+    return {row.user_id: build_user_summary(row) for row in rows}

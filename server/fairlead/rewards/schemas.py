@@ -70,6 +70,7 @@ class Rewards(LevelProgress):
     unlocks: list[Unlock]
     referrals: Referrals
     points_by_reason: dict[XpReason, int]
+    has_celebrations: bool
 
 
 class PublicRewards(ApiModel):

@@ -255,6 +255,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivery_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_notification_user_id")),
@@ -262,6 +263,20 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "idempotency_key", name=op.f("uq_notification_user_id_idempotency_key")
         ),
+    )
+    op.create_index(
+        op.f("ix_notification_delivery_due_at"),
+        "notification",
+        ["delivery_due_at"],
+        unique=False,
+        postgresql_where=sa.text("delivery_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notification_unread",
+        "notification",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notification_user_id_created_at_id"),
@@ -1328,6 +1343,14 @@ def downgrade() -> None:
     op.drop_table("presence")
     op.drop_table("payout_account")
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
+    op.drop_index(
+        "ix_notification_unread", table_name="notification", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(
+        op.f("ix_notification_delivery_due_at"),
+        table_name="notification",
+        postgresql_where=sa.text("delivery_due_at IS NOT NULL"),
+    )
     op.drop_table("notification")
     op.drop_index(
         "uq_incoming_transfer_funding", table_name="incoming_transfer", postgresql_where=sa.text("funds_hold")
