@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import Icon from '../../components/Icon';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
+import { useAdapters } from '../../context/AdaptersContext';
+import { joinDetails } from './formatting';
+import OnSitePill from './OnSitePill';
+import { useContactActions } from './useContactActions';
+
+/** @param {{checkIn: import('../../services/api/schema').OpenCheckIn, isTicked: boolean, onToggle: () => void}} props */
+export default function RollCallRow({ checkIn, isTicked, onToggle }) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const { callVisitor } = useContactActions();
+  const name = checkIn.visitorName;
+
+  function handlePress() {
+    haptics.playSelection();
+    onToggle();
+  }
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isTicked}
+      leading={
+        <Icon
+          name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={34}
+          color={isTicked ? 'success' : 'borderStrong'}
+        />
+      }
+      title={<Text variant="headline">{name}</Text>}
+      subtitle={joinDetails(checkIn.role, checkIn.company)}
+      trailing={checkIn.overnight ? <OnSitePill checkIn={checkIn} /> : null}
+      action={
+        checkIn.phone ? (
+          <IconButton
+            variant="secondary"
+            icon="call-outline"
+            label={t('sites.visitors.call', { name })}
+            onPress={() => callVisitor(checkIn)}
+          />
+        ) : null
+      }
+      onPress={handlePress}
+    />
+  );
+}

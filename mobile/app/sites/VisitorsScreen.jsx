@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import QueryList from '../../components/QueryList';
+import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import ExpectedVisitors from './ExpectedVisitors';
+import OnSiteSummary from './OnSiteSummary';
+import { useVisitors } from './queries';
+import SiteMenu from './SiteMenu';
+import VisitorCard from './VisitorCard';
+import VisitorFilterChips from './VisitorFilterChips';
+import VisitorFormSheet from './VisitorFormSheet';
+
+/** @param {{site: import('../../services/api/schema').SiteDetail}} props */
+export default function VisitorsScreen({ site }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState({});
+  const [formSheetProps, setFormSheetProps] = useState(null);
+  const query = useDebouncedValue(searchText.trim());
+  const visitorsQuery = useVisitors(site.id, { ...filters, query });
+  const isFiltered = query !== '' || Object.values(filters).some(Boolean);
+  const addAction = {
+    label: t('sites.visitors.add'),
+    icon: 'person-add-outline',
+    onPress: () => setFormSheetProps({ initialName: query }),
+  };
+
+  function clearFilters() {
+    setSearchText('');
+    setFilters({});
+  }
+
+  const header = (
+    <Header
+      leading="menu"
+      title={t('sites.visitors.title')}
+      actions={
+        <>
+          <SiteMenu site={site} />
+          <IconButton {...addAction} />
+        </>
+      }
+    >
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('sites.visitors.search')} />
+    </Header>
+  );
+  const listHeader = (
+    <>
+      {query ? null : <OnSiteSummary site={site} />}
+      <VisitorFilterChips siteId={site.id} filters={filters} onChange={setFilters} />
+      {isFiltered ? null : <ExpectedVisitors site={site} />}
+    </>
+  );
+  const emptyState = isFiltered
+    ? {
+        icon: 'search-outline',
+        title: t('sites.visitors.noMatchTitle'),
+        message: t('sites.visitors.noMatchMessage'),
+        action: addAction,
+        secondaryAction: { label: t('sites.visitors.showAll'), onPress: clearFilters },
+      }
+    : { title: t('sites.visitors.emptyTitle'), message: t('sites.visitors.emptyMessage'), action: addAction };
+
+  return (
+    <Screen header={header} offlineDetail={t('sites.offlineDetail')}>
+      <QueryList
+        query={visitorsQuery}
+        header={listHeader}
+        empty={emptyState}
+        renderItem={({ item: visitor }) => (
+          <VisitorCard visitor={visitor} onEdit={() => setFormSheetProps({ visitor })} />
+        )}
+      />
+      {formSheetProps ? (
+        <VisitorFormSheet siteId={site.id} onClose={() => setFormSheetProps(null)} {...formSheetProps} />
+      ) : null}
+    </Screen>
+  );
+}
