@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles } from '../context/ThemeContext';
-import { getAvatarTint, getInitials } from '../utils/avatars';
+import { getAvatarTint } from '../utils/avatars';
+import { getInitials } from '../utils/names';
 import RemoteImage from './RemoteImage';
 import Text from './Text';
 

@@ -10,16 +10,3 @@ export function pickById(options, id) {
 export function getAvatarTint(id) {
   return pickById(AVATAR_TINTS, id);
 }
-
-/** Returns the initials of the first and last words of `name`, ignoring a title such as "Capt.". */
-export function getInitials(name) {
-  const words = name
-    .trim()
-    .replace(/^\S{2,}\.\s+/, '')
-    .split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return outerWords
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
-}

@@ -6,7 +6,7 @@ import { ChoiceField, Field, FormError, PickerButton, useValidatedForm } from '.
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import TextButton from '../../components/TextButton';
-import { getFirstName } from '../../utils/avatars';
+import { getFirstName } from '../../utils/names';
 import CheckOutButton from './CheckOutButton';
 import { getSiteIcon } from './formatting';
 import { useCheckIn } from './mutations';

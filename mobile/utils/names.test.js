@@ -1,4 +1,4 @@
-import { getInitials } from './avatars';
+import { getInitials } from './names';
 
 it.each([
   ['Capt. Tom Averill', 'TA'],
