@@ -39,7 +39,7 @@ class VisitorDocument(Base):
     id: Mapped[PrimaryKey]
     visitor_id: Mapped[UUID] = mapped_column(ForeignKey("visitor.id"), index=True)
     type: Mapped[str]
-    expiry: Mapped[date | None]
+    expiry: Mapped[date | None] = mapped_column(index=True)
     # True for a copy of an approved credential, which operators cannot edit.
     verified: Mapped[bool]
 
@@ -49,6 +49,8 @@ class Visitor(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "site_id"),
         Index(None, "site_id", "sort_name", "id"),
+        Index(None, "site_id", "company"),
+        Index(None, "site_id", "service"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 

@@ -875,6 +875,8 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_visitor_site_id_company"), "visitor", ["site_id", "company"], unique=False)
+    op.create_index(op.f("ix_visitor_site_id_service"), "visitor", ["site_id", "service"], unique=False)
     op.create_index(
         op.f("ix_visitor_site_id_sort_name_id"), "visitor", ["site_id", "sort_name", "id"], unique=False
     )
@@ -1193,6 +1195,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["visitor_id"], ["visitor.id"], name=op.f("fk_visitor_document_visitor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visitor_document")),
     )
+    op.create_index(op.f("ix_visitor_document_expiry"), "visitor_document", ["expiry"], unique=False)
     op.create_index(op.f("ix_visitor_document_visitor_id"), "visitor_document", ["visitor_id"], unique=False)
     op.create_table(
         "dispute_statement",
@@ -1241,6 +1244,7 @@ def downgrade() -> None:
     op.drop_table("message")
     op.drop_table("dispute_statement")
     op.drop_index(op.f("ix_visitor_document_visitor_id"), table_name="visitor_document")
+    op.drop_index(op.f("ix_visitor_document_expiry"), table_name="visitor_document")
     op.drop_table("visitor_document")
     op.drop_table("shown_review_prompt")
     op.drop_index(op.f("ix_review_subject_id_created_at_id"), table_name="review")
@@ -1279,6 +1283,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_check_in_site_id_in_at_id"), table_name="check_in")
     op.drop_table("check_in")
     op.drop_index(op.f("ix_visitor_site_id_sort_name_id"), table_name="visitor")
+    op.drop_index(op.f("ix_visitor_site_id_service"), table_name="visitor")
+    op.drop_index(op.f("ix_visitor_site_id_company"), table_name="visitor")
     op.drop_index(
         op.f("ix_visitor_search_text"),
         table_name="visitor",
