@@ -115,7 +115,6 @@ class OfferJob(ApiModel):
 class OfferOptions(ApiModel):
     recipient: UserSummary
     jobs: list[OfferJob]
-    organizations: list[OrganizationSummary]
 
 
 class TermGroup(StrEnum):

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import MetaItem from '../../components/MetaItem';
+import Pill from '../../components/Pill';
+import PillRow from '../../components/PillRow';
+import Text from '../../components/Text';
+import { formatDateRange } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import ContractStatePill from './ContractStatePill';
+import TimeLeftPill from './TimeLeftPill';
+
+/** @param {{contract: import('../../services/api/schema').ContractSummary}} props */
+export default function ContractCard({ contract }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { organization, otherParty, viewerRole } = contract;
+  // Work in progress awaits the crew member, but nothing in the app is due until it ends.
+  const isViewersTurn = contract.awaitedActor === viewerRole && contract.state !== 'in_progress';
+
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('ContractDetail', { contractId: contract.id })}
+    >
+      <View style={styles.header}>
+        <Avatar user={otherParty} showOnline={false} />
+        <View style={styles.heading}>
+          <Text variant="headline" numberOfLines={2}>
+            {contract.title}
+          </Text>
+          <Text variant="meta" color="textSecondary" numberOfLines={1}>
+            {otherParty.name}
+          </Text>
+        </View>
+        <View>
+          <Text variant="title" align="right">
+            {formatMoney(
+              viewerRole === 'crew' ? contract.payoutMinor : contract.amountMinor,
+              contract.currency,
+            )}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="right">
+            {t(`contracts.list.amount.${viewerRole}`)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.details}>
+        <MetaItem
+          icon="calendar-clear-outline"
+          label={formatDateRange(contract.startDate, contract.endDate)}
+        />
+        {organization ? (
+          <MetaItem
+            icon={organization.kind === 'vessel' ? 'boat-outline' : 'business-outline'}
+            label={organization.name}
+            numberOfLines={1}
+          />
+        ) : null}
+      </View>
+      <PillRow>
+        <ContractStatePill {...contract} />
+        {isViewersTurn ? <Pill tone="navy" label={t('contracts.list.yourTurn')} /> : null}
+        {isViewersTurn ? <TimeLeftPill tone="neutral" deadlineAt={contract.deadlineAt} /> : null}
+      </PillRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: 14 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  heading: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ButtonRow from '../../../components/ButtonRow';
+import ConfirmedActionButton from '../ConfirmedActionButton';
+import OnlineButton from '../OnlineButton';
+import FundSheet from './FundSheet';
+import StatementSheet from './StatementSheet';
+
+/**
+ * The footer of a contract whose negotiation is over.
+ *
+ * @param {{contract: import('./status').ContractDetail, actions: string[]}} props
+ */
+export default function ContractActions({ contract, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sheetAction, setSheetAction] = useState(null);
+  const closeSheet = () => setSheetAction(null);
+
+  function renderSheetButton(action, buttonProps) {
+    if (!actions.includes(action)) return null;
+    return (
+      <OnlineButton
+        label={t(`contracts.actions.${action}`)}
+        onPress={() => setSheetAction(action)}
+        {...buttonProps}
+      />
+    );
+  }
+
+  function renderConfirmedButton(action, buttonProps) {
+    if (!actions.includes(action)) return null;
+    return <ConfirmedActionButton contract={contract} action={action} {...buttonProps} />;
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        {renderSheetButton('dispute', { variant: 'destructive', icon: 'flag-outline' })}
+        {renderConfirmedButton('cancel', { variant: 'outline' })}
+        {renderSheetButton('fund', {
+          icon: 'lock-closed-outline',
+          offlineMessage: t('contracts.fund.offline'),
+        })}
+        {renderConfirmedButton('submit')}
+        {renderConfirmedButton('confirm')}
+        {renderSheetButton('reply')}
+        {actions.includes('rehire') ? (
+          <OnlineButton
+            variant="secondary"
+            icon="document-text-outline"
+            label={t('contracts.actions.rehire', { context: `${contract.state}_${contract.viewerRole}` })}
+            offlineMessage={t('contracts.offer.offline')}
+            onPress={() => navigation.navigate('OfferComposer', { rehireContractId: contract.id })}
+          />
+        ) : null}
+      </ButtonRow>
+      {sheetAction === 'fund' ? <FundSheet contract={contract} onClose={closeSheet} /> : null}
+      {sheetAction === 'dispute' || sheetAction === 'reply' ? (
+        <StatementSheet contract={contract} isReply={contract.state === 'disputed'} onClose={closeSheet} />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Header from '../../../components/Header';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import Skeleton from '../../../components/Skeleton';
+import ContractReviewCard from '../../reviews/ContractReviewCard';
+import ContractStatePill from '../ContractStatePill';
+import OfferActions from '../OfferActions';
+import { useContract } from '../queries';
+import { isOfferOpen } from '../terms';
+import ContractActions from './ContractActions';
+import ContractLinks from './ContractLinks';
+import ContractTimeline from './ContractTimeline';
+import DisputeCard from './DisputeCard';
+import PaymentCard from './PaymentCard';
+import PayoutAccountCard from './PayoutAccountCard';
+import { getLatestTransfer, listFooterActions } from './status';
+import StatusCard from './StatusCard';
+import TermsCard from './TermsCard';
+import TransferInstructionsCard from './TransferInstructionsCard';
+
+const SKELETON = (
+  <>
+    <Skeleton height={184} />
+    <Skeleton height={244} />
+    <Skeleton height={152} />
+  </>
+);
+
+function renderFooter(contract) {
+  if (isOfferOpen(contract)) return <OfferActions contract={contract} />;
+  const actions = listFooterActions(contract);
+  return actions.length > 0 ? <ContractActions contract={contract} actions={actions} /> : null;
+}
+
+function renderCards(contract) {
+  const transfer = getLatestTransfer(contract);
+  const isAwaitingTransfer = contract.state === 'accepted' && Boolean(transfer?.instructions);
+  return (
+    <>
+      <StatusCard contract={contract} />
+      {isAwaitingTransfer ? <TransferInstructionsCard hold={transfer} /> : null}
+      {isOfferOpen(contract) ? <TermsCard contract={contract} /> : null}
+      {contract.dispute ? <DisputeCard contract={contract} /> : null}
+      <PayoutAccountCard contract={contract} />
+      {contract.state === 'completed' ? <ContractReviewCard contractId={contract.id} /> : null}
+      <ContractTimeline contract={contract} />
+      <PaymentCard contract={contract} />
+      {isOfferOpen(contract) ? null : <TermsCard contract={contract} />}
+      <ContractLinks contract={contract} />
+    </>
+  );
+}
+
+export default function ContractDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useContract(route.params.contractId);
+  const contract = query.data;
+  const statePill = contract ? (
+    <View role="status" style={styles.statePill}>
+      <ContractStatePill {...contract} />
+    </View>
+  ) : null;
+
+  return (
+    <Screen
+      scroll
+      header={<Header title={t('contracts.detail.title')} actions={statePill} />}
+      offlineDetail={t('contracts.detail.offline')}
+      onRefresh={query.refetch}
+      footer={contract ? renderFooter(contract) : null}
+    >
+      <QueryView query={query} skeleton={SKELETON}>
+        {renderCards}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  statePill: { marginRight: 8 },
+});

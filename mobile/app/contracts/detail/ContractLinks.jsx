@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../../components/Card';
+import IconButton from '../../../components/IconButton';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import UserRow from '../../../components/UserRow';
+
+/** @param {{contract: import('./status').ContractDetail}} props */
+export default function ContractLinks({ contract }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { otherParty, jobId, previousContractId } = contract;
+
+  return (
+    <Card divided>
+      <UserRow
+        user={otherParty}
+        avatarSize={40}
+        subtitle={t(contract.viewerRole === 'crew' ? 'contracts.roles.employer' : 'contracts.roles.crew')}
+        onPress={() => navigation.navigate('PublicProfile', { userId: otherParty.id })}
+        action={
+          <IconButton
+            variant="secondary"
+            icon="chatbubble-outline"
+            label={t('contracts.links.message', { name: otherParty.name })}
+            onPress={() => navigation.navigate('Chat', { userId: otherParty.id })}
+          />
+        }
+      />
+      {contract.canRenew ? (
+        <ListRow
+          chevron
+          leading={<IconTile icon="repeat-outline" />}
+          title={t('contracts.links.renew')}
+          subtitle={t('contracts.links.renewHint')}
+          onPress={() => navigation.navigate('OfferComposer', { renewContractId: contract.id })}
+        />
+      ) : null}
+      {previousContractId ? (
+        <ListRow
+          chevron
+          leading={<IconTile icon="document-text-outline" />}
+          title={t('contracts.links.previous')}
+          onPress={() => navigation.push('ContractDetail', { contractId: previousContractId })}
+        />
+      ) : null}
+      {jobId ? (
+        <ListRow
+          chevron
+          leading={<IconTile icon="briefcase-outline" />}
+          title={t('contracts.links.job')}
+          onPress={() => navigation.navigate('JobDetail', { jobId })}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Card from '../../../components/Card';
+import Text from '../../../components/Text';
+import { createStyles } from '../../../context/ThemeContext';
+import { buildTimelineSteps } from './buildTimelineSteps';
+import TimelineMarker from './TimelineMarker';
+
+/** @param {{contract: import('./status').ContractDetail}} props */
+export default function ContractTimeline({ contract }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const steps = buildTimelineSteps(contract);
+
+  /** Returns the style of the line that leads to the step at `index`. */
+  function getLineStyle(index) {
+    if (index === 0 || index === steps.length) return styles.line;
+    return [styles.line, steps[index].marker === 'upcoming' ? styles.upcomingLine : styles.pastLine];
+  }
+
+  return (
+    <Card role="list" aria-label={t('contracts.timeline.title')} style={styles.card}>
+      {steps.map(({ state, label, detail, marker }, index) => (
+        <View key={state} accessible role="listitem" style={styles.step}>
+          <View style={styles.track}>
+            <View style={getLineStyle(index)} />
+            <TimelineMarker marker={marker} />
+            <View style={getLineStyle(index + 1)} />
+          </View>
+          <Text
+            variant="bodySmall"
+            weight={marker === 'current' ? 'bold' : 'medium'}
+            color={marker === 'upcoming' ? 'textTertiary' : 'textPrimary'}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+          <Text variant="meta" color="textSecondary" align="right" style={styles.detail}>
+            {detail}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { paddingVertical: 12 },
+  step: { minHeight: 37, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  track: { alignItems: 'center', alignSelf: 'stretch' },
+  line: { flex: 1, width: 2 },
+  pastLine: { backgroundColor: colors.primary },
+  upcomingLine: { backgroundColor: colors.border },
+  label: { flex: 1, paddingVertical: 4 },
+  detail: { maxWidth: '50%' },
+}));
