@@ -7,6 +7,7 @@ from pathlib import Path
 from pydantic import HttpUrl, SecretStr
 
 from dev.database import delete_all_rows
+from dev.escrow import DevEscrowProvider
 from dev.fakes import FakeMailSender, FakePushService, FakeSmsSender, OffsetClock
 from fairlead.core.realtime import Realtime
 from fairlead.core.runtime import Runtime
@@ -50,11 +51,12 @@ class DevEnvironment:
         self.sms = FakeSmsSender()
         self.push = FakePushService()
         self.escrow = FakeEscrowProvider()
+        self.bank = DevEscrowProvider(database_url, self.clock, self.escrow)
         providers = Providers(
             mail=self.mail,
             sms=self.sms,
             push=self.push,
-            escrow=self.escrow,
+            escrow=self.bank,
             realtime=Realtime(settings.redis_url),
         )
         self.app = create_app(settings, providers, self.clock)

@@ -66,3 +66,4 @@ async def seed_empty_database(environment: DevEnvironment) -> None:
         raise
     finally:
         await environment.runtime.engine.dispose()
+        await environment.bank.engine.dispose()

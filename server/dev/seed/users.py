@@ -34,21 +34,24 @@ REFERRER_KEYS = {"jonas": "maya", "noor": "maya", "ben": "sipho"}
 
 
 async def seed_users(context: SeedContext) -> None:
-    context.set_time_ago(days=240)
-    referral_codes: dict[str | None, str | None] = {}
+    context.set_time_ago(days=360)
     async with context.begin_unit_of_work() as uow:
         context.users["rosa"] = (await create_staff(uow, "rosa@example.com")).id
-        for key, name, role, port_code, mode in USERS:
+
+    referral_codes: dict[str | None, str | None] = {}
+    for index, (key, name, role, port_code, mode) in enumerate(USERS):
+        context.set_time_ago(days=350 - 5 * index)
+        request = OnboardingRequest(
+            name=name,
+            role=role,
+            home_port=LocationInput(port_code=port_code),
+            mode=mode,
+            referral_code=referral_codes.get(REFERRER_KEYS.get(key)),
+            time_zone=PORTS[port_code].time_zone,
+            accepted_terms=True,
+        )
+        async with context.begin_unit_of_work() as uow:
             user = await get_or_create_user(uow, Channel.EMAIL, f"{key}@example.com")
-            request = OnboardingRequest(
-                name=name,
-                role=role,
-                home_port=LocationInput(port_code=port_code),
-                mode=mode,
-                referral_code=referral_codes.get(REFERRER_KEYS.get(key)),
-                time_zone=PORTS[port_code].time_zone,
-                accepted_terms=True,
-            )
             await complete_onboarding(uow, user_id=user.id, request=request)
-            context.users[key] = user.id
-            referral_codes[key] = user.referral_code
+        context.users[key] = user.id
+        referral_codes[key] = user.referral_code
