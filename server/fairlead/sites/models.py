@@ -39,7 +39,7 @@ class VisitorDocument(Base):
     id: Mapped[PrimaryKey]
     visitor_id: Mapped[UUID] = mapped_column(ForeignKey("visitor.id"), index=True)
     type: Mapped[str]
-    expiry: Mapped[date | None] = mapped_column(index=True)
+    expiry: Mapped[date | None]
     # True for a copy of an approved credential, which operators cannot edit.
     verified: Mapped[bool]
 

@@ -1195,7 +1195,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["visitor_id"], ["visitor.id"], name=op.f("fk_visitor_document_visitor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visitor_document")),
     )
-    op.create_index(op.f("ix_visitor_document_expiry"), "visitor_document", ["expiry"], unique=False)
     op.create_index(op.f("ix_visitor_document_visitor_id"), "visitor_document", ["visitor_id"], unique=False)
     op.create_table(
         "dispute_statement",
@@ -1244,7 +1243,6 @@ def downgrade() -> None:
     op.drop_table("message")
     op.drop_table("dispute_statement")
     op.drop_index(op.f("ix_visitor_document_visitor_id"), table_name="visitor_document")
-    op.drop_index(op.f("ix_visitor_document_expiry"), table_name="visitor_document")
     op.drop_table("visitor_document")
     op.drop_table("shown_review_prompt")
     op.drop_index(op.f("ix_review_subject_id_created_at_id"), table_name="review")
