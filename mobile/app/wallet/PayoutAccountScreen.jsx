@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,9 +13,10 @@ import Text from '../../components/Text';
 import { useToast } from '../../context/OverlayContext';
 import { useCurrentUser } from '../auth/queries';
 import BankDetailsFields from './BankDetailsFields';
+import ConfirmCodeSheet from './ConfirmCodeSheet';
 import PayoutAccountRow from './PayoutAccountRow';
 import { buildPayoutAccountInput, payoutAccountSchema } from './payoutAccountSchema';
-import { usePayoutAccount, useSavePayoutAccount } from './queries';
+import { usePayoutAccount, useSavePayoutAccount, useSendOwnCode } from './queries';
 
 export default function PayoutAccountScreen({ navigation }) {
   const { t } = useTranslation();
@@ -22,6 +24,8 @@ export default function PayoutAccountScreen({ navigation }) {
   const user = useCurrentUser();
   const accountQuery = usePayoutAccount();
   const saveAccount = useSavePayoutAccount();
+  const sendCode = useSendOwnCode();
+  const [unconfirmedChange, setUnconfirmedChange] = useState(null);
   // The form has no draft, so that bank details are never written to the device.
   const form = useValidatedForm(payoutAccountSchema, {
     format: 'iban',
@@ -39,10 +43,19 @@ export default function PayoutAccountScreen({ navigation }) {
     navigation.goBack();
   }
 
+  async function saveOrRequestCode(details) {
+    try {
+      await saveAccount.mutateAsync(details);
+      handleSaved();
+    } catch (error) {
+      if (error.code !== 'code_required') throw error;
+      setUnconfirmedChange({ details, receipt: await sendCode.mutateAsync() });
+    }
+  }
+
   const handleSave = form.handleSubmit(async (values) => {
     try {
-      await saveAccount.mutateAsync(buildPayoutAccountInput(values));
-      handleSaved();
+      await saveOrRequestCode(buildPayoutAccountInput(values));
     } catch (error) {
       applyServerErrors(form, error);
     }
@@ -85,6 +98,7 @@ export default function PayoutAccountScreen({ navigation }) {
           </>
         )}
       </QueryView>
+      {unconfirmedChange ? <ConfirmCodeSheet {...unconfirmedChange} onSaved={handleSaved} onClose={() => setUnconfirmedChange(null)} /> : null}
     </Screen>
   );
 }

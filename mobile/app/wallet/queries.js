@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../context/AdaptersContext';
+import { requestSignInCode } from '../../services/api/auth';
 import {
   fetchPayoutAccount,
   fetchStatement,
@@ -41,6 +42,15 @@ export function useSavePayoutAccount() {
       queryClient.invalidateQueries({ queryKey: ['wallet'] });
       queryClient.invalidateQueries({ queryKey: ['contracts'] });
     },
+  });
+}
+
+/** Sends a sign-in code to the user's email address, or to their phone if they have none. */
+export function useSendOwnCode() {
+  const { email, phone } = useCurrentUser();
+  return useMutation({
+    mutationFn: () => requestSignInCode({ channel: email ? 'email' : 'phone', recipient: email ?? phone }),
+    meta: { showErrorToast: false },
   });
 }
 

@@ -1,0 +1,5 @@
+import { apiClient } from './client';
+
+export function fetchDashboard() {
+  return apiClient.get('/admin/dashboard');
+}

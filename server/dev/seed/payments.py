@@ -1,0 +1,86 @@
+"""Contracts on the bank-transfer provider, one or more for each view of the admin's Payments page."""
+
+from functools import partial
+from uuid import UUID
+
+from dev.escrow import BANK_TRANSFER_CURRENCY
+from dev.seed.context import SeedContext
+from dev.seed.contract_steps import SeedContract, advance_contract, seed_contract, set_local_time
+from dev.seed.wallet import build_example_iban
+from fairlead.admin.payments import service as payments
+from fairlead.banking.schemas import IncomingTransferInput
+from fairlead.contracts.models import ContractState
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.escrow.models import EscrowTransaction, TransactionKind
+from fairlead.escrow.service import find_active_transaction
+from fairlead.providers.bank_details import BankDetails
+
+# FUNDED only requests the hold: it stays pending until staff confirm the transfer.
+build_seed = partial(SeedContract, state=ContractState.FUNDED, currency=BANK_TRANSFER_CURRENCY)
+
+COMPLETED_CONTRACTS = {
+    "payout_paid": build_seed("freya", "tern", "callum", "Engine room survey", -24, -22, 30000),
+    "payout_failed": build_seed("freya", "tern", "kiri", "Hull inspection dive", -6, -5, 26000),
+    "payout_exported": build_seed("margaux", "yard", "elodie", "Topcoat repairs", -5, -3, 19000),
+    "payout_queued": build_seed("freya", "tern", "marta", "Passage cook", -5, -2, 21000),
+}
+UNPAID_CONTRACTS = {
+    "transfer_expected": build_seed("freya", "tern", "amara", "Delivery to Falmouth", 26, 33, 19000),
+    "second_transfer_expected": build_seed("hugo", "corvina", "luca", "Charter chef", 30, 36, 34000),
+    "transfer_short": build_seed("margaux", "yard", "kiri", "Propeller polish", 28, 29, 24000),
+}
+SENDERS = {
+    "tern": BankDetails(holder_name="Tern of Skye Ltd", iban=build_example_iban(101)),
+    "yard": BankDetails(holder_name="Calanque Refit Yard SAS", iban=build_example_iban(102)),
+}
+
+
+async def get_transaction(context: SeedContext, uow: UnitOfWork, key: str, kind: TransactionKind) -> EscrowTransaction:
+    transaction = await find_active_transaction(uow, context.contracts[key], kind)
+    if transaction is None:
+        raise LookupError(f"seed contract key={key} has no {kind}")
+    return transaction
+
+
+async def record_credit(context: SeedContext, key: str, seed: SeedContract, *, shortfall_minor: int = 0) -> None:
+    set_local_time(context, seed.offer_day, 15, 30)
+    async with context.begin_unit_of_work() as uow:
+        hold = await get_transaction(context, uow, key, TransactionKind.HOLD)
+        details = IncomingTransferInput(
+            hold_id=hold.id,
+            bank_transaction_id=f"FP{hold.id.hex[-10:]}",
+            amount_minor=hold.amount_minor - shortfall_minor,
+            currency=hold.currency,
+            sender=SENDERS[seed.organization],
+            return_to_sender=shortfall_minor > 0,
+        )
+        await payments.record_incoming_transfer(uow, staff_id=context.users["rosa"], details=details)
+
+
+async def export_payout(context: SeedContext, key: str) -> UUID:
+    set_local_time(context, COMPLETED_CONTRACTS[key].end_day + 1, 14, 5)
+    async with context.begin_unit_of_work() as uow:
+        release = await get_transaction(context, uow, key, TransactionKind.RELEASE)
+        await payments.export_transfers(uow, staff_id=context.users["rosa"], transfer_ids=[release.id])
+    return release.id
+
+
+async def seed_payments(context: SeedContext) -> None:
+    staff_id = context.users["rosa"]
+    for key, seed in COMPLETED_CONTRACTS.items():
+        context.contracts[key] = await seed_contract(context, seed)
+        await record_credit(context, key, seed)
+        for state in (ContractState.IN_PROGRESS, ContractState.SUBMITTED, ContractState.COMPLETED):
+            await advance_contract(context, seed, context.contracts[key], state)
+
+    paid_id = await export_payout(context, "payout_paid")
+    async with context.begin_unit_of_work() as uow:
+        await payments.mark_transfer_paid(uow, staff_id=staff_id, transfer_id=paid_id)
+    failed_id = await export_payout(context, "payout_failed")
+    async with context.begin_unit_of_work() as uow:
+        await payments.mark_transfer_failed(uow, staff_id=staff_id, transfer_id=failed_id, note="Name does not match the account")
+    await export_payout(context, "payout_exported")
+
+    for key, seed in UNPAID_CONTRACTS.items():
+        context.contracts[key] = await seed_contract(context, seed)
+    await record_credit(context, "transfer_short", UNPAID_CONTRACTS["transfer_short"], shortfall_minor=1500)
