@@ -1,13 +1,23 @@
 const MESSAGE_BY_CODE = {
   account_suspended: 'This account is suspended.',
+  bank_transfers_unavailable: 'This server does not take payments by bank transfer.',
   code_attempts_exceeded: 'Too many wrong codes. Ask for a new one.',
   code_expired: 'That code has expired. Ask for a new one.',
   code_incorrect: 'That code is not right. Check it and try again.',
   delivery_failed: 'We could not send the code. Try again in a moment.',
   forbidden: 'You do not have permission to do that.',
+  invalid_account_number: 'Enter the account number as 4 to 20 digits.',
+  invalid_bank_code: 'Enter the bank code as 3 to 9 digits, or a BIC.',
   invalid_email: 'Enter an email address like name@example.com.',
+  invalid_iban: 'That IBAN is not valid. Check it against the statement.',
   not_found: 'This record no longer exists.',
+  own_payment: 'This payment is for your own contract. Ask a colleague to handle it.',
   rate_limited: 'Too many attempts. Wait a minute and try again.',
+  transfer_already_recorded: 'A transfer with this transaction ID is already recorded.',
+  transfer_not_exported: 'This transfer already has a result.',
+  transfer_not_queued: 'A transfer in this list has already been exported. Check the list and try again.',
+  transfer_outcome_changed:
+    'This reference was just paid or closed. Search for it before you record anything.',
   validation_failed: 'Check what you entered and try again.',
 };
 

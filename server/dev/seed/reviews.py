@@ -15,7 +15,9 @@ REVIEW_DELAY = timedelta(hours=3)
 
 
 async def seed_reviews(context: SeedContext) -> None:
-    reviews_by_contract = {context.contracts[key]: reviews for key, reviews in REVIEWS.items()}
+    reviews_by_contract = {
+        contract_id: REVIEWS.get(key, {}) for key, contract_id in context.contracts.items()
+    }
     async with context.begin_unit_of_work() as uow:
         result = await uow.session.scalars(
             select(Contract).filter_by(state=ContractState.COMPLETED).order_by(Contract.completed_at)
@@ -29,4 +31,6 @@ async def seed_reviews(context: SeedContext) -> None:
             for author_id in contract.party_ids:
                 await mark_review_prompt_shown(uow, user_id=author_id, contract_id=contract.id)
                 if review := reviews_by_contract.get(contract.id, {}).get(contract.get_actor(author_id)):
-                    await create_review(uow, author_id=author_id, contract_id=contract.id, details=ReviewInput(**review))
+                    await create_review(
+                        uow, author_id=author_id, contract_id=contract.id, details=ReviewInput(**review)
+                    )

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fairlead.contracts.models import Contract
 from fairlead.core.money import format_money
 from fairlead.core.unit_of_work import UnitOfWork
@@ -46,4 +48,19 @@ async def notify_result(uow: UnitOfWork, contract: Contract, transaction: Escrow
         title=title,
         body=body,
         by_email_or_sms=is_failure,
+    )
+
+
+async def notify_returned_payment(uow: UnitOfWork, *, hold_id: UUID, amount: str) -> None:
+    """Tell the employer that the formatted `amount`, which they sent for `hold_id`, is being returned."""
+    hold = await uow.session.get_one(EscrowTransaction, hold_id)
+    contract = await uow.session.get_one(Contract, hold.contract_id)
+    await notify_user(
+        uow,
+        user_id=contract.employer_id,
+        subject=NotificationSubject.CONTRACT,
+        subject_id=contract.id,
+        title=f"We’re sending {amount} back to you",
+        body=f"Your transfer for {contract.title} arrived late, twice or with a different amount.",
+        by_email_or_sms=True,
     )

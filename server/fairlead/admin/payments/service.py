@@ -13,6 +13,7 @@ from fairlead.core.errors import ForbiddenError
 from fairlead.core.money import format_money
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, TransactionKind
+from fairlead.escrow.notices import notify_returned_payment
 from fairlead.providers.bank_details import BankDetails
 
 
@@ -45,12 +46,15 @@ async def record_incoming_transfer(
     uow: UnitOfWork, *, staff_id: UUID, details: IncomingTransferInput
 ) -> None:
     credit = await incoming.record_incoming_transfer(uow, details)
+    amount = format_money(credit.amount_minor, credit.currency)
+    if credit.hold_id is not None and not credit.funds_hold:
+        await notify_returned_payment(uow, hold_id=credit.hold_id, amount=amount)
     await finish_action(
         uow,
         staff_id=staff_id,
         action="transfer.confirm" if credit.funds_hold else "transfer.return",
         target_id=credit.hold_id or credit.id,
-        note=f"{format_money(credit.amount_minor, credit.currency)} credit {credit.bank_transaction_id}",
+        note=f"{amount} credit {credit.bank_transaction_id}",
     )
 
 
