@@ -17,6 +17,8 @@ export function createCurrentUser({ profile = {}, ...overrides } = {}) {
       roles: ['deckhand'],
       licenseTags: ['stcw'],
       experienceYears: 4,
+      earlierVessels: [],
+      missingFields: ['photoUrl', 'bio'],
       homePort: ANTIBES,
       currentPort: null,
       verified: true,
@@ -78,7 +80,10 @@ export const CATALOG = {
     createLicense('tender', 'Tender', 'deck'),
     createLicense('passport', 'Passport', 'id'),
   ],
-  ports: [createPort('antibes', 'Antibes', 'FR', 43.587, 7.128), createPort('palma', 'Palma', 'ES', 39.566, 2.639)],
+  ports: [
+    createPort('antibes', 'Antibes', 'FR', 43.587, 7.128),
+    createPort('palma', 'Palma', 'ES', 39.566, 2.639),
+  ],
   currencies: [
     { code: 'EUR', exponent: 2 },
     { code: 'USD', exponent: 2 },

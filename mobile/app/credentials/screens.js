@@ -1,1 +1,3 @@
-export default {};
+import UploadCredentialScreen from './UploadCredentialScreen';
+
+export default { UploadCredential: UploadCredentialScreen };

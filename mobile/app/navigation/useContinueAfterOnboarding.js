@@ -11,7 +11,9 @@ export function useContinueAfterOnboarding(user) {
 
   useEffect(() => {
     if (wasOnboardingRef.current && !isOnboarding) {
-      navigation.reset({ routes: [{ name: TABS_ROUTE_NAME }, { name: 'EditProfile' }] });
+      navigation.reset({
+        routes: [{ name: TABS_ROUTE_NAME }, { name: 'EditProfile', params: { isOnboarding: true } }],
+      });
     }
     wasOnboardingRef.current = isOnboarding;
   }, [isOnboarding, navigation]);

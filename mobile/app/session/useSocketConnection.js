@@ -5,12 +5,13 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { addConnectListener, openSocket } from '../../services/socket';
 import chat from '../chat/socketHandlers';
 import contracts from '../contracts/socketHandlers';
+import credentials from '../credentials/socketHandlers';
 import daywork from '../daywork/socketHandlers';
 import notifications from '../notifications/socketHandlers';
 import rewards from '../rewards/socketHandlers';
 import sites from '../sites/socketHandlers';
 
-const FEATURE_HANDLERS = [chat, contracts, daywork, notifications, rewards, sites];
+const FEATURE_HANDLERS = [chat, contracts, credentials, daywork, notifications, rewards, sites];
 
 /** Keeps the session's socket open and passes each server event to every feature that handles it. */
 export function useSocketConnection() {
@@ -21,12 +22,14 @@ export function useSocketConnection() {
     let hasConnected = false;
     // The server does not replay events, so a reconnection fetches everything again over HTTP.
     const removeConnectListener = addConnectListener(() => {
-      if (hasConnected) queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'catalog' });
+      if (hasConnected)
+        queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'catalog' });
       hasConnected = true;
     });
     const closeSocket = openSocket({
       createSocket,
-      onEvent: (event, payload) => FEATURE_HANDLERS.forEach((handlers) => handlers[event]?.(queryClient, payload)),
+      onEvent: (event, payload) =>
+        FEATURE_HANDLERS.forEach((handlers) => handlers[event]?.(queryClient, payload)),
     });
     return () => {
       removeConnectListener();

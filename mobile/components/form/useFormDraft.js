@@ -13,9 +13,10 @@ function setDraft(draftKey, values) {
  *
  * @param {string} draftKey Identifies the form and its subject, such as `job.${jobId}`.
  * @param {import('react-hook-form').UseFormReturn} form
+ * @param {{omittedName?: string}} [options] A field that is not persisted, such as a picked file.
  * @returns {() => void} Deletes the draft and stops recording. Call it after a save or a discard.
  */
-export function useFormDraft(draftKey, { getValues, reset, subscribe }) {
+export function useFormDraft(draftKey, { getValues, reset, subscribe }, { omittedName } = {}) {
   const unsubscribeRef = useRef(null);
 
   useEffect(() => {
@@ -24,10 +25,13 @@ export function useFormDraft(draftKey, { getValues, reset, subscribe }) {
 
     unsubscribeRef.current = subscribe({
       formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) => setDraft(draftKey, isDirty ? values : undefined),
+      callback({ values, isDirty }) {
+        const entries = Object.entries(values).filter(([name]) => name !== omittedName);
+        setDraft(draftKey, isDirty ? Object.fromEntries(entries) : undefined);
+      },
     });
     return unsubscribeRef.current;
-  }, [draftKey, getValues, reset, subscribe]);
+  }, [draftKey, omittedName, getValues, reset, subscribe]);
 
   return useCallback(() => {
     unsubscribeRef.current?.();

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../components/Button';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import CredentialList from './CredentialList';
+import { invalidateCredentials, useCredentials } from './queries';
+
+/** @param {{header: React.ReactElement}} props The profile editor's header. */
+export default function CredentialsTab({ header }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = useCredentials();
+
+  const footer = (
+    <>
+      <Button
+        icon="add"
+        label={t('credentials.add')}
+        onPress={() => navigation.navigate('UploadCredential')}
+        style={styles.button}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('credentials.formats')}
+      </Text>
+    </>
+  );
+  return (
+    <Screen
+      scroll
+      header={header}
+      onRefresh={() => invalidateCredentials(queryClient)}
+      footer={footer}
+      footerStyle={styles.footer}
+    >
+      <QueryView query={query}>{(credentials) => <CredentialList credentials={credentials} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Avatar from '../../components/Avatar';
+import Pill from '../../components/Pill';
+import PillRow from '../../components/PillRow';
+import Text from '../../components/Text';
+import UserName from '../../components/UserName';
+import Waves from '../../components/Waves';
+import { Backdrop, createStyles } from '../../context/ThemeContext';
+import { useCatalog } from '../catalog/queries';
+import ProfileStats from './ProfileStats';
+
+/**
+ * The first child of a scrolling screen with a navy header. It extends through the screen's padding.
+ *
+ * @param {{profile: import('../../services/api/schema').PublicProfile}} props
+ */
+export default function ProfileHero({ profile }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { getRoleLabel } = useCatalog();
+  const headline = profile.headline || getRoleLabel(profile.roles[0]);
+  const port = (profile.currentPort ?? profile.homePort).name;
+
+  return (
+    <Backdrop color="navy">
+      <View style={styles.hero}>
+        <Waves height={96} />
+        <View style={styles.identity}>
+          <Avatar user={profile} size={80} />
+          <View style={styles.text}>
+            <UserName role="heading" user={profile} variant="titleLarge" numberOfLines={3} />
+            <Text variant="bodySmall" color="textSecondary">
+              {t('profiles.headlineAndPort', { headline, port })}
+            </Text>
+            <PillRow style={styles.pills}>
+              <Pill tone="navy" label={t('profiles.levelAndXp', { level: profile.level, xp: profile.xp })} />
+              {profile.availableNow ? <Pill label={t('profiles.availableNow')} /> : null}
+            </PillRow>
+          </View>
+        </View>
+        <ProfileStats profile={profile} />
+      </View>
+    </Backdrop>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  hero: {
+    gap: 22,
+    marginTop: -spacing.gutter,
+    marginHorizontal: -spacing.gutter,
+    marginBottom: 4,
+    paddingTop: 8,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: 20,
+    backgroundColor: colors.navy,
+  },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  text: { flex: 1 },
+  pills: { marginTop: 8 },
+}));

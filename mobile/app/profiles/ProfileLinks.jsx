@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import Pill from '../../components/Pill';
+import { formatDateRange } from '../../utils/dates';
+import { useCurrentUser } from '../auth/queries';
+import { listCredentialsNeedingUpload } from '../credentials/credentialStatus';
+import { useCredentials } from '../credentials/queries';
+import ProfileSwitchRow from './ProfileSwitchRow';
+
+/** @param {{nextFreeRange?: import('../../services/api/schema').DateRange}} props */
+export default function ProfileLinks({ nextFreeRange }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: userId, profile } = useCurrentUser();
+  const credentials = useCredentials().data;
+  const attentionCount = listCredentialsNeedingUpload(credentials ?? []).length;
+
+  return (
+    <Card divided>
+      <ProfileSwitchRow field="online" />
+      {profile.hidden ? <ProfileSwitchRow field="hidden" /> : null}
+      <ListRow
+        chevron
+        leading={<IconTile icon="shield-checkmark-outline" />}
+        title={t('profiles.editor.tabs.credentials')}
+        subtitle={credentials ? t('profiles.links.credentials', { count: credentials.length }) : null}
+        trailing={
+          attentionCount > 0 ? (
+            <Pill tone="warning" label={t('profiles.links.attention', { count: attentionCount })} />
+          ) : null
+        }
+        onPress={() => navigation.navigate('EditProfile', { tab: 'credentials' })}
+      />
+      <ListRow
+        chevron
+        leading={<IconTile icon="calendar-clear-outline" />}
+        title={t('profiles.editor.tabs.availability')}
+        subtitle={
+          nextFreeRange
+            ? t('profiles.about.free', { dates: formatDateRange(nextFreeRange.start, nextFreeRange.end) })
+            : t('profiles.links.availability')
+        }
+        onPress={() => navigation.navigate('EditProfile', { tab: 'availability' })}
+      />
+      <ListRow
+        chevron
+        leading={<IconTile icon="eye-outline" />}
+        title={t('profiles.publicProfile')}
+        subtitle={t('profiles.links.publicProfile')}
+        onPress={() => navigation.navigate('PublicProfile', { userId })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Divider from '../../components/Divider';
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+
+const NO_VALUE = '–';
+
+function Stat({ value, label, icon }) {
+  return (
+    <View accessible style={styles.stat}>
+      <View style={styles.value}>
+        {icon}
+        <Text variant="title" maxFontSizeMultiplier={1.4}>
+          {value ?? NO_VALUE}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** @param {{profile: import('../../services/api/schema').PublicProfile}} props */
+export default function ProfileStats({ profile }) {
+  const { t } = useTranslation();
+  const { ratingAvg, ratingCount, completedJobCount, experienceYears } = profile;
+  return (
+    <View style={styles.row}>
+      <Stat
+        icon={ratingCount > 0 ? <Icon name="star" size={18} color="star" /> : null}
+        value={ratingAvg?.toFixed(1)}
+        label={t('profiles.stats.reviews', { count: ratingCount })}
+      />
+      <Divider vertical />
+      <Stat value={completedJobCount} label={t('profiles.stats.jobs', { count: completedJobCount ?? 0 })} />
+      <Divider vertical />
+      <Stat
+        value={experienceYears === null ? null : t('profiles.stats.years', { count: experienceYears })}
+        label={t('profiles.stats.experience')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  stat: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

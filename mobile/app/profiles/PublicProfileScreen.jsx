@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Header from '../../components/Header';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import { useUserId } from '../../stores/session';
+import { useOnlineAction } from '../../utils/useOnlineAction';
+import ModerationMenu from '../moderation/ModerationMenu';
+import ProfileHero from './ProfileHero';
+import ProfileSections from './ProfileSections';
+import { usePublicProfile } from './queries';
+
+export default function PublicProfileScreen({ navigation, route }) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const query = usePublicProfile(userId);
+  const isOwn = userId === useUserId();
+  // A cached profile must not outlive a block, a suspension or a deletion.
+  const profile = query.error?.code === 'not_found' ? undefined : query.data;
+  const hasActions = Boolean(profile) && !isOwn;
+  const handleSendOffer = useOnlineAction(() => navigation.navigate('OfferComposer', { userId }));
+
+  const actions = hasActions ? (
+    <ModerationMenu targetType="profile" targetId={userId} author={profile} onBlocked={navigation.goBack} />
+  ) : null;
+  const footer = hasActions ? (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon="chatbubble-outline"
+        label={t('profiles.message')}
+        onPress={() => navigation.navigate('Chat', { userId })}
+      />
+      <Button label={t('profiles.sendOffer')} onPress={handleSendOffer} />
+    </ButtonRow>
+  ) : null;
+
+  return (
+    <Screen
+      scroll
+      header={<Header tone="navy" title={isOwn ? t('profiles.publicProfile') : null} actions={actions} />}
+      onRefresh={query.refetch}
+      footer={footer}
+    >
+      <QueryView query={{ ...query, data: profile }}>
+        {() => (
+          <>
+            <ProfileHero profile={profile} />
+            <ProfileSections profile={profile} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
