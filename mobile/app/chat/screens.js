@@ -1,1 +1,4 @@
-export default {};
+import ChatScreen from './ChatScreen';
+import ConversationsScreen from './ConversationsScreen';
+
+export default { Messages: ConversationsScreen, Chat: ChatScreen };

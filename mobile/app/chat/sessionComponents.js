@@ -1,1 +1,3 @@
-export default [];
+import ChatSync from './ChatSync';
+
+export default [ChatSync];

@@ -1,1 +1,30 @@
-export default {};
+import { useSessionStore } from '../../stores/session';
+import { cacheMessages, findGap, getMessagesKey } from './messageCache';
+import { getConversationOptions, getMessagesOptions, scheduleConversationRefresh } from './queries';
+
+function getPeerId({ participantIds }) {
+  return participantIds.find((userId) => userId !== useSessionStore.getState().userId);
+}
+
+function handleNewMessage(queryClient, event) {
+  const peerId = getPeerId(event);
+  const messages = cacheMessages(queryClient, peerId, [event.message]);
+  // A chat that was never opened needs its header and context too, to be readable offline.
+  const isFirstCachedMessage = messages.length === 1;
+  if (isFirstCachedMessage) queryClient.prefetchQuery(getConversationOptions(peerId));
+  if (isFirstCachedMessage || findGap(messages)) queryClient.prefetchQuery(getMessagesOptions(peerId));
+  scheduleConversationRefresh(queryClient);
+}
+
+function handleMessageUpdate(queryClient, event) {
+  queryClient.setQueryData(getMessagesKey(getPeerId(event)), (messages) =>
+    messages?.map((message) => (message.id === event.message.id ? event.message : message)),
+  );
+  scheduleConversationRefresh(queryClient);
+}
+
+export default {
+  'message:new': handleNewMessage,
+  'message:update': handleMessageUpdate,
+  'conversation:read': scheduleConversationRefresh,
+};

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useUserId } from '../../stores/session';
 import { useCurrentUserQuery } from '../auth/queries';
 import { useCatalogQuery } from '../catalog/queries';
+import UnreadCountsProvider from '../notifications/UnreadCountsProvider';
 import SessionLoadingScreen from '../session/SessionLoadingScreen';
 import SessionServices from '../session/SessionServices';
 import { STACK_ROUTE_NAMES, TABS_ROUTE_NAME } from './routes';
@@ -38,10 +39,12 @@ function SignedInNavigator() {
   if (userQuery.data.profile === null) return renderStack(onboardingScreens);
 
   return (
-    <SideMenuLayout>
-      {renderStack(stackScreens)}
-      <SessionServices />
-    </SideMenuLayout>
+    <UnreadCountsProvider>
+      <SideMenuLayout>
+        {renderStack(stackScreens)}
+        <SessionServices />
+      </SideMenuLayout>
+    </UnreadCountsProvider>
   );
 }
 

@@ -10,6 +10,7 @@ import UserName from '../../components/UserName';
 import { Backdrop, createStyles } from '../../context/ThemeContext';
 import { useCurrentUser, useSwitchMode } from '../auth/queries';
 import { useCatalog } from '../catalog/queries';
+import LevelProgress from '../rewards/LevelProgress';
 
 /** @param {{onProfilePress: () => void}} props */
 export default function SideMenuHeader({ onProfilePress }) {
@@ -37,6 +38,7 @@ export default function SideMenuHeader({ onProfilePress }) {
             </Text>
           </View>
         </Touchable>
+        <LevelProgress />
         <SegmentedControl
           label={t('navigation.mode')}
           options={modeOptions}

@@ -1,1 +1,3 @@
-export default [];
+import DeviceNotifications from './DeviceNotifications';
+
+export default [DeviceNotifications];

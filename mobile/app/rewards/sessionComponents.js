@@ -1,1 +1,4 @@
-export default [];
+import Celebrations from './Celebrations';
+import StreakRecorder from './StreakRecorder';
+
+export default [StreakRecorder, Celebrations];

@@ -1,1 +1,3 @@
-export default {};
+import { invalidateRewards } from './queries';
+
+export default { 'rewards:update': invalidateRewards };

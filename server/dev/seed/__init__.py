@@ -12,6 +12,7 @@ from dev.seed.feed import seed_feed
 from dev.seed.jobs import seed_jobs
 from dev.seed.moderation import seed_moderation
 from dev.seed.network import seed_network
+from dev.seed.notifications import seed_notifications
 from dev.seed.organizations import seed_organizations
 from dev.seed.profiles import seed_profiles
 from dev.seed.reviews import seed_reviews
@@ -40,6 +41,7 @@ SEED_STEPS = (
     seed_daywork,
     seed_saved,
     seed_moderation,
+    seed_notifications,
 )
 
 

@@ -58,7 +58,11 @@ async def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification
 async def mark_all_notifications_read(uow: UnitOfWork, user_id: UUID) -> UnreadCounts:
     await uow.session.execute(
         update(Notification)
-        .where(Notification.user_id == user_id, Notification.read_at.is_(None))
+        .where(
+            Notification.user_id == user_id,
+            Notification.read_at.is_(None),
+            Notification.created_at <= uow.now,
+        )
         .values(read_at=uow.now)
     )
     return await publish_unread_counts(uow, user_id)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fairlead.core.database import Base, PrimaryKey, UserReference
@@ -39,6 +39,8 @@ class Notification(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserReference]
+    # The user whom the text names or quotes. Deleting that account deletes the notification.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"), index=True)
     subject: Mapped[NotificationSubject]
     subject_id: Mapped[UUID | None]
     title: Mapped[str]

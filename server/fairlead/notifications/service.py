@@ -1,7 +1,7 @@
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, or_
 from sqlalchemy.dialects.postgresql import insert
 
 from fairlead.core.unit_of_work import UnitOfWork
@@ -13,6 +13,7 @@ async def notify_user(
     uow: UnitOfWork,
     *,
     user_id: UUID,
+    actor_id: UUID | None = None,
     subject: NotificationSubject,
     subject_id: UUID | None = None,
     title: str,
@@ -25,6 +26,7 @@ async def notify_user(
         insert(Notification)
         .values(
             user_id=user_id,
+            actor_id=actor_id,
             subject=subject,
             subject_id=subject_id,
             title=title,
@@ -48,4 +50,6 @@ async def register_push_token(uow: UnitOfWork, *, user_id: UUID, token: str) -> 
 
 
 async def delete_user_notifications(uow: UnitOfWork, user_id: UUID) -> None:
-    await uow.session.execute(delete(Notification).where(Notification.user_id == user_id))
+    await uow.session.execute(
+        delete(Notification).where(or_(Notification.user_id == user_id, Notification.actor_id == user_id))
+    )

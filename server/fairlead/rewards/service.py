@@ -80,6 +80,7 @@ async def award_referral(uow: UnitOfWork, referred_id: UUID) -> None:
         await notify_user(
             uow,
             user_id=referrer_id,
+            actor_id=referred_id,
             subject=NotificationSubject.REWARDS,
             title=f"You earned {POINTS_BY_REASON[XpReason.REFERRAL]} XP",
             body=f"{referred_profile.name} joined with your code and completed a first job.",

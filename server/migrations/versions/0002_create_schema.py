@@ -226,6 +226,7 @@ def upgrade() -> None:
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column(
             "subject",
             sa.Enum(
@@ -258,12 +259,14 @@ def upgrade() -> None:
         sa.Column("delivery_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["user_account.id"], name=op.f("fk_notification_actor_id")),
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_notification_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
         sa.UniqueConstraint(
             "user_id", "idempotency_key", name=op.f("uq_notification_user_id_idempotency_key")
         ),
     )
+    op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
     op.create_index(
         op.f("ix_notification_delivery_due_at"),
         "notification",
@@ -1355,6 +1358,7 @@ def downgrade() -> None:
         table_name="notification",
         postgresql_where=sa.text("delivery_due_at IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_notification_actor_id"), table_name="notification")
     op.drop_table("notification")
     op.drop_index(
         "uq_incoming_transfer_funding", table_name="incoming_transfer", postgresql_where=sa.text("funds_hold")

@@ -1,0 +1,3 @@
+import { captureScreen, test } from '../support';
+
+test('notifications', captureScreen({ user: 'maya', path: '/notifications' }));

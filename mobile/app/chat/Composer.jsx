@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import Note from '../../components/Note';
+import TextInput from '../../components/TextInput';
+import { MAX_LONG_TEXT_LENGTH } from '../../config/limits';
+import { createStyles } from '../../context/ThemeContext';
+import { setChatDraft, useChatDraft } from '../../stores/chatDrafts';
+import { useIsOnline } from '../../stores/connectivity';
+import { enqueueMessage } from '../../stores/outbox';
+import { countCodePoints } from '../../utils/countCodePoints';
+import { useOnlineAction } from '../../utils/useOnlineAction';
+
+/** @param {{peerId: string}} props */
+export default function Composer({ peerId }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const draft = useChatDraft(peerId);
+  const body = draft.trim();
+  const excessLength = countCodePoints(body) - MAX_LONG_TEXT_LENGTH;
+  const openOfferComposer = useOnlineAction(
+    () => navigation.navigate('OfferComposer', { userId: peerId }),
+    t('contracts.offer.offline'),
+  );
+
+  function sendDraft() {
+    enqueueMessage({ recipientId: peerId, body });
+    setChatDraft(peerId, '');
+  }
+
+  return (
+    <>
+      {excessLength > 0 ? (
+        <Note role="alert" tone="danger" icon="alert-circle">
+          {t('chat.composer.tooLong', { count: excessLength })}
+        </Note>
+      ) : null}
+      <View style={styles.row}>
+        <Button
+          round
+          size="small"
+          variant="secondary"
+          icon="document-text-outline"
+          label={t('chat.composer.offer')}
+          dimmed={!isOnline}
+          onPress={openOfferComposer}
+        />
+        <TextInput
+          multiline
+          aria-label={t('chat.composer.message')}
+          placeholder={t('chat.composer.message')}
+          value={draft}
+          onChangeText={(text) => setChatDraft(peerId, text)}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          label={t('chat.composer.send')}
+          disabled={body === '' || excessLength > 0}
+          onPress={sendDraft}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  input: {
+    flex: 1,
+    fieldSizing: 'content',
+    minHeight: spacing.touchTarget,
+    maxHeight: 124,
+    paddingHorizontal: 16,
+    paddingTop: 12,
+    paddingBottom: 12,
+    borderRadius: spacing.touchTarget / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { useToast } from '../../context/OverlayContext';
+import BadgeEmblem from './BadgeEmblem';
+import { describeBadgeRule } from './descriptions';
+
+const MAX_COLUMN_COUNT = 5;
+// Includes a share of the gutters and the card's padding.
+const MIN_COLUMN_WIDTH = 75;
+
+export function useBadgeColumnCount() {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(2, Math.min(MAX_COLUMN_COUNT, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale))));
+}
+
+/**
+ * A tap on a badge explains it. A badge without `earnedAt` is locked.
+ *
+ * @param {{badges: import('../../services/api/schema').BadgeProgress[]}} props
+ */
+export default function BadgeGrid({ badges }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const width = `${100 / useBadgeColumnCount()}%`;
+
+  function describeBadge(badge) {
+    const key = badge.earnedAt ? 'rewards.badges.earnedSummary' : 'rewards.badges.lockedSummary';
+    return t(key, { ...badge, rule: describeBadgeRule(badge) });
+  }
+
+  return (
+    <View style={styles.grid}>
+      {badges.map((badge) => (
+        <Touchable
+          key={badge.code}
+          onPress={() => showToast(describeBadge(badge))}
+          style={[styles.cell, { width }]}
+        >
+          <BadgeEmblem badge={badge} locked={!badge.earnedAt} />
+          <Text variant="caption" color={badge.earnedAt ? 'textSecondary' : 'textTertiary'} align="center">
+            {badge.name}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -8 },
+  cell: { alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import ProgressBar from '../../components/ProgressBar';
+import Text from '../../components/Text';
+import { formatDate } from '../../utils/dates';
+import BadgeEmblem from './BadgeEmblem';
+import { describeBadgeRule } from './descriptions';
+
+/** @param {{badge: import('../../services/api/schema').BadgeProgress}} props */
+export default function BadgeRow({ badge }) {
+  const { t } = useTranslation();
+  const { name, earnedAt, progress, threshold } = badge;
+  return (
+    <View style={styles.row}>
+      <BadgeEmblem badge={badge} locked={!earnedAt} size={48} />
+      <View style={styles.content}>
+        <View style={styles.title}>
+          <Text variant="label">{name}</Text>
+          <Text tabular variant="meta" color="textSecondary">
+            {earnedAt ? formatDate(earnedAt) : t('rewards.badges.progress', { progress, threshold })}
+          </Text>
+        </View>
+        <Text variant="meta" color="textSecondary">
+          {describeBadgeRule(badge)}
+        </Text>
+        {earnedAt ? null : <ProgressBar progress={progress / threshold} label={name} style={styles.bar} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  content: { flex: 1, gap: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  bar: { marginTop: 6 },
+});

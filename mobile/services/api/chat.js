@@ -1,0 +1,37 @@
+import { emitWithAck } from '../socket';
+import { apiClient } from './client';
+
+/** @returns {Promise<{items: import('./schema').ConversationSummary[], nextCursor: string | null}>} */
+export async function fetchConversations({ filter, query, cursor }) {
+  return (await apiClient.get('/conversations', { params: { filter, query, cursor } })).data;
+}
+
+/** @returns {Promise<{items: import('./schema').UserSummary[], nextCursor: string | null}>} */
+export async function fetchRecipients({ query, cursor }) {
+  return (await apiClient.get('/conversations/recipients', { params: { query, cursor } })).data;
+}
+
+/** @returns {Promise<import('./schema').ConversationPeer>} */
+export async function fetchConversationPeer(conversationId) {
+  return (await apiClient.get(`/conversations/${conversationId}`)).data;
+}
+
+/** @returns {Promise<import('./schema').ConversationDetail>} */
+export async function fetchConversation(peerId) {
+  return (await apiClient.get(`/conversations/with/${peerId}`)).data;
+}
+
+/** @returns {Promise<import('./schema').ChatMessage[]>} The messages below `beforeSequence`, newest first. */
+export async function fetchMessages(peerId, { beforeSequence, limit }) {
+  const params = { cursor: beforeSequence, limit };
+  return (await apiClient.get(`/conversations/with/${peerId}/messages`, { params })).data.items;
+}
+
+export async function markConversationRead({ peerId, sequence }) {
+  await apiClient.put(`/conversations/with/${peerId}/read-mark`, { sequence });
+}
+
+/** @returns {Promise<import('./schema').ChatMessage>} The same message for a repeated `clientId`. */
+export function sendMessage({ recipientId, clientId, body }) {
+  return emitWithAck('message:send', { recipientId, clientId, body });
+}

@@ -1,0 +1,9 @@
+const { projects } = require('../../jest.config');
+
+module.exports = {
+  ...projects[0],
+  displayName: 'outbox',
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/outbox/*.integration.js'],
+  testTimeout: 240_000,
+};
