@@ -19,13 +19,10 @@ export function useSocketConnection() {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    let hasConnected = false;
-    // The server does not replay events, so a reconnection fetches everything again over HTTP.
-    const removeConnectListener = addConnectListener(() => {
-      if (hasConnected)
-        queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'catalog' });
-      hasConnected = true;
-    });
+    // The server does not replay events, so whatever was fetched without a socket is fetched again.
+    const removeConnectListener = addConnectListener(() =>
+      queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'catalog' }),
+    );
     const closeSocket = openSocket({
       createSocket,
       onEvent: (event, payload) =>

@@ -11,6 +11,7 @@ import cv from './cv.json';
 import daywork from './daywork.json';
 import feed from './feed.json';
 import form from './form.json';
+import help from './help.json';
 import jobs from './jobs.json';
 import moderation from './moderation.json';
 import navigation from './navigation.json';
@@ -42,6 +43,7 @@ export default {
   daywork,
   feed,
   form,
+  help,
   jobs,
   moderation,
   navigation,

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import { useAddressChangeStore } from '../../stores/addressChange';
+import { useCurrentUser } from '../auth/queries';
+import AddressCodeForm from './AddressCodeForm';
+import AddressForm from './AddressForm';
+
+export default function SignInAddressScreen({ route }) {
+  const { t } = useTranslation();
+  const channel = route.params?.channel === 'phone' ? 'phone' : 'email';
+  const currentAddress = useCurrentUser()[channel];
+  const receipt = useAddressChangeStore((state) => state[channel]);
+  const title = t(`settings.address.${channel}.${currentAddress ? 'change' : 'add'}`);
+
+  return (
+    <Screen scroll background="surface" header={<Header title={title} />}>
+      {receipt ? <AddressCodeForm channel={channel} receipt={receipt} /> : <AddressForm channel={channel} currentAddress={currentAddress} />}
+    </Screen>
+  );
+}

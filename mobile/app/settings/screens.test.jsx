@@ -1,0 +1,96 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { enqueueMessage } from '../../stores/outbox';
+import { createErrorResponse, renderScreen } from '../../test';
+import screens from './screens';
+
+const CONFIG = {
+  signInChannels: ['email'],
+  termsUrl: 'https://example.com/terms',
+  privacyUrl: 'https://example.com/privacy',
+  supportEmail: 'support@example.com',
+};
+const ROUTES = { 'GET /config': CONFIG, 'GET /account/settings': { emailNotices: true } };
+
+async function renderSettings() {
+  const result = await renderScreen(screens.Settings, { routes: ROUTES });
+  await screen.findByText('Terms of use');
+  return result;
+}
+
+describe('Settings', () => {
+  it('does not offer a phone number when the server cannot send texts', async () => {
+    await renderSettings();
+
+    expect(screen.queryByText('Add a phone number')).toBeNull();
+  });
+
+  it("opens the terms at the server's address", async () => {
+    const { adapters } = await renderSettings();
+
+    fireEvent.press(screen.getByText('Terms of use'));
+
+    expect(adapters.links.openUrl).toHaveBeenCalledWith('https://example.com/terms');
+  });
+
+  it('warns before a sign-out that would lose queued messages', async () => {
+    await renderSettings();
+    act(() => enqueueMessage({ recipientId: 'user-tom', body: 'On my way' }));
+
+    fireEvent.press(screen.getByText('Sign out'));
+
+    expect(screen.getByText(/^1 message hasn’t been sent yet/)).toBeOnTheScreen();
+  });
+
+  it('shares the export as an authorized download', async () => {
+    const { adapters } = await renderSettings();
+
+    fireEvent.press(screen.getByText('Export my data'));
+
+    await waitFor(() => expect(adapters.sharing.shareDownload).toHaveBeenCalled());
+    expect(adapters.sharing.shareDownload.mock.lastCall[0]).toMatchObject({
+      url: 'https://fairlead.example.com/api/account/export',
+      headers: { Authorization: 'Bearer token-user-maya' },
+    });
+  });
+});
+
+describe('Help', () => {
+  it('finds an article by a word of its answer while offline', async () => {
+    const { adapters } = await renderScreen(screens.Help, { routes: ROUTES });
+    act(() => adapters.network.emitChange(false));
+
+    fireEvent.changeText(screen.getByPlaceholderText('Search help'), "SEAMAN'S book");
+
+    expect(screen.getByText('How do I get verified?')).toBeOnTheScreen();
+    expect(screen.queryByText('When do I get paid?')).toBeNull();
+  });
+});
+
+describe('SignInAddress', () => {
+  it('explains that a verified address belongs to another account', async () => {
+    await renderScreen(screens.SignInAddress, {
+      params: { channel: 'email' },
+      routes: {
+        'POST /auth/codes': { recipient: 'tom@example.com', resendAt: '2027-01-01T00:00:00Z' },
+        'PUT /account/sign-in-address': createErrorResponse('recipient_taken'),
+      },
+    });
+
+    fireEvent.changeText(screen.getByLabelText('Email address'), 'tom@example.com');
+    fireEvent.press(screen.getByText('Send code'));
+    fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '004217');
+    fireEvent.press(screen.getByText('Verify'));
+
+    expect(await screen.findByText('This already signs in to another Fairlead account.')).toBeOnTheScreen();
+  });
+});
+
+describe('DeleteAccount', () => {
+  it('gives the reason and disables deletion while money is in escrow', async () => {
+    await renderScreen(screens.DeleteAccount, { routes: { 'GET /account/deletion-status': { unsettledContractCount: 2 } } });
+
+    expect(await screen.findByText(/2 contracts still have money in escrow/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+});

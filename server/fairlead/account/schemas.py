@@ -1,0 +1,25 @@
+from datetime import datetime
+from uuid import UUID
+
+from fairlead.auth.schemas import CodeRequest, OneTimeCode
+from fairlead.core.schemas import ApiModel
+
+
+class AccountSettings(ApiModel):
+    email_notices: bool
+
+
+class SignInAddressInput(CodeRequest):
+    code: OneTimeCode
+
+
+class SignedInDevice(ApiModel):
+    id: UUID
+    device_name: str
+    created_at: datetime
+    last_used_at: datetime
+    is_current: bool
+
+
+class DeletionStatus(ApiModel):
+    unsettled_contract_count: int
