@@ -14,6 +14,7 @@ from dev.seed.moderation import seed_moderation
 from dev.seed.network import seed_network
 from dev.seed.notifications import seed_notifications
 from dev.seed.organizations import seed_organizations
+from dev.seed.payments import seed_payments
 from dev.seed.profiles import seed_profiles
 from dev.seed.reviews import seed_reviews
 from dev.seed.rewards import seed_rewards
@@ -32,6 +33,7 @@ SEED_STEPS = (
     seed_jobs,
     seed_wallet,
     seed_contracts,
+    seed_payments,
     seed_chat,
     seed_reviews,
     seed_network,

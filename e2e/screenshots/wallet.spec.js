@@ -1,0 +1,29 @@
+import { captureScreen, test } from '../support';
+
+function pressButton(name) {
+  return (page) => page.getByRole('button', { name }).click();
+}
+
+test('wallet', captureScreen({ user: 'maya', path: '/wallet' }));
+test('wallet-employer', captureScreen({ user: 'tom', path: '/wallet', states: false }));
+test('wallet-no-account', captureScreen({ user: 'ben', path: '/wallet', states: false }));
+test('wallet-entries', captureScreen({ user: 'maya', path: '/wallet-entries' }));
+test(
+  'wallet-transactions',
+  captureScreen({ user: 'kiri', path: '/wallet', steps: pressButton('Hull inspection') }),
+);
+test('wallet-currencies', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Currency') }));
+test('wallet-statement', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Statement') }));
+test('payout-account', captureScreen({ user: 'ben', path: '/payout-account' }));
+test(
+  'payout-account-code',
+  captureScreen({
+    user: 'maya',
+    path: '/payout-account',
+    steps: async (page) => {
+      await page.getByRole('textbox', { name: 'IBAN' }).fill('FR1420041010050500013M02606');
+      await page.getByRole('button', { name: 'Save account' }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  }),
+);
