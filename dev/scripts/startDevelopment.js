@@ -45,7 +45,7 @@ function startCommands(commands) {
 
 /** Resolves to true once the health check passes, or to false if `serverProcess` exits first. */
 async function waitForServer(serverProcess) {
-  while (!serverProcess.exited) {
+  while (serverProcess.state === 'started') {
     const response = await fetch(`${serverUrl}/api/health`).catch(() => null);
     if (response?.ok) return true;
     await sleep(HEALTH_POLL_INTERVAL_MS);

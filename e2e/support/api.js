@@ -1,5 +1,6 @@
 import axios from 'axios';
-import { SERVER_URL } from './environment';
+import { addDays, format, parseISO } from 'date-fns';
+import { SERVER_URL, TIME_ZONE } from './environment';
 
 function throwRequestError({ config, response, message }) {
   const outcome = response ? `${response.status} ${JSON.stringify(response.data)}` : message;
@@ -47,10 +48,11 @@ export async function readSignInCode(recipient) {
   return code;
 }
 
-/** Returns the UTC date that is `dayOffset` days after the server clock's, as `YYYY-MM-DD`. */
+/** Returns the date in `TIME_ZONE` that is `dayOffset` days after the server clock's, as `YYYY-MM-DD`. */
 export async function getServerDate(dayOffset = 0) {
   const response = await fetch(`${SERVER_URL}/api/health`);
-  const date = new Date(response.headers.get('X-Server-Time'));
-  date.setUTCDate(date.getUTCDate() + dayOffset);
-  return date.toISOString().slice(0, 10);
+  const serverTime = new Date(response.headers.get('X-Server-Time'));
+  // The en-CA locale formats dates as YYYY-MM-DD.
+  const today = serverTime.toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+  return format(addDays(parseISO(today), dayOffset), 'yyyy-MM-dd');
 }

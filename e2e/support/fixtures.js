@@ -1,9 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { resetServer } from './api';
-import { APP_URL, SERVER_URL } from './environment';
+import { APP_URL, SERVER_URL, TIME_ZONE } from './environment';
 import { getAdminStorage, getAppStorage } from './storage';
 
-const COMMON_OPTIONS = { locale: 'en-GB', timezoneId: 'Europe/Paris', reducedMotion: 'reduce' };
+const COMMON_OPTIONS = { locale: 'en-GB', timezoneId: TIME_ZONE, reducedMotion: 'reduce' };
 const PHONE_OPTIONS = { baseURL: APP_URL, viewport: { width: 390, height: 844 }, hasTouch: true };
 const DESKTOP_OPTIONS = { baseURL: SERVER_URL, viewport: { width: 1440, height: 900 } };
 

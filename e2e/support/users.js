@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, devClient, readSignInCode } from './api';
+import { TIME_ZONE } from './environment';
 
 /**
  * @typedef {object} TestUser
@@ -43,7 +44,7 @@ export async function createUser({ email, name = 'Maya Lindqvist', ...onboarding
     role: 'deckhand',
     homePort: { portCode: 'antibes' },
     mode: 'crew',
-    timeZone: 'Europe/Paris',
+    timeZone: TIME_ZONE,
     acceptedTerms: true,
     ...onboarding,
   });

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { formatCode } from '../utils/format';
 import { apiClient } from './client';
 
-const EMPTY_CATALOG = { roles: [], licenses: [] };
+const EMPTY_CATALOG = { roles: [], licenses: [], currencies: [] };
 
 function findLabel(entries, code) {
   return entries.find((entry) => entry.code === code)?.label ?? formatCode(code);
@@ -15,6 +15,7 @@ export function useCatalog() {
     staleTime: 'static',
   });
   return {
+    currencies: catalog.currencies,
     licenses: catalog.licenses,
     getLicenseLabel: (code) => findLabel(catalog.licenses, code),
     getRoleLabel: (code) => findLabel(catalog.roles, code),
