@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, exists, func, select, update
 
 from fairlead.account.user_references import USER_REFERENCE_POLICIES, Erasure, get_column
 from fairlead.auth.models import SignInCode, User
@@ -31,7 +31,9 @@ DELETED_USER_LOCATION = LocationInput(name="Unknown port")
 
 async def remove_jobs(uow: UnitOfWork, user_id: UUID) -> None:
     await uow.session.execute(delete(Job).where(Job.employer_id == user_id, Job.state == JobState.DRAFT))
-    for job_id in await uow.session.scalars(select(Job.id).where(Job.employer_id == user_id).order_by(Job.id)):
+    for job_id in await uow.session.scalars(
+        select(Job.id).where(Job.employer_id == user_id).order_by(Job.id)
+    ):
         await remove_job(uow, job_id)
 
 
@@ -45,10 +47,14 @@ async def transfer_organizations(uow: UnitOfWork, user_id: UUID) -> None:
         .scalar_subquery()
     )
     await uow.session.execute(
-        update(Organization).where(Organization.owner_id == user_id).values(owner_id=func.coalesce(successor_id, user_id))
+        update(Organization)
+        .where(Organization.owner_id == user_id)
+        .values(owner_id=func.coalesce(successor_id, user_id))
     )
     file_ids = select(StoredFile.id).where(StoredFile.owner_id == user_id)
-    await uow.session.execute(update(Organization).where(Organization.photo_id.in_(file_ids)).values(photo_id=None))
+    await uow.session.execute(
+        update(Organization).where(Organization.photo_id.in_(file_ids)).values(photo_id=None)
+    )
 
 
 async def erase_authored_text(uow: UnitOfWork, user_id: UUID) -> None:
@@ -97,7 +103,8 @@ async def erase_user(uow: UnitOfWork, user_id: UUID) -> None:
     await erase_authored_text(uow, user_id)
     await remove_user_from_sites(uow, user_id=user_id)
     await transfer_organizations(uow, user_id)
-    await delete_user_credentials(uow, user_id)
+    if await uow.session.scalar(select(exists().where(Profile.user_id == user_id))):
+        await delete_user_credentials(uow, user_id)
     await delete_payout_account(uow, user_id)
     await delete_user_rewards(uow, user_id)
     await delete_user_notifications(uow, user_id)

@@ -73,5 +73,5 @@ async def test_other_party_still_opens_the_contract_and_is_still_owed(employer, 
     await employer.request_json("DELETE", "/account")
 
     history = await fetch_contract(crew, contract)
-    assert (history["employer"]["name"], history["state"]) == ("Former member", "completed")
+    assert (history["otherParty"]["name"], history["state"]) == ("Former member", "completed")
     assert [transaction["amountMinor"] for transaction in history["transactions"]] == [100000, 90000]

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 from sqlalchemy import select
 
 from fairlead.chat.schemas import MessageInput
@@ -36,7 +34,7 @@ async def test_deletion_leaves_no_name_or_text_of_the_user_in_any_table(create_u
     await create_application(user, await create_job(employer), note=MARKER)
     await create_review(user, crew, stars=4, text=MARKER)
     async with begin_unit_of_work(runtime) as uow:
-        message = MessageInput(recipient_id=crew.id, client_id=uuid4(), body=MARKER)
+        message = MessageInput(recipient_id=crew.id, client_id="c1", body=MARKER)
         await send_message(uow, sender_id=user.id, details=message)
     assert {"application", "job", "message", "notification", "profile", "review"} <= set(
         await find_tables_containing(runtime, MARKER)
