@@ -1,8 +1,15 @@
-import { ChartColumn, History, Landmark } from 'lucide-react';
+import { ChartColumn, History, Landmark, Scale } from 'lucide-react';
 import { lazy } from 'react';
 
 /** The sidebar's links and their pages. `countKey` names a field of `GET /api/admin/counts`. */
 export const SECTIONS = [
+  {
+    path: '/disputes',
+    label: 'Disputes',
+    icon: Scale,
+    countKey: 'disputes',
+    Component: lazy(() => import('./pages/disputes/DisputesPage')),
+  },
   {
     path: '/payments',
     label: 'Payments',

@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 /** Loads an `{items, nextCursor}` list. The result's `data` is the items of all loaded pages. */
-export function usePagedQuery({ queryKey, fetchPage }) {
+export function usePagedQuery({ fetchPage, ...options }) {
   return useInfiniteQuery({
-    queryKey,
+    ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

@@ -11,7 +11,7 @@ import { getFirstName } from '../../utils/names';
 import OfferActions from './OfferActions';
 import OfferCardHeader from './OfferCardHeader';
 import OfferTerms from './OfferTerms';
-import { formatOfferHeading, isOfferOpen } from './terms';
+import { formatOfferHeading, getCounteredOffer, isOfferOpen } from './terms';
 import ValueRow from './ValueRow';
 
 /**
@@ -38,10 +38,7 @@ export default function CurrentOfferCard({ contract, offer }) {
     <Card role="group" aria-label={formatOfferHeading(contract, offer)} style={styles.card}>
       <OfferCardHeader contract={contract} offer={offer} />
       <View style={styles.body}>
-        <OfferTerms
-          offer={offer}
-          previousOffer={isOfferOpen(contract) ? contract.offers.at(-2) : undefined}
-        />
+        <OfferTerms offer={offer} previousOffer={getCounteredOffer(contract)} />
         <Divider />
         <ValueRow
           label={payoutLabel}

@@ -14,6 +14,11 @@ export function isOfferOpen({ state }) {
   return state === 'proposed' || state === 'countered';
 }
 
+/** Returns the offer that an open counter-offer replaced. */
+export function getCounteredOffer(contract) {
+  return isOfferOpen(contract) ? contract.offers.at(-2) : undefined;
+}
+
 /** Counts the days from `startDate` through `endDate`. */
 export function countDays(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;

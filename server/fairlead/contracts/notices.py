@@ -1,6 +1,7 @@
 """The notifications that the parties of a contract receive."""
 
 from dataclasses import dataclass
+from datetime import time, timedelta
 from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -119,6 +120,9 @@ def format_deadline(contract: Contract) -> str | None:
     if contract.deadline_at is None:
         return None
     deadline = contract.deadline_at.astimezone(ZoneInfo(contract.time_zone))
+    if deadline.time() == time.min:
+        # "Tue, 00:00" reads as if Tuesday were included.
+        deadline -= timedelta(minutes=1)
     return f"{deadline:%a} {deadline.day} {deadline:%b, %H:%M %Z}"
 
 

@@ -1,10 +1,12 @@
 """Contracts created through HTTP. Each factory returns the contract as its employer sees it."""
 
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
+from fairlead.contracts.models import Contract
 from fairlead.contracts.tasks import reconcile_pending_transactions
 from fairlead.core.clock import get_local_date
+from fairlead.core.unit_of_work import begin_unit_of_work
 
 
 def build_terms(**overrides):
@@ -32,6 +34,12 @@ def build_dates(client, *, start_day):
 
 async def fetch_contract(client, contract):
     return await client.get_json(f"/contracts/{contract['id']}")
+
+
+async def read_stored_state(runtime, contract):
+    """Read the state from the database, since a request would apply a passed deadline itself."""
+    async with begin_unit_of_work(runtime) as uow:
+        return (await uow.session.get_one(Contract, UUID(contract["id"]))).state
 
 
 async def send_action(client, contract, action, **overrides):

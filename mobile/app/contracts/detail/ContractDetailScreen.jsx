@@ -35,20 +35,32 @@ function renderFooter(contract) {
   return actions.length > 0 ? <ContractActions contract={contract} actions={actions} /> : null;
 }
 
+function renderOfferCards(contract) {
+  return (
+    <>
+      <StatusCard contract={contract} />
+      <TermsCard contract={contract} />
+      <PaymentCard contract={contract} />
+      <ContractTimeline contract={contract} />
+      <ContractLinks contract={contract} />
+    </>
+  );
+}
+
 function renderCards(contract) {
+  if (isOfferOpen(contract)) return renderOfferCards(contract);
   const transfer = getLatestTransfer(contract);
   const isAwaitingTransfer = contract.state === 'accepted' && Boolean(transfer?.instructions);
   return (
     <>
       <StatusCard contract={contract} />
       {isAwaitingTransfer ? <TransferInstructionsCard hold={transfer} /> : null}
-      {isOfferOpen(contract) ? <TermsCard contract={contract} /> : null}
       {contract.dispute ? <DisputeCard contract={contract} /> : null}
       <PayoutAccountCard contract={contract} />
       {contract.state === 'completed' ? <ContractReviewCard contractId={contract.id} /> : null}
       <ContractTimeline contract={contract} />
       <PaymentCard contract={contract} />
-      {isOfferOpen(contract) ? null : <TermsCard contract={contract} />}
+      <TermsCard contract={contract} />
       <ContractLinks contract={contract} />
     </>
   );

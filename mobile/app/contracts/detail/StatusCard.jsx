@@ -1,4 +1,4 @@
-import { differenceInSeconds, parseISO } from 'date-fns';
+import { differenceInSeconds, parseISO, subMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +7,23 @@ import HeroCard from '../../../components/HeroCard';
 import Note from '../../../components/Note';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
-import { formatCountdown, formatDate, formatDateRange, formatDateTime } from '../../../utils/dates';
+import {
+  formatCountdown,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatTime,
+} from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
 import { useNow } from '../../../utils/useNow';
 import { getCountdownPeriod, getLatestTransfer, getStatusKey } from './status';
+
+/** Shows a midnight deadline as 23:59 of the day before, since "Tue, 00:00" reads as if Tuesday were included. */
+function formatDeadline(deadlineAt) {
+  const isMidnight = formatTime(deadlineAt) === '00:00';
+  return formatDateTime(subMinutes(parseISO(deadlineAt), isMidnight ? 1 : 0), { weekday: true });
+}
 
 function getElapsedFraction({ startAt, endAt }, now) {
   const start = parseISO(startAt);
@@ -37,7 +49,7 @@ export default function StatusCard({ contract }) {
       context: contract.viewerRole,
       name: getFirstName(contract.otherParty.name),
       amount: formatMoney(contract.amountMinor, contract.currency),
-      deadline: period && formatDateTime(period.endAt, { weekday: true }),
+      deadline: period && formatDeadline(period.endAt),
       startDate: formatDate(contract.startDate, { weekday: true }),
     });
   }

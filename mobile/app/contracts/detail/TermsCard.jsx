@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
 import SectionHeader from '../../../components/SectionHeader';
 import { formatRate } from '../../../utils/money';
 import OfferTerms from '../OfferTerms';
-import { getLatestOffer, isOfferOpen } from '../terms';
+import { getCounteredOffer, getLatestOffer } from '../terms';
 import ValueRow from '../ValueRow';
 
 /** @param {{contract: import('./status').ContractDetail}} props */
@@ -13,6 +14,7 @@ export default function TermsCard({ contract }) {
   const { t } = useTranslation();
   const { organization } = contract;
   const offer = getLatestOffer(contract);
+  const previousOffer = getCounteredOffer(contract);
 
   return (
     <Card style={styles.card}>
@@ -27,11 +29,13 @@ export default function TermsCard({ contract }) {
         label={t('contracts.terms.rate')}
         value={formatRate(offer.rateMinor, offer.currency, offer.rateUnit)}
       />
-      <OfferTerms offer={offer} previousOffer={isOfferOpen(contract) ? contract.offers.at(-2) : undefined} />
+      {previousOffer ? <Divider style={styles.divider} /> : null}
+      <OfferTerms offer={offer} previousOffer={previousOffer} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 14 },
+  divider: { marginVertical: 4 },
 });

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Uuid, literal, select
 
 from fairlead.admin.disputes.schemas import DisputeCase, DisputeQueueItem
 from fairlead.audit.service import record_audit_entry
@@ -69,7 +69,8 @@ async def list_dispute_messages(
     record_audit_entry(
         uow, staff_id=staff_id, action="dispute.view_chat", target_id=contract_id, subject_id=contract.crew_id
     )
-    statement = select(Message).join(Conversation).where(has_participants(*contract.party_ids))
+    is_between_parties = has_participants(*(literal(party_id, Uuid) for party_id in contract.party_ids))
+    statement = select(Message).join(Conversation).where(is_between_parties)
     if dispute.resolved_at:
         statement = statement.where(Message.sent_at <= dispute.resolved_at)
     rows, next_cursor = await fetch_page(uow.session, statement, page, sort_keys=[Message.sequence])

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+
+import Card from '../../components/Card';
+import DetailList from '../../components/DetailList';
+import QueryState from '../../components/QueryState';
+import { fetchDisputeCase } from '../../services/disputes';
+import { formatCode, formatDateTime } from '../../utils/format';
+import ChatCard from './ChatCard';
+import ResolutionCard from './ResolutionCard';
+import StatementsCard from './StatementsCard';
+import TermsCard from './TermsCard';
+
+const SCROLLING_COLUMN = 'flex min-h-0 flex-col gap-4 xl:-m-2 xl:overflow-y-auto xl:p-2';
+
+/** The middle and right columns for one queue item. */
+export default function DisputeCase({ contract }) {
+  const query = useQuery({
+    queryKey: ['disputes', 'case', contract.id],
+    queryFn: () => fetchDisputeCase(contract.id),
+  });
+
+  return (
+    <QueryState query={query}>
+      {(dispute) => (
+        <>
+          <div className={SCROLLING_COLUMN}>
+            <StatementsCard contract={contract} dispute={dispute} />
+            <ChatCard contract={contract} />
+          </div>
+          <div className="flex min-h-0 flex-col gap-4">
+            <div className={SCROLLING_COLUMN}>
+              <TermsCard title={contract.title} offer={dispute.offer} />
+              <Card title="Timeline">
+                <DetailList
+                  rows={dispute.timeline.map(({ state, createdAt }) => [
+                    formatCode(state),
+                    formatDateTime(createdAt),
+                  ])}
+                />
+              </Card>
+            </div>
+            <ResolutionCard contract={contract} dispute={dispute} />
+          </div>
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { syncServerClock } from '../../../services/serverClock';
+import { createErrorResponse, renderScreen } from '../../../test';
+import { createContract, createTransaction } from '../../../test/contractFactories';
+import ContractDetailScreen from './ContractDetailScreen';
+
+function renderContract(overrides, routes) {
+  return renderScreen(ContractDetailScreen, {
+    params: { contractId: 'contract-1' },
+    routes: {
+      'GET /contracts/contract-1': createContract({ allowedActions: [], ...overrides }),
+      'GET /contracts/contract-1/reviews': { state: 'open', closesAt: '2037-05-30T12:00:00Z' },
+      ...routes,
+    },
+  });
+}
+
+afterEach(() => syncServerClock(new Date().toISOString()));
+
+it('counts down by the server clock', async () => {
+  syncServerClock('2037-05-03T04:40:01Z');
+
+  await renderContract({ state: 'submitted', awaitedActor: 'employer' });
+
+  expect(await screen.findByText('31h 19m')).toBeOnTheScreen();
+});
+
+it.each([
+  ['accepted', 'hold', 'pending', 'employer', 'Your payment is on its way'],
+  ['accepted', 'hold', 'pending', 'crew', /Your pay isn’t secured yet/],
+  ['accepted', 'hold', 'timed_out', 'employer', /Don’t pay again/],
+  ['accepted', 'hold', 'failed', 'employer', 'Your payment didn’t go through'],
+  ['completed', 'release', 'pending', 'crew', 'Your pay is on its way'],
+  ['completed', 'release', 'timed_out', 'crew', /hasn’t confirmed the payout/],
+  ['completed', 'release', 'failed', 'crew', 'The payout is delayed'],
+  ['completed', 'release', 'awaiting_bank_details', 'crew', 'Add your bank details to get paid'],
+  ['cancelled', 'refund', 'pending', 'employer', 'Your refund is on its way'],
+])(
+  'describes a contract that is %s, with its %s %s, to the %s',
+  async (state, kind, status, viewerRole, expectedText) => {
+    await renderContract({ state, viewerRole, transactions: [createTransaction(kind, status)] });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('copies the IBAN of a bank transfer without spaces', async () => {
+  const instructions = {
+    accountName: 'Fairlead',
+    bankName: 'Bank',
+    iban: 'GB33 BUKB 2020',
+    bic: 'BUKBGB22',
+    reference: 'FL1',
+  };
+  const transactions = [createTransaction('hold', 'awaiting_transfer', { instructions })];
+  const { adapters } = await renderContract({ state: 'accepted', viewerRole: 'employer', transactions });
+
+  fireEvent.press(await screen.findByLabelText('Copy IBAN'));
+
+  await screen.findByText('IBAN copied');
+  expect(adapters.clipboard.copyText).toHaveBeenCalledWith('GB33BUKB2020');
+});
+
+it('tells the employer that the job was marked done early', async () => {
+  await renderContract({ state: 'submitted', viewerRole: 'employer', submittedEarly: true });
+
+  expect(await screen.findByText(/marked done before its end date/)).toBeOnTheScreen();
+});
+
+it('keeps the reason when opening a dispute fails', async () => {
+  await renderContract(
+    { state: 'in_progress', allowedActions: ['dispute'] },
+    { 'POST /contracts/contract-1/dispute': createErrorResponse('internal_error', { status: 500 }) },
+  );
+
+  fireEvent.press(await screen.findByText('Dispute'));
+  fireEvent.changeText(await screen.findByLabelText('What happened?'), 'I was sent home.');
+  fireEvent.press(screen.getByText('Open dispute'));
+
+  await screen.findByRole('alert');
+  expect(screen.getByDisplayValue('I was sent home.')).toBeOnTheScreen();
+});
