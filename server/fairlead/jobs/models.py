@@ -2,7 +2,7 @@ from datetime import date, datetime, time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, or_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fairlead.core.database import Base, PrimaryKey, UserReference
@@ -29,6 +29,13 @@ class Job(Base):
         CheckConstraint("start_date <= end_date", name="date_order"),
         CheckConstraint("rate_minor > 0", name="positive_rate"),
         CheckConstraint("filled_positions BETWEEN 0 AND positions", name="filled_positions_range"),
+        Index(
+            "ix_job_open_location",
+            "location_id",
+            postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
+            postgresql_where=text("state = 'open'"),
+        ),
+        Index("ix_job_open_tags", "role_tags", "license_tags", postgresql_using="gin", postgresql_where=text("state = 'open'")),
     )
 
     id: Mapped[PrimaryKey]
@@ -60,3 +67,8 @@ class Job(Base):
 
     def has_ended(self, now: datetime) -> bool:
         return self.ends_at is not None and self.ends_at <= now
+
+
+def is_job_listed(now: datetime) -> ColumnElement[bool]:
+    """Return the condition that a Job is open and has not ended."""
+    return and_(Job.state == JobState.OPEN, or_(Job.ends_at.is_(None), Job.ends_at > now))

@@ -92,7 +92,7 @@ async def apply_job_input(uow: UnitOfWork, job: Job, details: JobInput) -> None:
         setattr(job, name, value)
     job.employer_covers_fee = employer_covers_fee
     job.location_id = location.id
-    job.search_text = normalize_text(details.title)
+    job.search_text = normalize_text(details.title, location.name)
     job.ends_at = (
         datetime.combine(details.end_date + timedelta(days=1), time.min, ZoneInfo(time_zone))
         if details.end_date

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, Select, select
 
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationSummary
@@ -13,22 +13,15 @@ from fairlead.profiles.coordinates import Coordinates, build_location_distance_k
 from fairlead.profiles.summaries import load_user_summaries
 
 
-async def load_job_summaries(
-    uow: UnitOfWork, job_ids: Sequence[UUID], *, origin: Coordinates
-) -> dict[UUID, JobSummary]:
-    """Load the summaries of `job_ids` in at most three queries. The caller has checked their visibility."""
-    if not job_ids:
-        return {}
-    result = await uow.session.execute(
-        select(Job, Location, build_location_distance_km(origin))
-        .join_from(Job, Location)
-        .where(Job.id.in_(job_ids))
-    )
-    rows = result.all()
+def select_job_rows(origin: Coordinates) -> Select[Job, Location, float]:
+    return select(Job, Location, build_location_distance_km(origin)).join_from(Job, Location)
+
+
+async def build_job_summaries(uow: UnitOfWork, rows: Sequence[Row[Job, Location, float]]) -> list[JobSummary]:
     employers = await load_user_summaries(uow, (row.Job.employer_id for row in rows))
     organizations = await load_organization_summaries(uow, (row.Job.organization_id for row in rows))
-    return {
-        job.id: JobSummary(
+    return [
+        JobSummary(
             id=job.id,
             title=job.title,
             type=job.type,
@@ -46,4 +39,14 @@ async def load_job_summaries(
             rate_unit=job.rate_unit,
         )
         for job, location, distance_km in rows
-    }
+    ]
+
+
+async def load_job_summaries(
+    uow: UnitOfWork, job_ids: Sequence[UUID], *, origin: Coordinates
+) -> dict[UUID, JobSummary]:
+    """Load the summaries of `job_ids` in at most three queries. The caller has checked their visibility."""
+    if not job_ids:
+        return {}
+    result = await uow.session.execute(select_job_rows(origin).where(Job.id.in_(job_ids)))
+    return {summary.id: summary for summary in await build_job_summaries(uow, result.all())}

@@ -1,6 +1,7 @@
 """The point from which the distances in a response are measured."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Double, literal, select
@@ -29,6 +30,7 @@ async def load_user_coordinates(uow: UnitOfWork, user_id: UUID) -> Coordinates:
     return Coordinates(*result.one())
 
 
+@lru_cache(maxsize=512)
 def build_location_distance_km(origin: Coordinates) -> ColumnElement[float]:
     """Return the SQL distance from `origin` to a Location; null if either has no coordinates."""
     return build_distance_km(

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,6 +11,20 @@ from fairlead.core.database import Base, UserReference
 
 class Profile(Base):
     __tablename__ = "profile"
+    __table_args__ = (
+        # Holds each location's profiles in search order.
+        Index(
+            "ix_profile_search_order",
+            "search_location_id",
+            text("level DESC"),
+            text("rating_tenths DESC"),
+            "user_id",
+            postgresql_include=["roles", "search_licenses", "verified", "online", "experience_years"],
+            postgresql_where=text("NOT hidden"),
+        ),
+        Index("ix_profile_search_tags", "roles", "search_licenses", postgresql_using="gin"),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+    )
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
     name: Mapped[str]

@@ -26,3 +26,7 @@ async def create_vessel(owner, **overrides):
     return await owner.post_json(
         "/organizations", {"kind": "vessel", "name": "M/Y Halcyon Reach", **overrides}
     )
+
+
+async def list_notification_titles(user):
+    return [notification["title"] for notification in (await user.get_json("/notifications"))["items"]]

@@ -1,0 +1,154 @@
+"""Converts filters to SQL conditions on Job and on Profile. The conditions need no join."""
+
+import math
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Text, and_, any_, exists, false, func, or_, select, type_coerce
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from fairlead.catalog.entries import expand_licenses
+from fairlead.catalog.models import Location
+from fairlead.contracts.models import BOOKED_STATES, Contract
+from fairlead.core.geo import EARTH_RADIUS_KM
+from fairlead.core.text import match_search_text
+from fairlead.jobs.models import Job, is_job_listed
+from fairlead.moderation.visibility import is_visible_to
+from fairlead.organizations.models import Organization
+from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
+from fairlead.profiles.models import AvailabilityRange, Profile
+from fairlead.profiles.summaries import is_online
+from fairlead.search.schemas import CrewFilters, JobFilters
+from fairlead.search.text import SearchTerm, parse_query
+
+TRIGRAM_LENGTH = 3
+
+Condition = ColumnElement[bool]
+
+
+def has_any_tag(column: Any, codes: list[str]) -> Condition:
+    return type_coerce(column, ARRAY(Text)).overlap(codes) if codes else false()
+
+
+def is_any_of(column: Any, values: Select[Any]) -> Condition:
+    """Unlike IN, `= ANY(ARRAY(...))` runs `values` once and looks each one up in an index."""
+    condition: Condition = column == any_(func.array(values.correlate(None).scalar_subquery()))
+    return condition
+
+
+def is_within_radius(location_id_column: Any, origin: Coordinates, radius_km: int) -> Condition:
+    """Nothing is within the radius of an `origin` without coordinates, so the searches omit this then."""
+    if origin.lat is None:
+        return false()
+    # The latitude band spares most locations the trigonometry.
+    band_degrees = math.degrees(radius_km / EARTH_RADIUS_KM)
+    nearby_location_ids = select(Location.id).where(
+        Location.lat.between(origin.lat - band_degrees, origin.lat + band_degrees),
+        build_location_distance_km(origin) <= radius_km,
+    )
+    return is_any_of(location_id_column, nearby_location_ids)
+
+
+def is_available(start_date: date, end_date: date) -> Condition:
+    """Return the condition that one of a Profile's ranges covers the dates and no booking overlaps them."""
+    return and_(
+        exists().where(
+            AvailabilityRange.user_id == Profile.user_id,
+            AvailabilityRange.start_date <= start_date,
+            AvailabilityRange.end_date >= end_date,
+        ),
+        ~is_booked(start_date, end_date),
+    )
+
+
+def is_booked(start_date: date, end_date: date) -> Condition:
+    return exists().where(
+        Contract.crew_id == Profile.user_id,
+        Contract.state.in_(BOOKED_STATES),
+        Contract.blocks_dates,
+        Contract.start_date <= end_date,
+        Contract.end_date >= start_date,
+    )
+
+
+def match_job_term(term: SearchTerm) -> Condition:
+    organization_ids = select(Organization.id).where(match_search_text(Organization.search_text, term.phrase))
+    location_ids = select(Location.id).where(Location.port_code.in_(term.port_codes))
+    return or_(
+        match_search_text(Job.search_text, term.phrase),
+        has_any_tag(Job.role_tags, term.role_codes),
+        has_any_tag(Job.license_tags, term.license_codes),
+        Job.location_id.in_(location_ids.correlate(None)) if term.port_codes else false(),
+        Job.organization_id.in_(organization_ids.correlate(None)),
+    )
+
+
+def match_profile_text(phrase: str) -> Condition:
+    """A phrase shorter than a trigram must start a word, which is the only form that the index serves."""
+    if len(phrase) >= TRIGRAM_LENGTH:
+        return match_search_text(Profile.search_text, phrase)
+    return or_(
+        Profile.search_text.startswith(phrase, autoescape=True),
+        Profile.search_text.contains(f" {phrase}", autoescape=True),
+    )
+
+
+def match_crew_term(term: SearchTerm) -> Condition:
+    return or_(
+        match_profile_text(term.phrase),
+        has_any_tag(Profile.roles, term.role_codes),
+        has_any_tag(Profile.search_licenses, term.license_codes),
+    )
+
+
+def build_job_conditions(
+    filters: JobFilters, *, viewer_id: UUID, origin: Coordinates, now: datetime
+) -> list[Condition]:
+    conditions = [
+        is_job_listed(now),
+        Job.employer_id != viewer_id,
+        is_visible_to(Job.employer_id, viewer_id),
+        *map(match_job_term, parse_query(filters.q)),
+    ]
+    if filters.types:
+        conditions.append(Job.type.in_(filters.types))
+    if filters.roles:
+        conditions.append(has_any_tag(Job.role_tags, filters.roles))
+    if filters.licenses:
+        conditions.append(has_any_tag(Job.license_tags, sorted(expand_licenses(filters.licenses))))
+    if filters.min_experience:
+        conditions.append(Job.min_experience >= filters.min_experience)
+    if filters.radius_km and origin.lat is not None:
+        conditions.append(is_within_radius(Job.location_id, origin, filters.radius_km))
+    if filters.date_from:
+        conditions.append(Job.start_date >= filters.date_from)
+    if filters.date_to:
+        conditions.append(Job.start_date <= filters.date_to)
+    return conditions
+
+
+def build_crew_conditions(
+    filters: CrewFilters, *, viewer_id: UUID, origin: Coordinates, now: datetime
+) -> list[Condition]:
+    conditions = [
+        ~Profile.hidden,
+        Profile.user_id != viewer_id,
+        is_visible_to(Profile.user_id, viewer_id),
+        *map(match_crew_term, parse_query(filters.q)),
+    ]
+    if filters.online:
+        conditions.append(is_online(now))
+    if filters.verified:
+        conditions.append(Profile.verified.is_(True))
+    if filters.roles:
+        conditions.append(has_any_tag(Profile.roles, filters.roles))
+    if filters.licenses:
+        conditions.append(Profile.search_licenses.contains(filters.licenses))
+    if filters.min_experience:
+        conditions.append(Profile.experience_years >= filters.min_experience)
+    if filters.radius_km and origin.lat is not None:
+        conditions.append(is_within_radius(Profile.search_location_id, origin, filters.radius_km))
+    if dates := [day for day in (filters.date_from, filters.date_to) if day]:
+        conditions.append(is_available(min(dates), max(dates)))
+    return conditions

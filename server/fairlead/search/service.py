@@ -1,0 +1,98 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+
+from fairlead.catalog.entries import PORTS
+from fairlead.catalog.models import Location
+from fairlead.catalog.schemas import LocationSummary
+from fairlead.core.pagination import Page, PageRequest
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.jobs.models import Job
+from fairlead.jobs.schemas import JobSummary
+from fairlead.jobs.summaries import load_job_summaries
+from fairlead.profiles.coordinates import (
+    Coordinates,
+    build_location_distance_km,
+    load_user_coordinates,
+    round_distance_km,
+)
+from fairlead.profiles.models import Profile
+from fairlead.rewards.rules import FEATURED_LEVEL
+from fairlead.profiles.summaries import load_user_summaries
+from fairlead.search.conditions import build_crew_conditions, build_job_conditions
+from fairlead.search.candidates import build_crew_candidates, build_job_candidates
+from fairlead.search.ranking import configure_planner, rank_candidates
+from fairlead.search.schemas import CrewFilters, CrewSummary, JobFilters, ResultCount, SearchFilters
+
+MAX_RESULT_COUNT = 99
+
+
+async def resolve_origin(uow: UnitOfWork, *, viewer_id: UUID, filters: SearchFilters) -> Coordinates:
+    if filters.port_code:
+        port = PORTS[filters.port_code]
+        return Coordinates(port.lat, port.lng)
+    if filters.lat is not None and filters.lng is not None:
+        return Coordinates(filters.lat, filters.lng)
+    return await load_user_coordinates(uow, viewer_id)
+
+
+async def load_crew_summaries(
+    uow: UnitOfWork, user_ids: Sequence[UUID], *, origin: Coordinates
+) -> dict[UUID, CrewSummary]:
+    """Load the summaries of `user_ids` in two queries. The caller has checked their visibility."""
+    users = await load_user_summaries(uow, user_ids)
+    rows = await uow.session.execute(
+        select(Profile.user_id, Location, build_location_distance_km(origin))
+        .join(Location, Location.id == Profile.search_location_id)
+        .where(Profile.user_id.in_(user_ids))
+    )
+    return {
+        user_id: CrewSummary(
+            **dict(users[user_id]),
+            featured=users[user_id].level >= FEATURED_LEVEL,
+            location=LocationSummary.model_validate(location),
+            distance_km=round_distance_km(distance_km),
+        )
+        for user_id, location, distance_km in rows
+    }
+
+
+async def search_jobs(
+    uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters, page: PageRequest
+) -> Page[JobSummary]:
+    origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
+    candidates = await build_job_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
+    ranked = await rank_candidates(uow, candidates, page)
+    summaries = await load_job_summaries(uow, ranked.ids, origin=origin)
+    return Page(items=[summaries[job_id] for job_id in ranked.ids], next_cursor=ranked.next_cursor)
+
+
+async def search_crew(
+    uow: UnitOfWork, *, viewer_id: UUID, filters: CrewFilters, page: PageRequest
+) -> Page[CrewSummary]:
+    origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
+    candidates = build_crew_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
+    ranked = await rank_candidates(uow, candidates, page)
+    summaries = await load_crew_summaries(uow, ranked.ids, origin=origin)
+    return Page(items=[summaries[user_id] for user_id in ranked.ids], next_cursor=ranked.next_cursor)
+
+
+async def count_results(uow: UnitOfWork, results: Select[Any]) -> ResultCount:
+    await configure_planner(uow)
+    statement = select(func.count()).select_from(results.limit(MAX_RESULT_COUNT + 1).subquery())
+    row_count = (await uow.session.scalars(statement)).one()
+    return ResultCount(count=min(row_count, MAX_RESULT_COUNT), capped=row_count > MAX_RESULT_COUNT)
+
+
+async def count_jobs(uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters) -> ResultCount:
+    origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
+    conditions = build_job_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now)
+    return await count_results(uow, select(Job.id).where(*conditions))
+
+
+async def count_crew(uow: UnitOfWork, *, viewer_id: UUID, filters: CrewFilters) -> ResultCount:
+    origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
+    conditions = build_crew_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now)
+    return await count_results(uow, select(Profile.user_id).where(*conditions))

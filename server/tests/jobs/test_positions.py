@@ -1,0 +1,53 @@
+import pytest
+
+from tests.clients import get_refusal
+from tests.jobs.factories import build_job_body, create_application, create_job, list_notification_titles
+from tests.jobs.hiring import hire_crew
+
+
+@pytest.fixture
+async def job(employer):
+    return await create_job(employer)
+
+
+async def test_filling_job_notifies_remaining_applicant(employer, crew, unrelated_user, job):
+    await create_application(unrelated_user, job)
+
+    await hire_crew(employer, crew, job)
+
+    assert await list_notification_titles(unrelated_user) == ["Position filled"]
+
+
+async def test_hired_applicant_is_not_told_that_job_is_filled(employer, crew, job):
+    await create_application(crew, job)
+
+    await hire_crew(employer, crew, job)
+
+    assert "Position filled" not in await list_notification_titles(crew)
+
+
+async def test_closing_twice_notifies_applicant_once(employer, crew, job):
+    await create_application(crew, job)
+
+    await employer.post_json(f"/jobs/{job['id']}/close")
+    await employer.post_json(f"/jobs/{job['id']}/close")
+
+    assert await list_notification_titles(crew) == ["Job closed"]
+
+
+async def test_added_position_reopens_filled_job(employer, crew, job):
+    await hire_crew(employer, crew, job)
+
+    updated_job = await employer.put_json(f"/jobs/{job['id']}", build_job_body(positions=2))
+
+    assert (updated_job["state"], updated_job["filledPositions"]) == ("open", 1)
+
+
+async def test_positions_cannot_drop_below_filled_count(employer, crew, unrelated_user):
+    job = await create_job(employer, positions=3)
+    await hire_crew(employer, crew, job)
+    await hire_crew(employer, unrelated_user, job)
+
+    response = await employer.put(f"/jobs/{job['id']}", json=build_job_body(positions=1))
+
+    assert response.json()["fields"] == {"positions": {"code": "positions_below_filled", "limit": 2}}
