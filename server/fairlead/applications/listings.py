@@ -16,7 +16,9 @@ from fairlead.profiles.coordinates import load_user_coordinates
 from fairlead.profiles.summaries import load_user_summaries
 
 
-async def list_own_applications(uow: UnitOfWork, *, crew_id: UUID, page: PageRequest) -> Page[ApplicationWithJob]:
+async def list_own_applications(
+    uow: UnitOfWork, *, crew_id: UUID, page: PageRequest
+) -> Page[ApplicationWithJob]:
     statement = (
         select_application_summaries()
         .join(Job, Job.id == Application.job_id)
@@ -33,7 +35,9 @@ async def list_own_applications(uow: UnitOfWork, *, crew_id: UUID, page: PageReq
 
 async def load_applicants(uow: UnitOfWork, job: Job) -> list[Applicant]:
     result = await uow.session.execute(
-        select_application_summaries().where(Application.job_id == job.id, is_shown_to_employer(job.employer_id))
+        select_application_summaries().where(
+            Application.job_id == job.id, is_shown_to_employer(job.employer_id)
+        )
     )
     rows = result.all()
     crew_ids = [row.crew_id for row in rows]

@@ -21,7 +21,9 @@ def select_application_summaries() -> Select[*tuple[Any, ...]]:
 
 
 def is_shown_to_employer(employer_id: UUID) -> ColumnElement[bool]:
-    return and_(Application.state != ApplicationState.WITHDRAWN, is_visible_to(Application.crew_id, employer_id))
+    return and_(
+        Application.state != ApplicationState.WITHDRAWN, is_visible_to(Application.crew_id, employer_id)
+    )
 
 
 async def get_application_summary(uow: UnitOfWork, application_id: UUID) -> ApplicationSummary:
@@ -29,7 +31,9 @@ async def get_application_summary(uow: UnitOfWork, application_id: UUID) -> Appl
     return ApplicationSummary.model_validate(result.one())
 
 
-async def find_application_summary(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID) -> ApplicationSummary | None:
+async def find_application_summary(
+    uow: UnitOfWork, *, job_id: UUID, crew_id: UUID
+) -> ApplicationSummary | None:
     result = await uow.session.execute(
         select_application_summaries().where(Application.job_id == job_id, Application.crew_id == crew_id)
     )

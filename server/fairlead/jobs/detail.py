@@ -1,9 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import or_
 
 from fairlead.applications.summaries import count_applicants, find_application_summary
-from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationInput
 from fairlead.core.errors import NotFoundError
 from fairlead.core.money import RateUnit, calculate_price
@@ -47,7 +46,9 @@ def build_public_detail(job: Job, summary: JobSummary) -> JobDetail:
         employer_covers_fee=covers_fee,
         rate_quote=quote_pay(job.rate_minor, employer_covers_fee=covers_fee),
         day_count=day_count,
-        total_quote=quote_pay(job.rate_minor * day_count, employer_covers_fee=covers_fee) if day_count else None,
+        total_quote=quote_pay(job.rate_minor * day_count, employer_covers_fee=covers_fee)
+        if day_count
+        else None,
     )
 
 

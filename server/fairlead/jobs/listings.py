@@ -48,7 +48,9 @@ async def list_open_jobs(
     uow: UnitOfWork, condition: ColumnElement[bool], *, viewer_id: UUID, page: PageRequest
 ) -> Page[JobSummary]:
     """Return the listed jobs that pass `condition`, the earliest start first."""
-    statement = select(Job.id).where(condition, is_job_listed(uow.now), is_visible_to(Job.employer_id, viewer_id))
+    statement = select(Job.id).where(
+        condition, is_job_listed(uow.now), is_visible_to(Job.employer_id, viewer_id)
+    )
     rows, next_cursor = await fetch_page(
         uow.session, statement, page, sort_keys=[Job.start_date, Job.id], descending=False
     )

@@ -35,7 +35,13 @@ class Job(Base):
             postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
             postgresql_where=text("state = 'open'"),
         ),
-        Index("ix_job_open_tags", "role_tags", "license_tags", postgresql_using="gin", postgresql_where=text("state = 'open'")),
+        Index(
+            "ix_job_open_tags",
+            "role_tags",
+            "license_tags",
+            postgresql_using="gin",
+            postgresql_where=text("state = 'open'"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

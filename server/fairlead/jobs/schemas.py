@@ -7,10 +7,10 @@ from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
 from fairlead.applications.schemas import ApplicantCounts, ApplicationSummary
-from fairlead.credentials.schemas import Checklist
 from fairlead.catalog.schemas import LicenseCodes, LocationInput, LocationSummary, RoleCodes
 from fairlead.core.money import Currency, RateMinor, RateUnit
 from fairlead.core.schemas import ApiModel, CalendarDate, LongText, RequiredShortText
+from fairlead.credentials.schemas import Checklist
 from fairlead.jobs.models import JobState, JobType
 from fairlead.organizations.schemas import OrganizationSummary
 from fairlead.profiles.schemas import UserSummary

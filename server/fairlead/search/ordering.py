@@ -3,7 +3,23 @@
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, Subquery, any_, case, cast, desc, func, literal, or_, select, true, tuple_, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    Subquery,
+    any_,
+    case,
+    cast,
+    desc,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    tuple_,
+    union_all,
+)
 
 from fairlead.catalog.models import Location
 from fairlead.core.pagination import PageRequest, decode_cursor
@@ -117,7 +133,9 @@ def select_location_groups(candidates: Candidates, *, min_distance_km: float | N
         )
     ).subquery("band")
     boosted_km = (build_sort_distance_km(candidates.origin) - bands.c.boost_km).label("boosted_km")
-    statement = select(Location.id, bands.c.min_level, bands.c.max_level, boosted_km).join_from(Location, bands, true())
+    statement = select(Location.id, bands.c.min_level, bands.c.max_level, boosted_km).join_from(
+        Location, bands, true()
+    )
     if min_distance_km is not None:
         statement = statement.where(boosted_km >= min_distance_km)
     return statement.order_by(boosted_km).subquery("location_group")
@@ -131,14 +149,18 @@ def select_by_location(candidates: Candidates, page: PageRequest, *, match_count
     boundary = decode_boundary(page)
     min_distance_km = boundary.distance_km if boundary and boundary.match_count == match_count else None
     groups = select_location_groups(candidates, min_distance_km=min_distance_km)
-    rank = Rank(literal(match_count), groups.c.boosted_km, Profile.level, Profile.rating_tenths, candidates.id_column)
+    rank = Rank(
+        literal(match_count), groups.c.boosted_km, Profile.level, Profile.rating_tenths, candidates.id_column
+    )
     best_select = select_page(rank, page).where(
         candidates.location_id_column == groups.c.id,
         Profile.level.between(groups.c.min_level, groups.c.max_level),
         *candidates.conditions,
     )
     if candidates.model is not Profile:
-        best_select = best_select.join_from(candidates.model, Profile, Profile.user_id == candidates.user_id_column)
+        best_select = best_select.join_from(
+            candidates.model, Profile, Profile.user_id == candidates.user_id_column
+        )
     best = best_select.lateral("best_candidate")
     best_rank = rank._replace(level=best.c.level, rating_tenths=best.c.rating_tenths, id=best.c.id)
     return select_page(best_rank, page).join_from(groups, best, true())

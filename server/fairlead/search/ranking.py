@@ -15,7 +15,13 @@ from fairlead.core.pagination import PageRequest, encode_cursor
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.search.candidates import Candidates, Tag
 from fairlead.search.conditions import Condition, has_any_tag
-from fairlead.search.ordering import build_match_count, decode_boundary, select_by_location, select_by_sorting
+from fairlead.search.ordering import (
+    Rank,
+    build_match_count,
+    decode_boundary,
+    select_by_location,
+    select_by_sorting,
+)
 
 MAX_SORTED_ROW_COUNT = 300
 # A pass lists combinations of tags, whose number grows exponentially.
@@ -39,7 +45,9 @@ class RankedIds:
 
 async def configure_planner(uow: UnitOfWork) -> None:
     """Apply PLANNER_SETTINGS until the end of the transaction."""
-    await uow.session.execute(select(*(func.set_config(name, value, True) for name, value in PLANNER_SETTINGS.items())))
+    await uow.session.execute(
+        select(*(func.set_config(name, value, True) for name, value in PLANNER_SETTINGS.items()))
+    )
 
 
 def has_min_match_count(tags: list[Tag], match_count: int) -> Condition:
@@ -68,16 +76,19 @@ async def rank_if_few(uow: UnitOfWork, candidates: Candidates, page: PageRequest
         return None
     if not sample_ids:
         return []
-    sampled_candidates = replace(candidates, conditions=[candidates.id_column == any_(literal(sample_ids, ARRAY(Uuid)))])
+    sampled_candidates = replace(
+        candidates, conditions=[candidates.id_column == any_(literal(sample_ids, ARRAY(Uuid)))]
+    )
     return list(await uow.session.execute(select_by_sorting(sampled_candidates, page)))
 
 
-async def rank_many(uow: UnitOfWork, candidates: Candidates, page: PageRequest) -> RankRows:
+async def rank_many(
+    uow: UnitOfWork, candidates: Candidates, page: PageRequest, boundary: Rank | None
+) -> RankRows:
     tag_count = len(candidates.tags)
     if tag_count == candidates.min_match_count:
         return list(await uow.session.execute(select_by_location(candidates, page, match_count=tag_count)))
 
-    boundary = decode_boundary(page)
     match_count = min(boundary.match_count, tag_count) if boundary else tag_count
     rows: RankRows = []
     if tag_count > MAX_COMBINED_TAG_COUNT and match_count > 1:
@@ -96,10 +107,11 @@ async def rank_many(uow: UnitOfWork, candidates: Candidates, page: PageRequest) 
 
 
 async def rank_candidates(uow: UnitOfWork, candidates: Candidates, page: PageRequest) -> RankedIds:
+    boundary = decode_boundary(page)
     await configure_planner(uow)
     rows = await rank_if_few(uow, candidates, page)
     if rows is None:
-        rows = await rank_many(uow, candidates, page)
+        rows = await rank_many(uow, candidates, page, boundary)
     page_rows = rows[: page.limit]
     next_cursor = encode_cursor(page_rows[-1]) if len(rows) > page.limit else None
     return RankedIds(ids=[row.id for row in page_rows], next_cursor=next_cursor)

@@ -19,10 +19,10 @@ from fairlead.profiles.coordinates import (
     round_distance_km,
 )
 from fairlead.profiles.models import Profile
-from fairlead.rewards.rules import FEATURED_LEVEL
 from fairlead.profiles.summaries import load_user_summaries
-from fairlead.search.conditions import build_crew_conditions, build_job_conditions
+from fairlead.rewards.rules import FEATURED_LEVEL
 from fairlead.search.candidates import build_crew_candidates, build_job_candidates
+from fairlead.search.conditions import build_crew_conditions, build_job_conditions
 from fairlead.search.ranking import configure_planner, rank_candidates
 from fairlead.search.schemas import CrewFilters, CrewSummary, JobFilters, ResultCount, SearchFilters
 

@@ -558,6 +558,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profile")),
     )
     op.create_index(op.f("ix_profile_photo_id"), "profile", ["photo_id"], unique=False)
+    op.create_index(
+        "ix_profile_search_order",
+        "profile",
+        [
+            "search_location_id",
+            sa.literal_column("level DESC"),
+            sa.literal_column("rating_tenths DESC"),
+            "user_id",
+        ],
+        unique=False,
+        postgresql_include=["roles", "search_licenses", "verified", "online", "experience_years"],
+        postgresql_where=sa.text("NOT hidden"),
+    )
+    op.create_index(
+        "ix_profile_search_tags",
+        "profile",
+        ["roles", "search_licenses"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_profile_search_text"),
+        "profile",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "session_socket",
         sa.Column("socket_id", sa.Text(), nullable=False),
@@ -655,6 +683,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_job")),
     )
     op.create_index(op.f("ix_job_employer_id"), "job", ["employer_id"], unique=False)
+    op.create_index(
+        "ix_job_open_location",
+        "job",
+        ["location_id"],
+        unique=False,
+        postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_job_open_tags",
+        "job",
+        ["role_tags", "license_tags"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("state = 'open'"),
+    )
     op.create_index(op.f("ix_job_organization_id"), "job", ["organization_id"], unique=False)
     op.create_table(
         "organization_manager",
@@ -1315,6 +1359,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
     op.drop_table("organization_manager")
     op.drop_index(op.f("ix_job_organization_id"), table_name="job")
+    op.drop_index(
+        "ix_job_open_tags",
+        table_name="job",
+        postgresql_using="gin",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(
+        "ix_job_open_location",
+        table_name="job",
+        postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
+        postgresql_where=sa.text("state = 'open'"),
+    )
     op.drop_index(op.f("ix_job_employer_id"), table_name="job")
     op.drop_table("job")
     op.drop_index(op.f("ix_comment_post_id"), table_name="comment")
@@ -1322,6 +1378,19 @@ def downgrade() -> None:
     op.drop_table("comment")
     op.drop_index(op.f("ix_session_socket_session_id"), table_name="session_socket")
     op.drop_table("session_socket")
+    op.drop_index(
+        op.f("ix_profile_search_text"),
+        table_name="profile",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_profile_search_tags", table_name="profile", postgresql_using="gin")
+    op.drop_index(
+        "ix_profile_search_order",
+        table_name="profile",
+        postgresql_include=["roles", "search_licenses", "verified", "online", "experience_years"],
+        postgresql_where=sa.text("NOT hidden"),
+    )
     op.drop_index(op.f("ix_profile_photo_id"), table_name="profile")
     op.drop_table("profile")
     op.drop_index(op.f("ix_post_photo_id"), table_name="post")

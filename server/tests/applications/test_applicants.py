@@ -51,7 +51,9 @@ async def test_declining_twice_notifies_applicant_once(employer, crew, job, appl
     assert await list_notification_titles(crew) == ["Application update"]
 
 
-@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/views"), ("POST", "/{crew_id}/decline")])
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("GET", ""), ("POST", "/views"), ("POST", "/{crew_id}/decline")]
+)
 async def test_only_employer_manages_applicants(crew, unrelated_user, job, applications_path, method, suffix):
     await create_application(crew, job)
 

@@ -1,8 +1,8 @@
 import asyncio
 
 from tests.clients import get_refusal
-from tests.jobs.factories import create_application, create_job, list_notification_titles
-from tests.jobs.hiring import hire_crew, send_job_offer
+from tests.contracts.factories import create_accepted_contract, create_offer
+from tests.jobs.factories import create_application, create_block, create_job, list_notification_titles
 
 
 async def get_only_application(crew):
@@ -45,7 +45,7 @@ async def test_ended_job_takes_no_application(crew, clock, applications_path):
 
 
 async def test_blocked_user_cannot_apply(employer, crew, applications_path):
-    await employer.put_json(f"/blocks/{crew.id}")
+    await create_block(employer, crew)
 
     assert get_refusal(await crew.post(applications_path, json={})) == (404, "not_found")
 
@@ -80,23 +80,27 @@ async def test_applicant_sees_time_of_first_view(employer, crew, job, clock, app
 async def test_offer_is_linked_to_application(employer, crew, job):
     await create_application(crew, job)
 
-    contract = await send_job_offer(employer, crew, job)
+    contract = await create_offer(employer, crew, jobId=job["id"])
 
     application = await get_only_application(crew)
-    assert (application["state"], application["contractId"], application["hired"]) == ("offered", contract["id"], False)
+    assert (application["state"], application["contractId"], application["hired"]) == (
+        "offered",
+        contract["id"],
+        False,
+    )
 
 
 async def test_accepted_offer_marks_application_hired(employer, crew, job):
     await create_application(crew, job)
 
-    await hire_crew(employer, crew, job)
+    await create_accepted_contract(employer, crew, jobId=job["id"])
 
     assert (await get_only_application(crew))["hired"] is True
 
 
 async def test_application_with_open_offer_cannot_be_withdrawn(employer, crew, job, applications_path):
     await create_application(crew, job)
-    await send_job_offer(employer, crew, job)
+    await create_offer(employer, crew, jobId=job["id"])
 
     assert get_refusal(await crew.post(f"{applications_path}/withdraw")) == (409, "application_has_contract")
 

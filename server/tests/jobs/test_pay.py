@@ -4,7 +4,10 @@ from tests.jobs.factories import create_job, create_vessel
 async def test_day_rate_is_quoted_for_all_days_after_fee(employer):
     job = await create_job(employer)
 
-    assert (job["dayCount"], job["totalQuote"]) == (5, {"payMinor": 90000, "amountMinor": 90000, "payoutMinor": 81000})
+    assert (job["dayCount"], job["totalQuote"]) == (
+        5,
+        {"payMinor": 90000, "amountMinor": 90000, "payoutMinor": 81000},
+    )
 
 
 async def test_part_time_job_has_no_total(employer):

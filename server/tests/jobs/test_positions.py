@@ -1,8 +1,7 @@
 import pytest
 
-from tests.clients import get_refusal
+from tests.contracts.factories import create_accepted_contract
 from tests.jobs.factories import build_job_body, create_application, create_job, list_notification_titles
-from tests.jobs.hiring import hire_crew
 
 
 @pytest.fixture
@@ -13,7 +12,7 @@ async def job(employer):
 async def test_filling_job_notifies_remaining_applicant(employer, crew, unrelated_user, job):
     await create_application(unrelated_user, job)
 
-    await hire_crew(employer, crew, job)
+    await create_accepted_contract(employer, crew, jobId=job["id"])
 
     assert await list_notification_titles(unrelated_user) == ["Position filled"]
 
@@ -21,7 +20,7 @@ async def test_filling_job_notifies_remaining_applicant(employer, crew, unrelate
 async def test_hired_applicant_is_not_told_that_job_is_filled(employer, crew, job):
     await create_application(crew, job)
 
-    await hire_crew(employer, crew, job)
+    await create_accepted_contract(employer, crew, jobId=job["id"])
 
     assert "Position filled" not in await list_notification_titles(crew)
 
@@ -36,7 +35,7 @@ async def test_closing_twice_notifies_applicant_once(employer, crew, job):
 
 
 async def test_added_position_reopens_filled_job(employer, crew, job):
-    await hire_crew(employer, crew, job)
+    await create_accepted_contract(employer, crew, jobId=job["id"])
 
     updated_job = await employer.put_json(f"/jobs/{job['id']}", build_job_body(positions=2))
 
@@ -45,8 +44,8 @@ async def test_added_position_reopens_filled_job(employer, crew, job):
 
 async def test_positions_cannot_drop_below_filled_count(employer, crew, unrelated_user):
     job = await create_job(employer, positions=3)
-    await hire_crew(employer, crew, job)
-    await hire_crew(employer, unrelated_user, job)
+    await create_accepted_contract(employer, crew, jobId=job["id"])
+    await create_accepted_contract(employer, unrelated_user, jobId=job["id"])
 
     response = await employer.put(f"/jobs/{job['id']}", json=build_job_body(positions=1))
 

@@ -9,7 +9,11 @@ async def test_published_job_is_readable_by_other_users(employer, crew):
 
     detail = await crew.get_json(f"/jobs/{job['id']}")
 
-    assert (detail["title"], detail["state"], detail["employer"]["name"]) == ("Charter deckhand", "open", "Tom Averill")
+    assert (detail["title"], detail["state"], detail["employer"]["name"]) == (
+        "Charter deckhand",
+        "open",
+        "Tom Averill",
+    )
 
 
 async def test_draft_is_hidden_from_other_users(employer, crew):
@@ -23,7 +27,11 @@ async def test_update_publishes_draft(employer):
 
     job = await employer.put_json(f"/jobs/{draft['id']}", build_job_body(title="Relief deckhand"))
 
-    assert (job["state"], job["title"], job["publishedAt"]) == ("open", "Relief deckhand", "2027-03-01T12:00:00Z")
+    assert (job["state"], job["title"], job["publishedAt"]) == (
+        "open",
+        "Relief deckhand",
+        "2027-03-01T12:00:00Z",
+    )
 
 
 async def test_update_never_unpublishes_job(employer):

@@ -10,7 +10,9 @@ def calculate_distance_km(origin, location):
         return inf
     haversine = (
         sin(radians(location.lat - origin.lat) / 2) ** 2
-        + cos(radians(origin.lat)) * cos(radians(location.lat)) * sin(radians(location.lng - origin.lng) / 2) ** 2
+        + cos(radians(origin.lat))
+        * cos(radians(location.lat))
+        * sin(radians(location.lng - origin.lng) / 2) ** 2
     )
     return 2 * 6371 * asin(sqrt(haversine))
 
@@ -29,7 +31,9 @@ def list_expected_crew_ids(data_set, filters):
             and distance_km <= filters.get("radiusKm", inf)
         ):
             boosted_km = distance_km - 10 if profile.level >= 3 else distance_km
-            sort_keys.append((-match_count, boosted_km, -profile.level, -profile.rating_tenths, profile.user_id))
+            sort_keys.append(
+                (-match_count, boosted_km, -profile.level, -profile.rating_tenths, profile.user_id)
+            )
     return [str(sort_key[-1]) for sort_key in sorted(sort_keys)]
 
 
@@ -39,12 +43,16 @@ def list_expected_job_ids(data_set, filters, *, viewer_tags):
     for job in data_set.jobs:
         distance_km = calculate_distance_km(data_set.origin, data_set.locations[job.location_id])
         role_count = len(set(tags.get("roles", [])) & set(job.role_tags))
-        license_count = sum(bool(expand_licenses([code]) & set(job.license_tags)) for code in tags.get("licenses", []))
+        license_count = sum(
+            bool(expand_licenses([code]) & set(job.license_tags)) for code in tags.get("licenses", [])
+        )
         if (
             (role_count or "roles" not in filters)
             and (license_count or "licenses" not in filters)
             and distance_km <= filters.get("radiusKm", inf)
         ):
             employer = data_set.profiles[job.employer_id]
-            sort_keys.append((-role_count - license_count, distance_km, -employer.level, -employer.rating_tenths, job.id))
+            sort_keys.append(
+                (-role_count - license_count, distance_km, -employer.level, -employer.rating_tenths, job.id)
+            )
     return [str(sort_key[-1]) for sort_key in sorted(sort_keys)]

@@ -2,8 +2,8 @@ import pytest
 
 from fairlead.core.unit_of_work import begin_unit_of_work
 from fairlead.profiles.presence import record_heartbeat
-from tests.jobs.factories import create_job
-from tests.jobs.hiring import hire_crew
+from tests.contracts.factories import create_accepted_contract
+from tests.jobs.factories import create_block, create_job
 
 
 async def search_names(viewer, **filters):
@@ -22,7 +22,7 @@ async def set_availability(user, start, end):
 async def test_search_excludes_viewer_and_hidden_and_blocked_users(employer, crew, create_user):
     await create_user("Hidden", profile_values={"hidden": True})
     blocker = await create_user("Blocker")
-    await blocker.put_json(f"/blocks/{employer.id}")
+    await create_block(blocker, employer)
 
     assert await search_names(employer) == ["Maya Lindqvist"]
 
@@ -51,7 +51,9 @@ async def test_featured_profile_ranks_nearer_and_shows_real_distance(employer, c
     assert [(member["featured"], member["distanceKm"]) for member in page["items"]] == [(True, 4), (False, 0)]
 
 
-@pytest.mark.parametrize(("date_to", "expected_names"), [("2027-03-12", ["Maya Lindqvist"]), ("2027-03-13", [])])
+@pytest.mark.parametrize(
+    ("date_to", "expected_names"), [("2027-03-12", ["Maya Lindqvist"]), ("2027-03-13", [])]
+)
 async def test_availability_must_cover_all_dates(employer, crew, date_to, expected_names):
     await set_availability(crew, "2027-03-10", "2027-03-12")
 
@@ -61,14 +63,17 @@ async def test_availability_must_cover_all_dates(employer, crew, date_to, expect
 @pytest.mark.parametrize(("job_type", "expected_names"), [("temp", []), ("part_time", ["Maya Lindqvist"])])
 async def test_contract_blocks_dates_unless_part_time(employer, crew, job_type, expected_names):
     await set_availability(crew, "2027-03-01", "2027-03-31")
+    job = await create_job(employer, type=job_type)
 
-    await hire_crew(employer, crew, await create_job(employer, type=job_type))
+    await create_accepted_contract(employer, crew, jobId=job["id"], quantity=5)
 
     assert await search_names(employer, dateFrom="2027-03-14", dateTo="2027-03-20") == expected_names
 
 
 @pytest.mark.parametrize("query", ["sean", "O'DRISCOLL", "se", "motorman", "seán mech"])
-async def test_text_ignores_case_accents_and_apostrophes_and_knows_synonyms(employer, crew, create_user, query):
+async def test_text_ignores_case_accents_and_apostrophes_and_knows_synonyms(
+    employer, crew, create_user, query
+):
     await create_user("Seán O’Driscoll", role="mechanic")
 
     assert await search_names(employer, q=query) == ["Seán O’Driscoll"]

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.clients import get_refusal
-from tests.jobs.factories import create_job, create_vessel
+from tests.jobs.factories import create_block, create_job, create_vessel
 
 
 async def search_titles(viewer, **filters):
@@ -21,7 +21,11 @@ async def test_search_excludes_own_draft_and_closed_jobs(employer, crew):
 @pytest.mark.parametrize(("hour_count", "expected_titles"), [(16, ["Daywork"]), (17, [])])
 async def test_job_is_listed_until_midnight_at_its_port(employer, crew, clock, hour_count, expected_titles):
     await create_job(
-        employer, title="Daywork", location={"portCode": "nassau"}, startDate="2027-03-01", endDate="2027-03-01"
+        employer,
+        title="Daywork",
+        location={"portCode": "nassau"},
+        startDate="2027-03-01",
+        endDate="2027-03-01",
     )
 
     clock.advance_time(hours=hour_count)
@@ -32,7 +36,7 @@ async def test_job_is_listed_until_midnight_at_its_port(employer, crew, clock, h
 async def test_search_excludes_jobs_of_blocked_employer(employer, crew):
     await create_job(employer)
 
-    await crew.put_json(f"/blocks/{employer.id}")
+    await create_block(crew, employer)
 
     assert await search_titles(crew) == []
 

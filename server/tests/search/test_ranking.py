@@ -16,7 +16,9 @@ async def data_set(runtime):
 
 @pytest.fixture
 async def viewer(create_user):
-    return await create_user(profile_values={"roles": VIEWER_TAGS["roles"], "search_licenses": VIEWER_TAGS["licenses"]})
+    return await create_user(
+        profile_values={"roles": VIEWER_TAGS["roles"], "search_licenses": VIEWER_TAGS["licenses"]}
+    )
 
 
 async def fetch_all_ids(viewer, path, filters):
