@@ -39,7 +39,7 @@ export async function signInUser(email = createEmailAddress()) {
  */
 export async function createUser({ email, name = 'Maya Lindqvist', ...onboarding } = {}) {
   const user = await signInUser(email);
-  await user.api.post('/me/profile', {
+  const { referralCode } = await user.api.post('/me/profile', {
     name,
     role: 'deckhand',
     homePort: { portCode: 'antibes' },
@@ -48,7 +48,7 @@ export async function createUser({ email, name = 'Maya Lindqvist', ...onboarding
     acceptedTerms: true,
     ...onboarding,
   });
-  return { ...user, name };
+  return { ...user, name, referralCode };
 }
 
 /** Creates a staff account that has not signed in, and returns its email address. */

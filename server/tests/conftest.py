@@ -24,6 +24,7 @@ from fairlead.providers.protocols import Providers
 from fairlead.scheduler import FREQUENT_TASKS, NIGHTLY_TASKS
 from fairlead.schema import migrate_database
 from tests.clients import ApiClient, create_user_client
+from tests.credentials.factories import Verifier
 from tests.fakes.clock import INITIAL_TIME, FrozenClock
 from tests.fakes.escrow import FakeEscrowProvider
 from tests.fakes.realtime import RecordingRealtime
@@ -121,6 +122,11 @@ async def unrelated_user(create_user):
 @pytest.fixture
 async def staff(create_user):
     return await create_user("Rosa Whitlock", is_staff=True, has_profile=False)
+
+
+@pytest.fixture
+def verifier(runtime, staff):
+    return Verifier(runtime, staff)
 
 
 @pytest.fixture

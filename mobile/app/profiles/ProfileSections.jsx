@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import JobHistoryCard from '../reviews/JobHistoryCard';
 import ReviewsCard from '../reviews/ReviewsCard';
+import BadgesCard from '../rewards/BadgesCard';
 import AboutCard from './AboutCard';
 import EarlierVesselRow from './EarlierVesselRow';
 import LicensesCard from './LicensesCard';
@@ -19,6 +20,7 @@ export default function ProfileSections({ profile }) {
     <>
       <LicensesCard profile={profile} />
       <AboutCard profile={profile} />
+      <BadgesCard userId={profile.id} />
       <ReviewsCard userId={profile.id} ratingCount={profile.ratingCount} />
       <JobHistoryCard userId={profile.id} />
       {profile.earlierVessels.length > 0 ? (

@@ -5,13 +5,12 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { addConnectListener, openSocket } from '../../services/socket';
 import chat from '../chat/socketHandlers';
 import contracts from '../contracts/socketHandlers';
-import credentials from '../credentials/socketHandlers';
 import daywork from '../daywork/socketHandlers';
 import notifications from '../notifications/socketHandlers';
 import rewards from '../rewards/socketHandlers';
 import sites from '../sites/socketHandlers';
 
-const FEATURE_HANDLERS = [chat, contracts, credentials, daywork, notifications, rewards, sites];
+const FEATURE_HANDLERS = [chat, contracts, daywork, notifications, rewards, sites];
 
 /** Keeps the session's socket open and passes each server event to every feature that handles it. */
 export function useSocketConnection() {

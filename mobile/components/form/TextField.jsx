@@ -18,6 +18,7 @@ import InputFrame from './InputFrame';
  * @param {string} [props.icon]
  * @param {React.ReactNode} [props.leading] Content inside the outline, before the text.
  * @param {React.ReactNode} [props.trailing] Content inside the outline, after the text.
+ * @param {object} [props.inputStyle]
  */
 export default function TextField({
   control,
@@ -31,6 +32,7 @@ export default function TextField({
   icon,
   leading,
   trailing,
+  inputStyle,
   ...inputProps
 }) {
   const { t } = useTranslation();
@@ -64,7 +66,7 @@ export default function TextField({
           onChangeText={(typedText) => onChange(formatWithMask({ text: typedText, mask }).masked)}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />
         {trailing}

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
+from sqlalchemy.orm import aliased
 
 from fairlead.core.runtime import Runtime
 from fairlead.core.scheduling import Task, process_due_rows
@@ -19,10 +20,12 @@ async def expire_credentials(runtime: Runtime) -> None:
 
 
 async def send_expiry_notices(runtime: Runtime) -> None:
+    renewal = aliased(Credential)
     due_credentials = select(Credential).where(
         Credential.state == CredentialState.APPROVED,
         Credential.expiry <= runtime.clock.now().date() + timedelta(days=EXPIRY_NOTICE_DAYS),
         Credential.expiry_notice_at.is_(None),
+        ~exists().where(renewal.replaces_id == Credential.id, renewal.state == CredentialState.PENDING),
     )
     await process_due_rows(runtime, due_credentials, send_expiry_notice)
 

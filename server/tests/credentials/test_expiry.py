@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.credentials.factories import list_credentials
+from tests.credentials.factories import list_credentials, upload_credential
 
 
 def list_expiry_titles(providers, client):
@@ -67,3 +67,21 @@ async def test_missed_night_sends_one_notice_on_next_run(crew, verifier, clock, 
         await run_scheduler(nightly=True)
 
     assert list_expiry_titles(providers, crew) == ["ENG1 expires on 1 April"]
+
+
+async def test_notice_also_goes_by_email(crew, verifier, run_scheduler, providers):
+    await verifier.create_approved_credential(crew, "eng1", expiry="2027-03-31")
+
+    await run_scheduler(nightly=True)
+
+    [message] = providers.mail.messages
+    assert (message.recipient, message.subject) == (crew.email, "ENG1 expires on 31 March")
+
+
+async def test_no_notice_is_sent_while_renewal_is_pending(crew, verifier, run_scheduler, providers):
+    original = await verifier.create_approved_credential(crew, "eng1", expiry="2027-03-31")
+    await upload_credential(crew, "eng1", replacesId=original["id"])
+
+    await run_scheduler(nightly=True)
+
+    assert list_expiry_titles(providers, crew) == []

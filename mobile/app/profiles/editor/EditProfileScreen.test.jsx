@@ -1,0 +1,59 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { createCurrentUser, createErrorResponse, renderScreen } from '../../../test';
+import EditProfileScreen from './EditProfileScreen';
+
+const UPDATE_ROUTE = 'PATCH /me/profile';
+
+function renderEditor({ routes, ...options } = {}) {
+  const defaultRoutes = {
+    [UPDATE_ROUTE]: createCurrentUser(),
+    'GET /me/availability': { ranges: [], bookings: [] },
+  };
+  return renderScreen(EditProfileScreen, { routes: { ...defaultRoutes, ...routes }, ...options });
+}
+
+it('sends only the changed fields', async () => {
+  const homePort = { name: 'Near Cannes', portCode: null, country: null, hasCoordinates: true };
+  const { api, onGoBack } = await renderEditor({ currentUser: createCurrentUser({ profile: { homePort } }) });
+
+  await fireEventAsync.changeText(screen.getByLabelText('Headline'), ' Lead deckhand ');
+  await fireEventAsync.press(screen.getByText('Save'));
+
+  await waitFor(() => expect(onGoBack).toHaveBeenCalled());
+  expect(api.getRequests(UPDATE_ROUTE)[0].body).toEqual({ headline: 'Lead deckhand' });
+});
+
+it('warns a verified user before a name change is saved', async () => {
+  const { api, onGoBack } = await renderEditor();
+  await fireEventAsync.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
+  await fireEventAsync.press(screen.getByText('Save'));
+
+  await screen.findByText(/Your ID goes back for review/);
+  expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
+
+  await fireEventAsync.press(screen.getByText('Change name'));
+  await waitFor(() => expect(onGoBack).toHaveBeenCalled());
+  expect(api.getRequests(UPDATE_ROUTE)[0].body).toEqual({ name: 'Maya Berg' });
+});
+
+it('returns to the details when saving from another tab finds an error', async () => {
+  await renderEditor();
+  await fireEventAsync.press(screen.getByLabelText('Remove Deckhand'));
+  await fireEventAsync.press(screen.getByText('Availability'));
+  await screen.findByText('Your dates');
+
+  await fireEventAsync.press(screen.getByText('Save'));
+
+  expect(await screen.findByText('Keep at least one role.')).toBeOnTheScreen();
+});
+
+it('restores the online switch when saving it fails', async () => {
+  const routes = { [UPDATE_ROUTE]: createErrorResponse('internal_error', { status: 500 }) };
+  await renderEditor({ params: { tab: 'availability' }, routes });
+
+  await fireEventAsync.press(screen.getByLabelText('Show me as online'));
+
+  await screen.findByText(/Something went wrong/);
+  await waitFor(() => expect(screen.getByLabelText('Show me as online')).toBeChecked());
+});
