@@ -11,7 +11,16 @@ import ErrorMessage from './ErrorMessage';
  * @param {object} props
  * @param {() => Promise<unknown>} props.onConfirm On failure the dialog stays open and shows the error.
  */
-export default function FormDialog({ title, confirmLabel, confirmVariant, canConfirm = true, successMessage, onConfirm, onClose, children }) {
+export default function FormDialog({
+  title,
+  confirmLabel,
+  confirmVariant,
+  canConfirm = true,
+  successMessage,
+  onConfirm,
+  onClose,
+  children,
+}) {
   const mutation = useMutation({
     mutationFn: onConfirm,
     onSuccess: () => {
@@ -31,8 +40,17 @@ export default function FormDialog({ title, confirmLabel, confirmVariant, canCon
         {children}
         <ErrorMessage>{mutation.error && getErrorMessage(mutation.error)}</ErrorMessage>
         <div className="flex justify-end gap-2">
-          <Button variant="outline" onClick={onClose}>Cancel</Button>
-          <Button type="submit" variant={confirmVariant} disabled={!canConfirm} isLoading={mutation.isPending}>{confirmLabel}</Button>
+          <Button variant="outline" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button
+            type="submit"
+            variant={confirmVariant}
+            disabled={!canConfirm}
+            isLoading={mutation.isPending}
+          >
+            {confirmLabel}
+          </Button>
         </div>
       </form>
     </Dialog>

@@ -98,7 +98,13 @@ export default function PayoutAccountScreen({ navigation }) {
           </>
         )}
       </QueryView>
-      {unconfirmedChange ? <ConfirmCodeSheet {...unconfirmedChange} onSaved={handleSaved} onClose={() => setUnconfirmedChange(null)} /> : null}
+      {unconfirmedChange ? (
+        <ConfirmCodeSheet
+          {...unconfirmedChange}
+          onSaved={handleSaved}
+          onClose={() => setUnconfirmedChange(null)}
+        />
+      ) : null}
     </Screen>
   );
 }

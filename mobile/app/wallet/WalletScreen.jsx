@@ -51,7 +51,14 @@ export default function WalletScreen({ navigation }) {
           <>
             {totals ? (
               <>
-                <PendingNotes totals={totals} mode={mode} isAccountMissing={account === null} />
+                {allTotals.map((currencyTotals) => (
+                  <PendingNotes
+                    key={currencyTotals.currency}
+                    totals={currencyTotals}
+                    mode={mode}
+                    isAccountMissing={account === null}
+                  />
+                ))}
                 {totals.paidCount > 0 ? <MonthlyChart totals={totals} mode={mode} /> : null}
                 <RecentEntries mode={mode} />
               </>

@@ -24,6 +24,7 @@ export function describeEntry(entry, mode) {
   return {
     amount,
     label: i18n.t([`wallet.entry.${kind}.${status}`, `wallet.entry.${kind}.${state}`], {
+      context: mode,
       date: resolvedAt && formatDate(resolvedAt),
     }),
     color: UNRESOLVED_COLORS[state] ?? SUCCEEDED_COLORS[kind],

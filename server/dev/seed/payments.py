@@ -13,6 +13,7 @@ from fairlead.contracts.models import ContractState
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, TransactionKind
 from fairlead.escrow.service import find_active_transaction
+from fairlead.escrow.tasks import check_money_invariant
 from fairlead.providers.bank_details import BankDetails
 
 # FUNDED only requests the hold: it stays pending until staff confirm the transfer.
@@ -35,14 +36,18 @@ SENDERS = {
 }
 
 
-async def get_transaction(context: SeedContext, uow: UnitOfWork, key: str, kind: TransactionKind) -> EscrowTransaction:
+async def get_transaction(
+    context: SeedContext, uow: UnitOfWork, key: str, kind: TransactionKind
+) -> EscrowTransaction:
     transaction = await find_active_transaction(uow, context.contracts[key], kind)
     if transaction is None:
         raise LookupError(f"seed contract key={key} has no {kind}")
     return transaction
 
 
-async def record_credit(context: SeedContext, key: str, seed: SeedContract, *, shortfall_minor: int = 0) -> None:
+async def record_credit(
+    context: SeedContext, key: str, seed: SeedContract, *, shortfall_minor: int = 0
+) -> None:
     set_local_time(context, seed.offer_day, 15, 30)
     async with context.begin_unit_of_work() as uow:
         hold = await get_transaction(context, uow, key, TransactionKind.HOLD)
@@ -78,9 +83,13 @@ async def seed_payments(context: SeedContext) -> None:
         await payments.mark_transfer_paid(uow, staff_id=staff_id, transfer_id=paid_id)
     failed_id = await export_payout(context, "payout_failed")
     async with context.begin_unit_of_work() as uow:
-        await payments.mark_transfer_failed(uow, staff_id=staff_id, transfer_id=failed_id, note="Name does not match the account")
+        await payments.mark_transfer_failed(
+            uow, staff_id=staff_id, transfer_id=failed_id, note="Name does not match the account"
+        )
     await export_payout(context, "payout_exported")
 
     for key, seed in UNPAID_CONTRACTS.items():
         context.contracts[key] = await seed_contract(context, seed)
     await record_credit(context, "transfer_short", UNPAID_CONTRACTS["transfer_short"], shortfall_minor=1500)
+    context.set_time_ago()
+    await check_money_invariant(context.environment.runtime)

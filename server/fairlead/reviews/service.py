@@ -119,6 +119,7 @@ async def create_review(
         user_id=subject_id,
         subject=NotificationSubject.REVIEWS,
         subject_id=subject_id,
+        actor_id=author_id,
         title=f"{author.name} left you a review",
         body=f"{details.stars} out of {MAX_STARS} stars for {contract.title}.",
     )

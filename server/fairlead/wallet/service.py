@@ -49,7 +49,7 @@ async def load_latest_transactions(
     latest = (
         select(EscrowTransaction.kind, EscrowTransaction.state, EscrowTransaction.resolved_at)
         .where(EscrowTransaction.contract_id == Contract.id, EscrowTransaction.kind != TransactionKind.FEE)
-        .order_by(EscrowTransaction.created_at.desc(), EscrowTransaction.id.desc())
+        .order_by(EscrowTransaction.id.desc())
         .limit(1)
         .lateral()
     )

@@ -23,9 +23,27 @@ export default function DashboardPage() {
           <>
             <InvariantBanner check={invariantCheck} />
             <div className="grid gap-4 lg:grid-cols-3">
-              <StatCard icon={Users} label="Members" count={counts.userCount} detailCount={counts.verifiedUserCount} detailLabel="verified" />
-              <StatCard icon={BriefcaseBusiness} label="Open jobs" count={counts.openJobCount} detailCount={counts.publishedJobCount} detailLabel="posted in all" />
-              <StatCard icon={FileCheck} label="Funded contracts" count={counts.activeContractCount} detailCount={counts.completedContractCount} detailLabel="completed" />
+              <StatCard
+                icon={Users}
+                label="Members"
+                count={counts.userCount}
+                detailCount={counts.verifiedUserCount}
+                detailLabel="verified"
+              />
+              <StatCard
+                icon={BriefcaseBusiness}
+                label="Open jobs"
+                count={counts.openJobCount}
+                detailCount={counts.publishedJobCount}
+                detailLabel="posted in all"
+              />
+              <StatCard
+                icon={FileCheck}
+                label="Funded contracts"
+                count={counts.activeContractCount}
+                detailCount={counts.completedContractCount}
+                detailLabel="completed"
+              />
               <RevenueCard ledgers={ledgers} className="min-w-0 lg:col-span-2" />
               <QueueSizes />
               <LedgerTable ledgers={ledgers} className="lg:col-span-2" />

@@ -8,10 +8,18 @@ const OVERDUE_HOURS = 26;
 
 function describeCheck(check) {
   if (check?.violatingContractIds.length > 0) {
-    return { Icon: ShieldAlert, classes: 'bg-danger-soft text-danger', title: 'Escrow does not balance. Tell engineering now.' };
+    return {
+      Icon: ShieldAlert,
+      classes: 'bg-danger-soft text-danger',
+      title: 'Escrow does not balance. Tell engineering now.',
+    };
   }
   if (!check || differenceInHours(getServerNow(), parseISO(check.checkedAt)) >= OVERDUE_HOURS) {
-    return { Icon: Clock, classes: 'bg-warning-soft text-warning', title: 'The nightly escrow check has not run.' };
+    return {
+      Icon: Clock,
+      classes: 'bg-warning-soft text-warning',
+      title: 'The nightly escrow check has not run.',
+    };
   }
   return { Icon: ShieldCheck, classes: 'bg-success-soft text-success', title: 'Escrow balances.' };
 }
@@ -24,9 +32,12 @@ export default function InvariantBanner({ check }) {
       <Icon size={20} className="shrink-0" />
       <div>
         <strong className="font-semibold">{title}</strong>
-        {check && ` Last checked ${formatDateTime(check.checkedAt)}. Contracts checked: ${check.contractCount.toLocaleString('en')}.`}
+        {check &&
+          ` Last checked ${formatDateTime(check.checkedAt)}. Contracts checked: ${check.contractCount.toLocaleString('en')}.`}
         {check?.violatingContractIds.map((contractId) => (
-          <p key={contractId} className="font-mono text-meta">Contract {contractId}</p>
+          <p key={contractId} className="font-mono text-meta">
+            Contract {contractId}
+          </p>
         ))}
       </div>
     </div>

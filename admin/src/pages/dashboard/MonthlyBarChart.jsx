@@ -1,8 +1,17 @@
 import { format, parseISO } from 'date-fns';
 import { Bar, BarChart, CartesianGrid, Legend, ResponsiveContainer, Tooltip, XAxis, YAxis } from 'recharts';
 
-const AXIS_PROPS = { axisLine: false, tickLine: false, tick: { fill: 'var(--color-secondary)', fontSize: 12 } };
-const TOOLTIP_STYLE = { border: 'none', borderRadius: 12, background: 'var(--color-surface-raised)', boxShadow: 'var(--shadow-floating)' };
+const AXIS_PROPS = {
+  axisLine: false,
+  tickLine: false,
+  tick: { fill: 'var(--color-secondary)', fontSize: 12 },
+};
+const TOOLTIP_STYLE = {
+  border: 'none',
+  borderRadius: 12,
+  background: 'var(--color-surface-raised)',
+  boxShadow: 'var(--shadow-floating)',
+};
 
 /**
  * @param {object} props
@@ -15,8 +24,18 @@ export default function MonthlyBarChart({ rows, series, height, formatValue = St
     <ResponsiveContainer height={height}>
       <BarChart data={rows} margin={{ top: 8, right: 0, bottom: 0, left: 0 }} maxBarSize={32}>
         <CartesianGrid vertical={false} stroke="var(--color-border)" />
-        <XAxis {...AXIS_PROPS} dataKey="month" tickFormatter={(month) => format(parseISO(month), 'MMM')} />
-        <YAxis {...AXIS_PROPS} width="auto" allowDecimals={false} tickFormatter={(value) => formatValue(value).replace(/\.00$/, '')} />
+        <XAxis
+          {...AXIS_PROPS}
+          dataKey="month"
+          interval="equidistantPreserveStart"
+          tickFormatter={(month) => format(parseISO(month), 'MMM')}
+        />
+        <YAxis
+          {...AXIS_PROPS}
+          width="auto"
+          allowDecimals={false}
+          tickFormatter={(value) => formatValue(value).replace(/\.00$/, '')}
+        />
         <Tooltip
           cursor={{ fill: 'var(--color-surface-muted)' }}
           contentStyle={TOOLTIP_STYLE}
@@ -25,9 +44,21 @@ export default function MonthlyBarChart({ rows, series, height, formatValue = St
           labelFormatter={(month) => format(parseISO(month), 'MMMM yyyy')}
           formatter={(value) => formatValue(value)}
         />
-        {series.length > 1 && <Legend iconType="circle" iconSize={8} formatter={(name) => <span className="text-meta text-secondary">{name}</span>} />}
+        {series.length > 1 && (
+          <Legend
+            iconType="circle"
+            iconSize={8}
+            formatter={(name) => <span className="text-meta text-secondary">{name}</span>}
+          />
+        )}
         {series.map((barProps, index) => (
-          <Bar key={barProps.dataKey} {...barProps} stackId="total" radius={index === series.length - 1 ? [5, 5, 0, 0] : 0} isAnimationActive={false} />
+          <Bar
+            key={barProps.dataKey}
+            {...barProps}
+            stackId="total"
+            radius={index === series.length - 1 ? [5, 5, 0, 0] : 0}
+            isAnimationActive={false}
+          />
         ))}
       </BarChart>
     </ResponsiveContainer>

@@ -9,7 +9,11 @@ export default function QueueSizes() {
   return (
     <Card title="Waiting for staff" isFlush className="flex flex-col">
       {SECTIONS.filter(({ countKey }) => countKey).map(({ path, label, icon: Icon, countKey }) => (
-        <Link key={path} to={path} className="flex min-h-14 flex-1 items-center gap-3 border-t border-border px-4 -outline-offset-2 hover:bg-background">
+        <Link
+          key={path}
+          to={path}
+          className="flex min-h-14 flex-1 items-center gap-3 border-t border-border px-4 -outline-offset-2 hover:bg-background"
+        >
           <Icon size={20} className="text-secondary" />
           <span className="flex-1 font-medium">{label}</span>
           <span className="text-xl font-bold tabular-nums">{counts?.[countKey]}</span>

@@ -18,7 +18,11 @@ export default function RevenueCard({ ledgers, className }) {
   if (!ledger) {
     return (
       <Card className={className}>
-        <EmptyState icon={ChartColumn} title="No payments yet" message="Payouts and fees appear after the first contract is funded." />
+        <EmptyState
+          icon={ChartColumn}
+          title="No payments yet"
+          message="Payouts and fees appear after the first contract is funded."
+        />
       </Card>
     );
   }
@@ -26,9 +30,19 @@ export default function RevenueCard({ ledgers, className }) {
     <Card className={className}>
       <div className="mb-2 flex flex-wrap items-start justify-between gap-3">
         <h2 className="text-base font-semibold">Payouts and fees by month</h2>
-        <FilterChips label="Currency" options={ledgers.map((row) => ({ value: row.currency, label: row.currency }))} value={ledger.currency} onChange={setCurrency} />
+        <FilterChips
+          label="Currency"
+          options={ledgers.map((row) => ({ value: row.currency, label: row.currency }))}
+          value={ledger.currency}
+          onChange={setCurrency}
+        />
       </div>
-      <MonthlyBarChart rows={ledger.months} series={SERIES} height={250} formatValue={(amountMinor) => formatMoney(amountMinor, ledger.currency)} />
+      <MonthlyBarChart
+        rows={ledger.months}
+        series={SERIES}
+        height={250}
+        formatValue={(amountMinor) => formatMoney(amountMinor, ledger.currency)}
+      />
     </Card>
   );
 }

@@ -9,7 +9,9 @@ export default function StatCard({ icon: Icon, label, count, detailCount, detail
       <div>
         <h2 className="text-meta text-secondary">{label}</h2>
         <p className="text-meta text-secondary">
-          <span className="mr-1 text-3xl font-bold tracking-tight text-text">{count.toLocaleString('en')}</span>{' '}
+          <span className="mr-1 text-3xl font-bold tracking-tight text-text">
+            {count.toLocaleString('en')}
+          </span>{' '}
           {detailCount.toLocaleString('en')} {detailLabel}
         </p>
       </div>

@@ -3,7 +3,15 @@ import Field from '../../components/Field';
 import FormDialog from '../../components/FormDialog';
 
 function renderField(label, value, setValue) {
-  return <Field required autoComplete="off" label={label} value={value} onChange={(event) => setValue(event.target.value)} />;
+  return (
+    <Field
+      required
+      autoComplete="off"
+      label={label}
+      value={value}
+      onChange={(event) => setValue(event.target.value)}
+    />
+  );
 }
 
 /**

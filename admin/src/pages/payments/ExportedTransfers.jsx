@@ -12,7 +12,10 @@ const COLUMNS = [
 ];
 
 export default function ExportedTransfers() {
-  const query = usePagedQuery({ queryKey: ['payments', 'exported'], fetchPage: (cursor) => fetchOutgoingTransfers({ state: 'exported', cursor }) });
+  const query = usePagedQuery({
+    queryKey: ['payments', 'exported'],
+    fetchPage: (cursor) => fetchOutgoingTransfers({ state: 'exported', cursor }),
+  });
   return (
     <>
       <Toolbar instructions="Record each result once it is on the bank statement. A result cannot be changed." />
@@ -20,7 +23,11 @@ export default function ExportedTransfers() {
         label="Transfers at the bank"
         query={query}
         columns={COLUMNS}
-        empty={{ icon: Landmark, title: 'Nothing at the bank', message: 'Exported transfers wait here until you mark them paid or failed.' }}
+        empty={{
+          icon: Landmark,
+          title: 'Nothing at the bank',
+          message: 'Exported transfers wait here until you mark them paid or failed.',
+        }}
       />
     </>
   );

@@ -16,12 +16,21 @@ const COLUMNS = [
   {
     header: 'Cause',
     renderCell: (row) => (
-      <StackedCell caption={`${KIND_LABELS[row.kind]}, attempt ${row.attemptNumber}`}>{row.failureNote ?? formatCode(row.failureReason)}</StackedCell>
+      <StackedCell caption={`${KIND_LABELS[row.kind]}, attempt ${row.attemptNumber}`}>
+        {row.failureNote ?? formatCode(row.failureReason)}
+      </StackedCell>
     ),
   },
   {
     header: 'Next attempt',
-    renderCell: (row) => (row.retryAt ? formatDateTime(row.retryAt) : <Pill tone="primary" icon={RotateCw}>In progress</Pill>),
+    renderCell: (row) =>
+      row.retryAt ? (
+        formatDateTime(row.retryAt)
+      ) : (
+        <Pill tone="primary" icon={RotateCw}>
+          In progress
+        </Pill>
+      ),
   },
   AMOUNT_COLUMN,
 ];
@@ -31,7 +40,16 @@ export default function FailedSettlements() {
   return (
     <>
       <Toolbar instructions="The money is still in escrow. Each payout or refund is tried again until it succeeds." />
-      <DataTable label="Failed payouts and refunds" query={query} columns={COLUMNS} empty={{ icon: CircleCheck, title: 'No failures', message: 'No payout or refund is waiting for another attempt.' }} />
+      <DataTable
+        label="Failed payouts and refunds"
+        query={query}
+        columns={COLUMNS}
+        empty={{
+          icon: CircleCheck,
+          title: 'No failures',
+          message: 'No payout or refund is waiting for another attempt.',
+        }}
+      />
     </>
   );
 }

@@ -8,11 +8,23 @@ import Toolbar from './Toolbar';
 const COLUMNS = buildOutgoingColumns('Paid');
 
 export default function PaidTransfers() {
-  const query = usePagedQuery({ queryKey: ['payments', 'paid'], fetchPage: (cursor) => fetchOutgoingTransfers({ state: 'paid', cursor }) });
+  const query = usePagedQuery({
+    queryKey: ['payments', 'paid'],
+    fetchPage: (cursor) => fetchOutgoingTransfers({ state: 'paid', cursor }),
+  });
   return (
     <>
       <Toolbar instructions="Transfers that have left the client account, newest first." />
-      <DataTable label="Paid transfers" query={query} columns={COLUMNS} empty={{ icon: CircleCheck, title: 'Nothing paid yet', message: 'Transfers that you mark paid are listed here.' }} />
+      <DataTable
+        label="Paid transfers"
+        query={query}
+        columns={COLUMNS}
+        empty={{
+          icon: CircleCheck,
+          title: 'Nothing paid yet',
+          message: 'Transfers that you mark paid are listed here.',
+        }}
+      />
     </>
   );
 }

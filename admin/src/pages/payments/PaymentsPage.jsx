@@ -21,11 +21,19 @@ export default function PaymentsPage() {
   const [searchParams, setSearchParams] = useSearchParams();
   const { data: counts } = useQuery({ queryKey: ['payments', 'counts'], queryFn: fetchPaymentCounts });
   const view = VIEWS.find(({ value }) => value === searchParams.get('view')) ?? VIEWS[0];
-  const options = VIEWS.map(({ value, label }) => ({ value, label: counts?.[value] ? `${label} ${counts[value]}` : label }));
+  const options = VIEWS.map(({ value, label }) => ({
+    value,
+    label: counts?.[value] ? `${label} ${counts[value]}` : label,
+  }));
 
   return (
     <Page title="Payments" subtitle="Money into and out of the client account">
-      <FilterChips label="View" options={options} value={view.value} onChange={(value) => setSearchParams({ view: value })} />
+      <FilterChips
+        label="View"
+        options={options}
+        value={view.value}
+        onChange={(value) => setSearchParams({ view: value })}
+      />
       <view.Component />
     </Page>
   );

@@ -49,14 +49,21 @@ export default function QueuedTransfers() {
     {
       header: 'Account',
       renderCell: (transfer) =>
-        transfer.purpose !== 'payout' && <IconButton icon={Pencil} label="Correct account" onClick={() => setCorrectedTransfer(transfer)} />,
+        transfer.purpose !== 'payout' && (
+          <IconButton icon={Pencil} label="Correct account" onClick={() => setCorrectedTransfer(transfer)} />
+        ),
     },
   ];
 
   return (
     <>
       <Toolbar instructions="Export these as one file for the bank. A transfer can be in only one export.">
-        <Button icon={Download} disabled={selectedIds.length === 0} isLoading={exportMutation.isPending} onClick={() => exportMutation.mutate()}>
+        <Button
+          icon={Download}
+          disabled={selectedIds.length === 0}
+          isLoading={exportMutation.isPending}
+          onClick={() => exportMutation.mutate()}
+        >
           Export {selectedIds.length} as CSV
         </Button>
       </Toolbar>
@@ -64,7 +71,11 @@ export default function QueuedTransfers() {
         label="Transfers to export"
         query={query}
         columns={columns}
-        empty={{ icon: Download, title: 'Nothing to export', message: 'Payouts, refunds and returns wait here until you export them.' }}
+        empty={{
+          icon: Download,
+          title: 'Nothing to export',
+          message: 'Payouts, refunds and returns wait here until you export them.',
+        }}
       />
       {correctedTransfer && (
         <BankDetailsDialog
@@ -75,7 +86,8 @@ export default function QueuedTransfers() {
           onClose={() => setCorrectedTransfer(null)}
         >
           <p className="text-secondary">
-            This {correctedTransfer.purpose} goes to {correctedTransfer.holderName}, account ending {correctedTransfer.last4}. Check the new details against the bank statement.
+            This {correctedTransfer.purpose} goes to {correctedTransfer.holderName}, account ending{' '}
+            {correctedTransfer.last4}. Check the new details against the bank statement.
           </p>
         </BankDetailsDialog>
       )}

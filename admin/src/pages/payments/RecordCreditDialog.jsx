@@ -10,9 +10,11 @@ import { parseAmount } from './parseAmount';
 /** Returns why the credit goes back to its sender, or null if it funds `hold`. */
 function getReturnReason(hold, amountMinor, currency) {
   if (!hold) return 'This money belongs to no contract.';
-  if (hold.state === 'succeeded') return 'This reference is already paid. Continue only for a second, separate credit.';
+  if (hold.state === 'succeeded')
+    return 'This reference is already paid. Continue only for a second, separate credit.';
   if (hold.state === 'failed') return 'This reference is closed.';
-  const isDifferent = amountMinor !== null && (amountMinor !== hold.amountMinor || currency !== hold.currency);
+  const isDifferent =
+    amountMinor !== null && (amountMinor !== hold.amountMinor || currency !== hold.currency);
   return isDifferent ? 'The amount differs, so the employer will be asked to pay again.' : null;
 }
 
@@ -21,7 +23,10 @@ function listHoldDetails(hold) {
     ['Reference', hold.reference],
     ['Employer', hold.employer.name],
     ['Expected', formatMoney(hold.amountMinor, hold.currency)],
-    ...hold.credits.map((credit) => ['Already recorded', `${formatMoney(credit.amountMinor, credit.currency)} · ${credit.bankTransactionId}`]),
+    ...hold.credits.map((credit) => [
+      'Already recorded',
+      `${formatMoney(credit.amountMinor, credit.currency)} · ${credit.bankTransactionId}`,
+    ]),
   ];
 }
 
@@ -44,7 +49,16 @@ export default function RecordCreditDialog({ hold, onClose }) {
         disabled: amountMinor === null,
       }}
       successMessage={returnToSender ? 'Return queued for export' : 'Payment confirmed'}
-      onConfirm={(sender) => recordIncomingTransfer({ holdId: hold?.id ?? null, bankTransactionId, amountMinor, currency, sender, returnToSender })}
+      onConfirm={(sender) =>
+        recordIncomingTransfer({
+          holdId: hold?.id ?? null,
+          bankTransactionId,
+          amountMinor,
+          currency,
+          sender,
+          returnToSender,
+        })
+      }
       onClose={onClose}
     >
       {hold && (
@@ -62,8 +76,15 @@ export default function RecordCreditDialog({ hold, onClose }) {
           onChange={(event) => setAmountText(event.target.value)}
           error={amountText && amountMinor === null && 'Enter an amount like 1250.50.'}
         />
-        <Field as="select" label="Currency" value={currency} onChange={(event) => setCurrency(event.target.value)}>
-          {currencies.map(({ code }) => <option key={code}>{code}</option>)}
+        <Field
+          as="select"
+          label="Currency"
+          value={currency}
+          onChange={(event) => setCurrency(event.target.value)}
+        >
+          {currencies.map(({ code }) => (
+            <option key={code}>{code}</option>
+          ))}
         </Field>
       </div>
       {returnToSender && (
@@ -71,7 +92,13 @@ export default function RecordCreditDialog({ hold, onClose }) {
           {returnReason} The whole amount goes back to the sender.
         </p>
       )}
-      <Field required autoComplete="off" label="Bank’s transaction ID" value={bankTransactionId} onChange={(event) => setBankTransactionId(event.target.value)} />
+      <Field
+        required
+        autoComplete="off"
+        label="Bank’s transaction ID"
+        value={bankTransactionId}
+        onChange={(event) => setBankTransactionId(event.target.value)}
+      />
     </BankDetailsDialog>
   );
 }

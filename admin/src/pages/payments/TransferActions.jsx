@@ -17,11 +17,23 @@ export default function TransferActions({ transfer }) {
   return (
     <div className="flex justify-end gap-2 text-left normal-nums">
       <IconButton icon={Download} label="Download its file again" onClick={() => setDialogName('download')} />
-      <Button variant="destructive" icon={X} onClick={() => setDialogName('failed')}>Failed</Button>
-      <Button variant="secondary" icon={Check} onClick={() => setDialogName('paid')}>Paid</Button>
+      <Button variant="destructive" icon={X} onClick={() => setDialogName('failed')}>
+        Failed
+      </Button>
+      <Button variant="secondary" icon={Check} onClick={() => setDialogName('paid')}>
+        Paid
+      </Button>
       {dialogName === 'paid' && (
-        <FormDialog title="Mark as paid?" confirmLabel="Mark paid" successMessage="Marked paid" onConfirm={() => markTransferPaid(transfer.id)} onClose={closeDialog}>
-          <p className="text-secondary">The statement shows {description}, with reference {transfer.reference}.</p>
+        <FormDialog
+          title="Mark as paid?"
+          confirmLabel="Mark paid"
+          successMessage="Marked paid"
+          onConfirm={() => markTransferPaid(transfer.id)}
+          onClose={closeDialog}
+        >
+          <p className="text-secondary">
+            The statement shows {description}, with reference {transfer.reference}.
+          </p>
         </FormDialog>
       )}
       {dialogName === 'failed' && (
@@ -34,7 +46,8 @@ export default function TransferActions({ transfer }) {
           onConfirm={(note) => markTransferFailed(transfer.id, note)}
           onClose={closeDialog}
         >
-          A new transfer of {description} will be queued. Continue only if the bank rejected this one and the money is in the client account.
+          A new transfer of {description} will be queued. Continue only if the bank rejected this one and the
+          money is in the client account.
         </NoteDialog>
       )}
       {dialogName === 'download' && (
@@ -47,7 +60,8 @@ export default function TransferActions({ transfer }) {
           onConfirm={async (note) => saveExportFile(await downloadExport(transfer.exportId, note))}
           onClose={closeDialog}
         >
-          The file has every transfer of this export that has no result yet. If the bank already has it, uploading it again pays everyone in it twice.
+          The file has every transfer of this export that has no result yet. If the bank already has it,
+          uploading it again pays everyone in it twice.
         </NoteDialog>
       )}
     </div>

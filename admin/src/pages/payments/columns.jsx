@@ -16,12 +16,16 @@ export function buildOutgoingColumns(dateHeader) {
   return [
     {
       header: 'Recipient',
-      renderCell: (transfer) => <StackedCell caption={`Account ending ${transfer.last4}`}>{transfer.holderName}</StackedCell>,
+      renderCell: (transfer) => (
+        <StackedCell caption={`Account ending ${transfer.last4}`}>{transfer.holderName}</StackedCell>
+      ),
     },
     {
       header: 'Purpose',
       renderCell: (transfer) => (
-        <StackedCell caption={transfer.contractTitle ?? 'No matching contract'}>{formatCode(transfer.purpose)}</StackedCell>
+        <StackedCell caption={transfer.contractTitle ?? 'No matching contract'}>
+          {formatCode(transfer.purpose)}
+        </StackedCell>
       ),
     },
     REFERENCE_COLUMN,
