@@ -1,1 +1,4 @@
-export default {};
+import ApplicantsScreen from './ApplicantsScreen';
+import MyApplicationsScreen from './MyApplicationsScreen';
+
+export default { MyApplications: MyApplicationsScreen, Applicants: ApplicantsScreen };

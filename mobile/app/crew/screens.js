@@ -1,1 +1,3 @@
-export default {};
+import CrewScreen from './CrewScreen';
+
+export default { Crew: CrewScreen };

@@ -7,6 +7,7 @@ import { Field, OptionSheet, PickerButton } from '../../components/form';
 import IconTile from '../../components/IconTile';
 import Note from '../../components/Note';
 import OrganizationThumbnail from '../../components/OrganizationThumbnail';
+import { formatOrganizationType } from './formatOrganizationType';
 import NewOrganizationSheet from './NewOrganizationSheet';
 import { useManagedOrganizations } from './queries';
 
@@ -28,10 +29,7 @@ export default function OrganizationField({ control, name, label, ...fieldProps 
     ...organizations.map((organization) => ({
       value: organization.id,
       label: organization.name,
-      description: t([
-        `organizations.vesselTypes.${organization.vesselType}`,
-        `organizations.kinds.${organization.kind}`,
-      ]),
+      description: formatOrganizationType(organization),
       leading: <OrganizationThumbnail organization={organization} size={40} />,
     })),
     {

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../components/Card';
+import Pill from '../../components/Pill';
+import Rating from '../../components/Rating';
+import Text from '../../components/Text';
+import UserRow from '../../components/UserRow';
+import { formatRelativeTime } from '../../utils/dates';
+import { useCatalog } from '../catalog/queries';
+import ChecklistSummary from '../credentials/ChecklistSummary';
+import ApplicantButtons from './ApplicantButtons';
+import { APPLICATION_STATUSES } from './applicationStatus';
+
+/** @param {React.ComponentProps<typeof ApplicantButtons>} props */
+export default function ApplicantCard({ applicant, jobId, isHiring }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getRoleLabel } = useCatalog();
+  const { crew, note, checklist, createdAt } = applicant;
+
+  function renderStatus() {
+    if (applicant.hired) return <Pill label={t('applications.statuses.hired')} {...APPLICATION_STATUSES.hired} />;
+    if (applicant.contractId) return <Pill tone="warning" label={t('applications.statuses.offered')} />;
+    if (applicant.state === 'declined') return <Pill label={t('applications.applicants.declined')} />;
+    if (!applicant.viewedAt) return <Pill tone="primary" label={t('applications.applicants.new')} />;
+    return formatRelativeTime(createdAt);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <UserRow
+        user={crew}
+        avatarSize={48}
+        subtitle={
+          <View style={styles.standing}>
+            <Text variant="meta" color="textSecondary">
+              {getRoleLabel(crew.roles[0])}
+            </Text>
+            <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+          </View>
+        }
+        trailing={renderStatus()}
+        onPress={() => navigation.navigate('PublicProfile', { userId: crew.id })}
+        style={styles.user}
+      />
+      {note ? <Text variant="bodySmall">{note}</Text> : null}
+      <ChecklistSummary checklist={checklist} />
+      <ApplicantButtons applicant={applicant} jobId={jobId} isHiring={isHiring} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, paddingVertical: 14 },
+  user: { marginVertical: -10 },
+  standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Header from '../../components/Header';
+import ListRow from '../../components/ListRow';
+import OrganizationThumbnail from '../../components/OrganizationThumbnail';
+import QueryList from '../../components/QueryList';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { formatDateRange } from '../../utils/dates';
+import { useJob } from '../jobs/queries';
+import ApplicantCard from './ApplicantCard';
+import { useApplicants, useMarkApplicantsViewed } from './queries';
+
+/** Route params: `{jobId}`. */
+export default function ApplicantsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const { data: job } = useJob(jobId);
+  const query = useApplicants(jobId);
+  useMarkApplicantsViewed(jobId, query.items);
+  const isHiring = !job || job.state === 'open';
+
+  const header = (
+    <Header title={t('applications.applicants.title')}>
+      {job ? (
+        <ListRow
+          chevron
+          leading={<OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} size={40} />}
+          title={<Text variant="label" numberOfLines={1}>{job.title}</Text>}
+          subtitle={`${formatDateRange(job.startDate, job.endDate)} · ${t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions })}`}
+          onPress={() => navigation.navigate('JobDetail', { jobId })}
+          style={styles.job}
+        />
+      ) : null}
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <QueryList
+        query={query}
+        header={
+          query.items.length > 1 ? (
+            <Text variant="meta" color="textSecondary">
+              {t('applications.applicants.order')}
+            </Text>
+          ) : null
+        }
+        empty={{
+          title: t('applications.applicants.emptyTitle'),
+          message: t(isHiring ? 'applications.applicants.emptyMessage' : 'applications.applicants.emptyClosedMessage'),
+          action: { label: t('applications.applicants.findCrew'), icon: 'people-outline', onPress: () => navigation.popTo('Tabs', { screen: 'Crew' }) },
+        }}
+        renderItem={({ item }) => <ApplicantCard applicant={item} jobId={jobId} isHiring={isHiring} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  job: { marginVertical: -10 },
+});

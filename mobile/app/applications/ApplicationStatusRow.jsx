@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Pill from '../../components/Pill';
+import PillRow from '../../components/PillRow';
+import Text from '../../components/Text';
+import { formatDateTime } from '../../utils/dates';
+import { APPLICATION_STATUSES, getApplicationStatus } from './applicationStatus';
+
+/**
+ * The status of the user's own application, and when it was viewed or else sent.
+ *
+ * @param {object} props
+ * @param {import('../../services/api/schema').ApplicationSummary} props.application
+ * @param {import('../../services/api/schema').JobSummary} props.job
+ */
+export default function ApplicationStatusRow({ application, job }) {
+  const { t } = useTranslation();
+  const status = getApplicationStatus(application, job);
+  const { viewedAt, createdAt } = application;
+
+  return (
+    <PillRow style={styles.row}>
+      <Pill label={t(`applications.statuses.${status}`)} {...APPLICATION_STATUSES[status]} />
+      <Text variant="meta" color="textSecondary">
+        {t(viewedAt ? 'applications.seenAt' : 'applications.sentAt', { time: formatDateTime(viewedAt ?? createdAt) })}
+      </Text>
+    </PillRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
+});

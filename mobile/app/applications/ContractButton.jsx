@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+
+/**
+ * Opens the offer or the contract that an application has led to.
+ *
+ * @param {{application: import('../../services/api/schema').ApplicationSummary}} props Other props go to `Button`.
+ */
+export default function ContractButton({ application: { hired, contractId }, ...buttonProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button label={t(hired ? 'applications.viewContract' : 'applications.viewOffer')} onPress={() => navigation.navigate('ContractDetail', { contractId })} {...buttonProps} />
+  );
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import FloatingButton from '../../components/FloatingButton';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import TextButton from '../../components/TextButton';
+import { useCurrentUser } from '../auth/queries';
+import { useSearchResults } from '../search/queries';
+import SearchBar from '../search/SearchBar';
+import SearchResults from '../search/SearchResults';
+import { useSearch } from '../search/useSearch';
+import JobCard from './JobCard';
+
+export default function JobsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isEmployer = useCurrentUser().mode === 'employer';
+  const search = useSearch('jobs');
+  const query = useSearchResults('jobs', search.params, { subscribed: useIsFocused() });
+
+  const ownListButton = (
+    <TextButton
+      label={t(isEmployer ? 'jobs.mine.title' : 'applications.mine.title')}
+      onPress={() => navigation.navigate(isEmployer ? 'MyJobs' : 'MyApplications')}
+    />
+  );
+  const header = (
+    <Header leading="menu" title={t('jobs.title')} actions={ownListButton}>
+      <SearchBar search={search} />
+    </Header>
+  );
+
+  return (
+    <Screen header={header} offlineDetail={t('jobs.offline')}>
+      <SearchResults search={search} query={query} hasFloatingButton={isEmployer} renderItem={({ item }) => <JobCard job={item} />} />
+      {isEmployer ? <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import FloatingButton from '../../components/FloatingButton';
+import Header from '../../components/Header';
+import QueryList from '../../components/QueryList';
+import Screen from '../../components/Screen';
+import TabStrip from '../../components/TabStrip';
+import OwnJobCard from './OwnJobCard';
+import { useMyJobs } from './queries';
+
+const STATES = ['open', 'draft', 'past'];
+
+/** Route params: `{state?: 'open' | 'draft' | 'past'}`. */
+export default function MyJobsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const state = STATES.includes(route.params?.state) ? route.params.state : 'open';
+  const query = useMyJobs({ state });
+  const postAction = { label: t('jobs.post'), icon: 'add', onPress: () => navigation.navigate('PostJob') };
+
+  const tabs = (
+    <TabStrip
+      options={STATES.map((value) => ({ value, label: t(`jobs.mine.${value}.tab`) }))}
+      value={state}
+      onChange={(value) => navigation.setParams({ state: value })}
+    />
+  );
+
+  return (
+    <Screen header={<Header title={t('jobs.mine.title')} tabs={tabs} />}>
+      <QueryList
+        key={state}
+        hasFloatingButton
+        query={query}
+        empty={{
+          title: t(`jobs.mine.${state}.emptyTitle`),
+          message: t(`jobs.mine.${state}.emptyMessage`),
+          action: postAction,
+        }}
+        renderItem={({ item }) => <OwnJobCard job={item} />}
+      />
+      {query.items.length > 0 ? <FloatingButton {...postAction} /> : null}
+    </Screen>
+  );
+}

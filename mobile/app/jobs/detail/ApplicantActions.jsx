@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import { useConfirm } from '../../../context/OverlayContext';
+import { useOnlineAction } from '../../../utils/useOnlineAction';
+import ApplySheet from '../../applications/ApplySheet';
+import ContractButton from '../../applications/ContractButton';
+import { useWithdrawApplication } from '../../applications/queries';
+import { getJobStatus } from '../jobRules';
+
+/** @param {{job: import('../../../services/api/schema').JobDetail}} props */
+export default function ApplicantActions({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const withdrawApplication = useWithdrawApplication();
+  const [isApplying, setIsApplying] = useState(false);
+  const openApplySheet = useOnlineAction(() => setIsApplying(true), t('applications.apply.offline'));
+  const { application } = job;
+
+  async function handleWithdraw() {
+    const isConfirmed = await confirm({
+      title: t('applications.withdraw.title'),
+      message: t('applications.withdraw.message'),
+      confirmLabel: t('applications.withdraw.label'),
+      destructive: true,
+    });
+    if (isConfirmed) withdrawApplication.mutate(job.id);
+  }
+
+  function renderMainButton() {
+    if (application?.contractId) return <ContractButton application={application} />;
+    if (application?.state === 'declined') return null;
+    if (getJobStatus(job) !== 'open') return <Button disabled label={t('jobs.detail.notHiring')} />;
+    if (application && application.state !== 'withdrawn') {
+      return <Button variant="outline" label={t('applications.withdraw.label')} loading={withdrawApplication.isPending} onPress={handleWithdraw} />;
+    }
+    return <Button label={t(application ? 'applications.apply.again' : 'applications.apply.label')} onPress={openApplySheet} />;
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button variant="secondary" icon="chatbubble-outline" label={t('applications.message')} onPress={() => navigation.navigate('Chat', { userId: job.employer.id })} />
+        {renderMainButton()}
+      </ButtonRow>
+      {isApplying ? <ApplySheet job={job} onClose={() => setIsApplying(false)} /> : null}
+    </>
+  );
+}

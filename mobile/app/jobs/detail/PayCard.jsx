@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import MetaItem from '../../../components/MetaItem';
+import Text from '../../../components/Text';
+import { formatMoney } from '../../../utils/money';
+
+/** @param {{job: import('../../../services/api/schema').JobDetail, isOwn: boolean}} props */
+export default function PayCard({ job, isOwn }) {
+  const { t } = useTranslation();
+  const { currency, rateQuote, totalQuote, dayCount, employerCoversFee } = job;
+  const context = isOwn ? 'own' : undefined;
+
+  function renderColumn(label, quoteField, color) {
+    return (
+      <View accessible style={styles.column}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <Text variant="titleLarge" color={color} maxFontSizeMultiplier={1.3}>
+          {formatMoney(rateQuote[quoteField], currency)}
+        </Text>
+        {totalQuote ? (
+          <Text variant="meta" color="textSecondary">
+            {t('jobs.pay.total', { amount: formatMoney(totalQuote[quoteField], currency), dayCount })}
+          </Text>
+        ) : null}
+      </View>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.columns}>
+        {renderColumn(t(`jobs.pay.rate.${job.rateUnit}`), 'payMinor')}
+        <Divider vertical />
+        {renderColumn(t(employerCoversFee ? 'jobs.pay.payout' : 'jobs.pay.payoutAfterFee', { context }), 'payoutMinor', 'success')}
+      </View>
+      {employerCoversFee ? <MetaItem icon="checkmark-circle" color="success" label={t('jobs.pay.feeCovered', { context })} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: 14 },
+  columns: { flexDirection: 'row', gap: 14 },
+  column: { flex: 1, justifyContent: 'flex-end' },
+});

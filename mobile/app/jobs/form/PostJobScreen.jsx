@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../../components/Header';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import { useViewerPort } from '../../search/useSearch';
+import { useJob } from '../queries';
+import JobEditor from './JobEditor';
+import { createBlankValues, createDuplicateValues, createJobValues } from './jobForm';
+
+/** Route params: `{jobId}` to edit a job, `{duplicateOfJobId}` to copy one, or none. */
+export default function PostJobScreen({ route }) {
+  const { t } = useTranslation();
+  const { jobId, duplicateOfJobId } = route.params ?? {};
+  const viewerPort = useViewerPort();
+  const query = useJob(jobId ?? duplicateOfJobId);
+  const source = query.data;
+  const header = <Header leading="close" title={t(jobId ? 'jobs.form.editTitle' : 'jobs.post')} />;
+
+  if (!jobId && !duplicateOfJobId) {
+    return <JobEditor header={header} draftKey="job.new" defaultValues={createBlankValues(viewerPort)} />;
+  }
+  if (!source) {
+    return (
+      <Screen scroll header={header}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  return jobId ? (
+    <JobEditor header={header} draftKey={`job.edit.${jobId}`} defaultValues={createJobValues(source)} job={source} />
+  ) : (
+    <JobEditor header={header} draftKey={`job.duplicate.${duplicateOfJobId}`} defaultValues={createDuplicateValues(source)} />
+  );
+}

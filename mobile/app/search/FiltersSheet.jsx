@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Sheet from '../../components/Sheet';
+import { buildSearchParams, getApplicableFilters } from './filters';
+import { useResultCount } from './queries';
+import { getClearedFilters, SECTION_NAMES, SECTIONS } from './sections';
+import { useViewerPort } from './useSearch';
+
+/**
+ * Edits a copy of the filters, which the main button applies. Mount it to open it.
+ *
+ * @param {object} props
+ * @param {import('./useSearch').Search} props.search
+ * @param {keyof typeof SECTIONS} [props.sectionName] Shows only this section.
+ * @param {() => void} props.onClose
+ */
+export default function FiltersSheet({ search, sectionName, onClose }) {
+  const { t } = useTranslation();
+  const { kind } = search;
+  const [changes, setChanges] = useState({});
+  const filters = getApplicableFilters({ ...search.filters, ...changes }, useViewerPort());
+  const { data: result, isPaused } = useResultCount(kind, buildSearchParams(filters, search.text));
+  const sectionNames = sectionName ? [sectionName] : SECTION_NAMES[kind];
+
+  function addChanges(newChanges) {
+    setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }));
+  }
+
+  function handleApply() {
+    search.updateFilters(changes);
+    onClose();
+  }
+
+  const applyLabel =
+    result && !isPaused
+      ? t(`search.${kind}.${result.capped ? 'showCapped' : 'show'}`, { count: result.count })
+      : t('search.showResults');
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t(sectionName ? 'common.clear' : 'search.clearAll')}
+        onPress={() => addChanges(getClearedFilters(sectionNames))}
+      />
+      <Button label={applyLabel} onPress={handleApply} />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet visible onClose={onClose} title={t('search.filters')} footer={footer}>
+      {sectionNames.map((name) => {
+        const { Component } = SECTIONS[name];
+        return <Component key={name} name={name} kind={kind} filters={filters} onChange={addChanges} />;
+      })}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { fetchResultCount, searchCrew, searchJobs } from '../../services/api/search';
+import { usePagedQuery } from '../../services/usePagedQuery';
+
+const SEARCH_FUNCTIONS = { jobs: searchJobs, crew: searchCrew };
+// Each keystroke and each tap in the Filters sheet is a new query, which would fill the offline cache.
+const TRANSIENT_OPTIONS = { gcTime: 0, meta: { persist: false } };
+
+/** @param {'jobs' | 'crew'} kind */
+export function useSearchResults(kind, params, options) {
+  return usePagedQuery({
+    queryKey: [kind, 'search', params],
+    fetchPage: (cursor) => SEARCH_FUNCTIONS[kind]({ ...params, cursor }),
+    ...(params.q && TRANSIENT_OPTIONS),
+    ...options,
+  });
+}
+
+/** @param {'jobs' | 'crew'} kind */
+export function useResultCount(kind, params, options) {
+  return useQuery({
+    queryKey: [kind, 'count', params],
+    queryFn: () => fetchResultCount(kind, params),
+    placeholderData: keepPreviousData,
+    ...TRANSIENT_OPTIONS,
+    ...options,
+  });
+}
