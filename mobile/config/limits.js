@@ -7,3 +7,4 @@ export const MAX_SEARCH_TAG_COUNT = 10;
 export const MAX_EXPERIENCE_YEARS = 60;
 export const MAX_AMOUNT_MINOR = 100_000_000;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_PAGE_SIZE = 100;

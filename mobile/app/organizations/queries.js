@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { MAX_PAGE_SIZE } from '../../config/limits';
 import { createOrganization, fetchManagedOrganizations } from '../../services/api/organizations';
 
 const MANAGED_ORGANIZATIONS_KEY = ['organizations', 'managed'];
-const MAX_PAGE_SIZE = 100;
 
 /** The vessels and companies that the user may name in a job or a site, as `{items}`. */
 export function useManagedOrganizations() {

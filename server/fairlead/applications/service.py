@@ -86,6 +86,7 @@ async def apply_to_job(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID, note: st
         user_id=job.employer_id,
         subject=NotificationSubject.APPLICANTS,
         subject_id=job_id,
+        actor_id=crew_id,
         title="New applicant",
         body=f"{applicant.name} applied for “{job.title}”.",
         # Withdrawing and applying again notifies the employer at most once a day.
