@@ -8,7 +8,7 @@ test('queues a message in airplane mode and delivers it after reconnecting', asy
   const sipho = await createUser({ name: 'Sipho Maseko', role: 'bosun' });
   const senderPage = await openApp(maya, `/chat?userId=${sipho.id}`);
   const recipientPage = await openApp(sipho, '/messages');
-  await expect(senderPage.getByText('Say hello')).toBeVisible();
+  await expect(senderPage.getByRole('heading', { name: 'Say hello' })).toBeVisible();
   await senderPage.context().setOffline(true);
   await expect(senderPage.getByText("You're offline").last()).toBeVisible();
 

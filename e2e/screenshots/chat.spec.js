@@ -26,3 +26,4 @@ test(
 );
 test('chat-offer', captureScreen({ user: 'maya', path: getChatPath('Tom Averill') }));
 test('chat-offline', captureScreen({ user: 'maya', path: getChatPath('Sipho'), steps: queueMessageOffline }));
+test('chat-first', captureScreen({ user: 'maya', path: getChatPath('Dana'), states: false }));

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
+import Note from '../../components/Note';
 import QueryPlaceholder from '../../components/QueryPlaceholder';
 import Screen from '../../components/Screen';
 import { useOutboxEntries } from '../../stores/outbox';
@@ -54,11 +55,18 @@ export default function Chat({ peerId }) {
       <Screen
         header={<Header title={t('chat.fallbackTitle')} />}
         footer={
-          <Button
-            variant="secondary"
-            label={t('chat.unavailable.action')}
-            onPress={() => navigation.navigate('Contracts')}
-          />
+          <>
+            {entries.length > 0 ? (
+              <Note tone="neutral" icon="ban-outline">
+                {t('chat.unavailable.message')}
+              </Note>
+            ) : null}
+            <Button
+              variant="secondary"
+              label={t('chat.unavailable.action')}
+              onPress={() => navigation.navigate('Contracts')}
+            />
+          </>
         }
       >
         {renderBody()}

@@ -37,7 +37,11 @@ export async function loadMessagesBefore(queryClient, peerId, beforeSequence) {
 /** Loads the latest messages and every missed one. Each page is cached at once, so a retry resumes. */
 export async function loadMissedMessages(queryClient, peerId) {
   let messages = cacheMessages(queryClient, peerId, await fetchMessages(peerId, { limit: LATEST_PAGE_SIZE }));
-  while (findGap(messages)) messages = await loadMessagesBefore(queryClient, peerId, findGap(messages));
+  let requestedGap;
+  while (findGap(messages) && findGap(messages) !== requestedGap) {
+    requestedGap = findGap(messages);
+    messages = await loadMessagesBefore(queryClient, peerId, requestedGap);
+  }
   return messages;
 }
 

@@ -18,6 +18,7 @@ const SUBJECTS = {
     areas: ['credentials', 'profiles', 'me'],
   },
   job: { icon: 'briefcase-outline', route: 'JobDetail', idParam: 'jobId', areas: ['applications', 'jobs'] },
+  moderation: { icon: 'shield-checkmark-outline' },
   network: { icon: 'share-social-outline', route: 'Network', areas: ['network'] },
   organization: {
     icon: 'boat-outline',

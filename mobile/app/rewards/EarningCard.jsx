@@ -16,6 +16,7 @@ export default function EarningCard({ pointsByReason }) {
       <SectionHeader
         title={t('rewards.earning.title')}
         action={{ label: t('rewards.history.title'), onPress: () => navigation.navigate('XpHistory') }}
+        style={styles.header}
       />
       {Object.entries(XP_REASON_ICONS).map(([reason, icon]) => (
         <ListRow
@@ -32,4 +33,5 @@ export default function EarningCard({ pointsByReason }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: 4 },
+  header: { marginBottom: 6 },
 });

@@ -4,7 +4,7 @@ from fairlead.notifications.inbox import mark_all_notifications_read
 
 async def seed_notifications(context: SeedContext) -> None:
     """Mark the notifications that earlier steps created as read, except the most recent ones."""
-    context.set_time_ago(hours=18)
+    context.set_time_ago(hours=30)
     async with context.begin_unit_of_work() as uow:
         for user_id in context.users.values():
             await mark_all_notifications_read(uow, user_id)

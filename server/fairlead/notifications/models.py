@@ -17,6 +17,7 @@ class NotificationSubject(StrEnum):
     CONVERSATION = "conversation"
     CREDENTIALS = "credentials"
     JOB = "job"
+    MODERATION = "moderation"
     NETWORK = "network"
     ORGANIZATION = "organization"
     PAYOUT_ACCOUNT = "payout_account"

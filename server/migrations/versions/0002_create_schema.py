@@ -236,6 +236,7 @@ def upgrade() -> None:
                 "conversation",
                 "credentials",
                 "job",
+                "moderation",
                 "network",
                 "organization",
                 "payout_account",
