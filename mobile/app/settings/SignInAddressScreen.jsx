@@ -11,12 +11,20 @@ export default function SignInAddressScreen({ route }) {
   const { t } = useTranslation();
   const channel = route.params?.channel === 'phone' ? 'phone' : 'email';
   const currentAddress = useCurrentUser()[channel];
-  const receipt = useAddressChangeStore((state) => state[channel]);
+  const pendingChange = useAddressChangeStore((state) => state[channel]);
   const title = t(`settings.address.${channel}.${currentAddress ? 'change' : 'add'}`);
 
   return (
     <Screen scroll background="surface" header={<Header title={title} />}>
-      {receipt ? <AddressCodeForm channel={channel} receipt={receipt} /> : <AddressForm channel={channel} currentAddress={currentAddress} />}
+      {pendingChange ? (
+        <AddressCodeForm
+          key={pendingChange.receipt.recipient}
+          channel={channel}
+          pendingChange={pendingChange}
+        />
+      ) : (
+        <AddressForm channel={channel} currentAddress={currentAddress} />
+      )}
     </Screen>
   );
 }

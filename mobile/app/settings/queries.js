@@ -2,11 +2,17 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import {
-  deleteAccount, deleteDevice, fetchAccountSettings, fetchDeletionStatus, fetchDevices, getExportRequest, updateAccountSettings, updateSignInAddress,
+  deleteAccount,
+  deleteDevice,
+  fetchAccountSettings,
+  fetchDeletionStatus,
+  fetchDevices,
+  getExportRequest,
+  updateAccountSettings,
+  updateSignInAddress,
 } from '../../services/api/account';
 import { requestSignInCode } from '../../services/api/auth';
 import { usePagedQuery } from '../../services/usePagedQuery';
-import { setPendingReceipt } from '../../stores/addressChange';
 import { endSession } from '../../stores/session';
 import { getToday } from '../../utils/dates';
 import { CURRENT_USER_KEY } from '../auth/queries';
@@ -30,7 +36,6 @@ export function useUpdateAccountSettings() {
 export function useSendAddressCode() {
   return useMutation({
     mutationFn: requestSignInCode,
-    onSuccess: (receipt, { channel }) => setPendingReceipt(channel, receipt),
     meta: { showErrorToast: false },
   });
 }
@@ -60,7 +65,11 @@ export function useExportAccount() {
   const { sharing } = useAdapters();
   return useMutation({
     mutationFn: () =>
-      sharing.shareDownload({ ...getExportRequest(), fileName: `fairlead-data-${getToday()}.zip`, mimeType: 'application/zip' }),
+      sharing.shareDownload({
+        ...getExportRequest(),
+        fileName: `fairlead-data-${getToday()}.zip`,
+        mimeType: 'application/zip',
+      }),
   });
 }
 

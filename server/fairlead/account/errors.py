@@ -1,4 +1,8 @@
-from fairlead.core.errors import ConflictError
+from fairlead.core.errors import ConflictError, ForbiddenError
+
+
+class CurrentCodeRequiredError(ForbiddenError):
+    code = "current_code_required"
 
 
 class RecipientTakenError(ConflictError):

@@ -11,6 +11,8 @@ class AccountSettings(ApiModel):
 
 class SignInAddressInput(CodeRequest):
     code: OneTimeCode
+    # The code sent to the primary address (the email, else the phone), when this change displaces it.
+    current_code: OneTimeCode | None = None
 
 
 class SignedInDevice(ApiModel):

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from fairlead.account.errors import RecipientTakenError
+from fairlead.account.errors import CurrentCodeRequiredError, RecipientTakenError
 from fairlead.account.schemas import AccountSettings, SignedInDevice, SignInAddressInput
 from fairlead.auth.codes import consume_code
 from fairlead.auth.models import AuthSession, User
@@ -26,13 +26,17 @@ async def update_settings(uow: UnitOfWork, *, user_id: UUID, settings: AccountSe
     return AccountSettings.model_validate(user)
 
 
-async def send_address_alert(runtime: Runtime, *, email: str | None, phone: str | None, new_recipient: str) -> None:
+async def send_address_alert(
+    runtime: Runtime, *, email: str | None, phone: str | None, new_recipient: str
+) -> None:
     body = (
         f"{new_recipient} can now sign in to your Fairlead account. "
         f"If this wasn't you, write to {runtime.settings.support_email}."
     )
     if email is not None:
-        await runtime.providers.mail.send(address=email, subject="Your Fairlead sign-in has changed", body=body)
+        await runtime.providers.mail.send(
+            address=email, subject="Your Fairlead sign-in has changed", body=body
+        )
     elif phone is not None and runtime.providers.sms is not None:
         await runtime.providers.sms.send(phone=phone, body=body)
 
@@ -44,6 +48,14 @@ async def set_sign_in_address(uow: UnitOfWork, *, user_id: UUID, address: SignIn
     await consume_code(uow, recipient=recipient, code=address.code)
 
     user = await uow.session.get_one(User, user_id)
+    # The primary address confirms a new payout account, so a stolen session alone must not displace it.
+    if address.channel is Channel.EMAIL or user.email is None:
+        if address.current_code is None:
+            raise CurrentCodeRequiredError(
+                f"changing the primary address of user_id={user_id} needs currentCode"
+            )
+        await consume_code(uow, recipient=user.email or user.phone or "", code=address.current_code)
+
     uow.run_after_commit(
         partial(send_address_alert, uow.runtime, email=user.email, phone=user.phone, new_recipient=recipient)
     )

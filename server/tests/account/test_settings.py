@@ -47,15 +47,32 @@ async def test_added_phone_signs_in_to_the_same_account(crew, anonymous_client, 
 
 
 async def test_changed_email_alerts_the_previous_address(crew, providers, receive_code):
-    await crew.put_json("/account/sign-in-address", await receive_code("email", "New@Example.com"))
+    body = await receive_code("email", "New@Example.com")
+    body["currentCode"] = (await receive_code("email", crew.email))["code"]
+
+    await crew.put_json("/account/sign-in-address", body)
 
     alert = providers.mail.messages[-1]
     assert (alert.recipient, alert.subject) == (crew.email, "Your Fairlead sign-in has changed")
     assert (await crew.get_json("/me"))["email"] == "new@example.com"
 
 
+@pytest.mark.parametrize(
+    ("current_code", "expected_refusal"),
+    [(None, (403, "current_code_required")), ("000000", (422, "code_expired"))],
+)
+async def test_changing_the_email_needs_a_code_from_the_current_one(
+    crew, receive_code, current_code, expected_refusal
+):
+    body = await receive_code("email", "new@example.com") | {"currentCode": current_code}
+
+    assert get_refusal(await crew.put("/account/sign-in-address", json=body)) == expected_refusal
+
+
 async def test_address_of_another_account_is_refused(crew, employer, receive_code):
-    response = await crew.put("/account/sign-in-address", json=await receive_code("email", employer.email))
+    await employer.put_json("/account/sign-in-address", await receive_code("phone", PHONE))
+
+    response = await crew.put("/account/sign-in-address", json=await receive_code("phone", PHONE))
 
     assert get_refusal(response) == (409, "recipient_taken")
 
