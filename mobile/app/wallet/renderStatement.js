@@ -55,6 +55,7 @@ function renderPayments({ lines, totals }, mode) {
   const columns = listAmountColumns(mode);
   return html`
     <section class="totals">${totals.map((total) => renderHeadlineTotal(total, mode))}</section>
+    <p class="muted">${t('scope')}</p>
     <table>
       <thead>
         <tr>
@@ -95,7 +96,6 @@ export function renderStatement(statement, { mode, profile, email, phone }) {
       </div>
     </section>
     ${renderPayments(statement, mode)}
-    <footer class="muted">${t('footnote')}</footer>
   `;
   return renderPrintDocument({ title, styles: STATEMENT_STYLES, body });
 }

@@ -22,7 +22,7 @@ export const STATEMENT_STYLES = html`<style>
     display: flex;
     flex-wrap: wrap;
     gap: 16px 56px;
-    margin-bottom: 24px;
+    margin-bottom: 12px;
     padding: 20px 24px;
     border-radius: 12px;
     background: ${PRINT_COLORS.navy};
@@ -36,6 +36,7 @@ export const STATEMENT_STYLES = html`<style>
   }
   table {
     width: 100%;
+    margin-top: 16px;
     border-collapse: collapse;
     font-variant-numeric: tabular-nums;
   }
@@ -44,7 +45,7 @@ export const STATEMENT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 9px 8px;
+    padding: 7px 8px;
     border-bottom: 1px solid ${PRINT_COLORS.border};
     text-align: left;
     vertical-align: top;
@@ -63,8 +64,5 @@ export const STATEMENT_STYLES = html`<style>
   .total {
     background: ${PRINT_COLORS.surfaceMuted};
     font-weight: 700;
-  }
-  footer {
-    margin-top: 24px;
   }
 </style>`;

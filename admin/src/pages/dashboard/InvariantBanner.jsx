@@ -11,7 +11,7 @@ function describeCheck(check) {
     return {
       Icon: ShieldAlert,
       classes: 'bg-danger-soft text-danger',
-      title: 'Escrow does not balance. Tell engineering now.',
+      title: 'Escrow does not add up. Tell engineering now.',
     };
   }
   if (!check || differenceInHours(getServerNow(), parseISO(check.checkedAt)) >= OVERDUE_HOURS) {
@@ -21,7 +21,11 @@ function describeCheck(check) {
       title: 'The nightly escrow check has not run.',
     };
   }
-  return { Icon: ShieldCheck, classes: 'bg-success-soft text-success', title: 'Escrow balances.' };
+  return {
+    Icon: ShieldCheck,
+    classes: 'bg-success-soft text-success',
+    title: 'Every contract’s escrow adds up.',
+  };
 }
 
 /** The result of the nightly check that each contract's hold equals its balance, release, fee and refund. */

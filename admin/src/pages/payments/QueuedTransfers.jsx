@@ -80,7 +80,7 @@ export default function QueuedTransfers() {
       {correctedTransfer && (
         <BankDetailsDialog
           title="Correct the sender’s account"
-          confirmProps={{ children: 'Save account' }}
+          confirmLabel="Save account"
           successMessage="Account corrected"
           onConfirm={(details) => correctRecipient(correctedTransfer.id, details)}
           onClose={() => setCorrectedTransfer(null)}

@@ -43,11 +43,9 @@ export default function RecordCreditDialog({ hold, onClose }) {
   return (
     <BankDetailsDialog
       title={hold ? 'Record a transfer' : 'Return an unmatched transfer'}
-      confirmProps={{
-        children: returnToSender ? 'Record and return' : 'Confirm payment',
-        variant: returnToSender ? 'destructive' : 'primary',
-        disabled: amountMinor === null,
-      }}
+      confirmLabel={returnToSender ? 'Record and return' : 'Confirm payment'}
+      confirmVariant={returnToSender ? 'destructive' : 'primary'}
+      canConfirm={amountMinor !== null}
       successMessage={returnToSender ? 'Return queued for export' : 'Payment confirmed'}
       onConfirm={(sender) =>
         recordIncomingTransfer({

@@ -15,7 +15,7 @@ export default function TransferActions({ transfer }) {
   const description = `${formatMoney(transfer.amountMinor, transfer.currency)} to ${transfer.holderName}`;
 
   return (
-    <div className="flex justify-end gap-2 text-left normal-nums">
+    <div className="flex items-center justify-end gap-2 text-left normal-nums">
       <IconButton icon={Download} label="Download its file again" onClick={() => setDialogName('download')} />
       <Button variant="destructive" icon={X} onClick={() => setDialogName('failed')}>
         Failed
