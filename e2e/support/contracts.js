@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { getServerDate, runScheduler } from './api';
+import { createUser } from './users';
 
-// Each factory resolves to the contract as its employer sees it. `overrides` replace fields of the offer.
+export const EXAMPLE_IBAN = 'GB82WEST12345698765432';
+
+// A contract factory resolves to the employer's view. `overrides` replace fields of the offer.
 
 export function fetchContract(user, contract) {
   return user.api.get(`/contracts/${contract.id}`);
@@ -55,4 +58,34 @@ export async function createCompletedContract(employer, crew, overrides) {
   await employer.api.post(`/contracts/${contract.id}/confirm`);
   await runScheduler();
   return fetchContract(employer, contract);
+}
+
+export async function createParties() {
+  return {
+    employer: await createUser({ name: 'Tom Averill', role: 'captain', mode: 'employer' }),
+    crew: await createUser({ name: 'Maya Lindqvist' }),
+  };
+}
+
+export function createPayoutAccount(user) {
+  return user.api.put('/me/payout-account', { holderName: user.name, iban: EXAMPLE_IBAN });
+}
+
+export function getContractPath(contract) {
+  return `/contract-detail?contractId=${contract.id}`;
+}
+
+/** Locates the card of one offer version in the chat. */
+export function getOfferCard(page, version) {
+  return page.getByRole('group', { name: `Offer v${version}` });
+}
+
+/** Locates the state pill in the header of Contract detail. */
+export function getStatePill(page) {
+  return page.getByRole('status').first();
+}
+
+/** Locates an escrow transaction on Contract detail. */
+export function getTransactionRow(page, title) {
+  return page.getByRole('listitem').filter({ hasText: title });
 }

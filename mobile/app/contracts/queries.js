@@ -18,7 +18,7 @@ const DEPENDENT_QUERY_KEYS = [['contracts', 'list'], ['wallet'], ['reviews'], ['
 
 /** Refetches the contract and everything that a change to it can affect. */
 export function invalidateContract(queryClient, contractId) {
-  for (const queryKey of [['contracts', 'detail', contractId], ...DEPENDENT_QUERY_KEYS]) {
+  for (const queryKey of [getContractOptions(contractId).queryKey, ...DEPENDENT_QUERY_KEYS]) {
     queryClient.invalidateQueries({ queryKey });
   }
 }
@@ -30,10 +30,13 @@ function getRefetchInterval({ state }) {
   return Math.min(Math.max(remainingMs, MIN_REFETCH_INTERVAL_MS), MAX_REFETCH_INTERVAL_MS);
 }
 
+export function getContractOptions(contractId) {
+  return { queryKey: ['contracts', 'detail', contractId], queryFn: () => fetchContract(contractId) };
+}
+
 export function useContract(contractId) {
   return useQuery({
-    queryKey: ['contracts', 'detail', contractId],
-    queryFn: () => fetchContract(contractId),
+    ...getContractOptions(contractId),
     enabled: Boolean(contractId),
     refetchInterval: getRefetchInterval,
   });
@@ -84,7 +87,7 @@ export function useContractAction(contractId, { showErrorToast = true } = {}) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ action, body }) => sendContractAction(contractId, action, body),
-    onSuccess: (contract) => queryClient.setQueryData(['contracts', 'detail', contractId], contract),
+    onSuccess: (contract) => queryClient.setQueryData(getContractOptions(contractId).queryKey, contract),
     onSettled: () => invalidateContract(queryClient, contractId),
     meta: { showErrorToast },
   });

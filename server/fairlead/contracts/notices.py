@@ -139,6 +139,7 @@ async def notify_party(uow: UnitOfWork, contract: Contract, party_id: UUID, noti
         user_id=party_id,
         subject=NotificationSubject.CONTRACT,
         subject_id=contract.id,
+        actor_id=other_party.user_id,
         title=notice.title.format_map(fields),
         body=notice.body.format_map(fields),
         by_email_or_sms=notice.by_email_or_sms,
