@@ -17,7 +17,7 @@ export default function ReviewItem({ review }) {
       <UserRow
         user={author}
         avatarSize={36}
-        subtitle={[review.organizationName, format(parseISO(review.createdAt), 'MMM yyyy')]
+        subtitle={[review.organizationName, format(parseISO(review.createdAt), 'MMM\u00A0yyyy')]
           .filter(Boolean)
           .join(' · ')}
         action={

@@ -15,7 +15,9 @@ import PendingNotes from './PendingNotes';
 import { usePayoutAccount, useWallet } from './queries';
 import RecentEntries from './RecentEntries';
 import StatementRow from './StatementRow';
+import TotalsSkeleton from './TotalsSkeleton';
 import { useEmptyWallet } from './useEmptyWallet';
+import WalletSkeleton from './WalletSkeleton';
 import WalletTotals from './WalletTotals';
 
 export default function WalletScreen({ navigation }) {
@@ -29,6 +31,7 @@ export default function WalletScreen({ navigation }) {
   const allTotals = walletQuery.data?.totals ?? [];
   const totals = allTotals.find((candidate) => candidate.currency === currency) ?? allTotals[0];
 
+  const totalsSkeleton = walletQuery.isLoading ? <TotalsSkeleton /> : null;
   const header = (
     <Header
       leading="menu"
@@ -40,13 +43,13 @@ export default function WalletScreen({ navigation }) {
         ) : null
       }
     >
-      {totals ? <WalletTotals totals={totals} mode={mode} /> : null}
+      {totals ? <WalletTotals totals={totals} mode={mode} /> : totalsSkeleton}
     </Header>
   );
 
   return (
     <Screen scroll header={header} onRefresh={() => queryClient.invalidateQueries({ queryKey: ['wallet'] })}>
-      <QueryView query={walletQuery}>
+      <QueryView query={walletQuery} skeleton={<WalletSkeleton />}>
         {() => (
           <>
             {totals ? (

@@ -8,6 +8,7 @@ from fairlead.banking.models import BankAccount
 from fairlead.core.unit_of_work import begin_unit_of_work
 from fairlead.escrow.tasks import retry_failed_settlements
 from tests.banking.factories import (
+    create_pending_hold,
     create_queued_payout,
     export_queue,
     fetch_queue,
@@ -135,6 +136,19 @@ async def test_staff_cannot_redirect_a_payout(payout, staff):
     )
 
     assert get_refusal(response) == (403, "forbidden")
+
+
+async def test_staff_cannot_redirect_the_return_of_their_own_payment(create_user, crew, staff):
+    staff_employer = await create_user(mode="employer", is_staff=True)
+    _, hold_id = await create_pending_hold(staff_employer, crew)
+    await record_credit(staff, hold_id, amountMinor=98500, returnToSender=True)
+    [transfer] = await fetch_transfers(staff, "queued")
+
+    response = await staff_employer.put(
+        f"/admin/payments/outgoing/{transfer['id']}/recipient", json=ACCOUNT_NUMBER_DETAILS
+    )
+
+    assert get_refusal(response) == (403, "own_payment")
 
 
 async def test_failed_return_is_queued_again_to_the_corrected_account(staff):

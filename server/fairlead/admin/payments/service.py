@@ -5,7 +5,7 @@ from uuid import UUID
 from fairlead.admin.payments.schemas import ExportFile
 from fairlead.audit.service import record_audit_entry
 from fairlead.banking import incoming, outgoing
-from fairlead.banking.models import OutgoingTransfer
+from fairlead.banking.models import IncomingTransfer, OutgoingPurpose, OutgoingTransfer
 from fairlead.banking.schemas import IncomingTransferInput
 from fairlead.contracts.models import Contract
 from fairlead.contracts.payments import process_after_commit
@@ -21,25 +21,37 @@ class OwnPaymentError(ForbiddenError):
     code = "own_payment"
 
 
-async def finish_action(uow: UnitOfWork, *, staff_id: UUID, action: str, target_id: UUID, note: str) -> None:
-    """Audit `action` and reconcile the ledger row `target_id`, if there is one.
+async def audit_and_reconcile(
+    uow: UnitOfWork, *, staff_id: UUID, action: str, transaction_id: UUID | None, note: str
+) -> None:
+    """`transaction_id` is the ledger row that `action` concerns, or None for an unmatched credit.
 
     Raise, which rolls the action back, when `staff_id` is a party to that row's contract.
     """
     subject_id = None
-    if transaction := await uow.session.get(EscrowTransaction, target_id):
+    if transaction_id and (transaction := await uow.session.get(EscrowTransaction, transaction_id)):
         contract = await uow.session.get_one(Contract, transaction.contract_id)
         if staff_id in contract.party_ids:
             raise OwnPaymentError(f"staff_id={staff_id} is a party to contract_id={contract.id}")
         subject_id = contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id
         process_after_commit(uow, transaction)
     record_audit_entry(
-        uow, staff_id=staff_id, action=action, target_id=target_id, subject_id=subject_id, note=note
+        uow, staff_id=staff_id, action=action, target_id=transaction_id, subject_id=subject_id, note=note
     )
 
 
-def describe_transfer(transfer: OutgoingTransfer) -> str:
-    return f"{format_money(transfer.amount_minor, transfer.currency)} {transfer.purpose} {transfer.reference}"
+async def audit_outgoing_action(
+    uow: UnitOfWork, transfer: OutgoingTransfer, *, staff_id: UUID, action: str, detail: str = ""
+) -> None:
+    credit = await uow.session.get_one(IncomingTransfer, transfer.incoming_transfer_id)
+    amount = format_money(transfer.amount_minor, transfer.currency)
+    await audit_and_reconcile(
+        uow,
+        staff_id=staff_id,
+        action=action,
+        transaction_id=credit.hold_id if transfer.purpose is OutgoingPurpose.RETURN else transfer.id,
+        note=f"{amount} {transfer.purpose} {transfer.reference}. {detail}".strip(),
+    )
 
 
 async def record_incoming_transfer(
@@ -49,41 +61,35 @@ async def record_incoming_transfer(
     amount = format_money(credit.amount_minor, credit.currency)
     if credit.hold_id is not None and not credit.funds_hold:
         await notify_returned_payment(uow, hold_id=credit.hold_id, amount=amount)
-    await finish_action(
+    await audit_and_reconcile(
         uow,
         staff_id=staff_id,
         action="transfer.confirm" if credit.funds_hold else "transfer.return",
-        target_id=credit.hold_id or credit.id,
-        note=f"{amount} credit {credit.bank_transaction_id}",
+        transaction_id=credit.hold_id,
+        note=f"{amount} credit {credit.bank_transaction_id}.",
     )
 
 
 async def mark_transfer_paid(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID) -> None:
     transfer = await outgoing.mark_transfer_paid(uow, transfer_id)
-    await finish_action(
-        uow,
-        staff_id=staff_id,
-        action="transfer.mark_paid",
-        target_id=transfer_id,
-        note=describe_transfer(transfer),
-    )
+    await audit_outgoing_action(uow, transfer, staff_id=staff_id, action="transfer.mark_paid")
 
 
 async def mark_transfer_failed(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, note: str) -> None:
     transfer = await outgoing.mark_transfer_failed(uow, transfer_id, note)
-    audit_note = f"{describe_transfer(transfer)}: {note}"
-    await finish_action(
-        uow, staff_id=staff_id, action="transfer.mark_failed", target_id=transfer_id, note=audit_note
-    )
+    await audit_outgoing_action(uow, transfer, staff_id=staff_id, action="transfer.mark_failed", detail=note)
 
 
 async def correct_recipient(
     uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, details: BankDetails
 ) -> None:
     transfer = await outgoing.correct_recipient(uow, transfer_id, details)
-    note = f"{describe_transfer(transfer)} to {details.holder_name}"
-    await finish_action(
-        uow, staff_id=staff_id, action="transfer.correct_account", target_id=transfer_id, note=note
+    await audit_outgoing_action(
+        uow,
+        transfer,
+        staff_id=staff_id,
+        action="transfer.correct_account",
+        detail=f"Now to {details.holder_name}.",
     )
 
 
