@@ -20,7 +20,7 @@ function pressButton(name) {
 
 test('jobs', captureScreen({ user: 'maya', path: '/jobs' }));
 
-test('jobs-employer', captureScreen({ user: 'dana', path: '/jobs', states: false }));
+test('jobs-employer', captureScreen({ user: 'tom', path: '/jobs', states: false }));
 
 test(
   'jobs-filters',

@@ -5,8 +5,6 @@ import { getToday } from '../../utils/dates';
 
 /** @typedef {import('../../services/api/schema').JobSummary} JobSummary */
 
-export const JOB_TYPES = ['full_time', 'part_time', 'temp', 'freelance'];
-
 /**
  * @param {JobSummary} job
  * @returns {'draft' | 'open' | 'ended' | 'filled' | 'closed'}

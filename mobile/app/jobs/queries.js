@@ -1,6 +1,16 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { closeJob, createJob, deleteDraft, fetchEmployerJobs, fetchJob, fetchJobQuote, fetchMyJobs, fetchOrganizationJobs, updateJob } from '../../services/api/jobs';
+import {
+  closeJob,
+  createJob,
+  deleteDraft,
+  fetchEmployerJobs,
+  fetchJob,
+  fetchJobQuote,
+  fetchMyJobs,
+  fetchOrganizationJobs,
+  updateJob,
+} from '../../services/api/jobs';
 import { usePagedQuery } from '../../services/usePagedQuery';
 
 export function getJobKey(jobId) {
@@ -9,7 +19,9 @@ export function getJobKey(jobId) {
 
 /** Jobs and applications each show the state of the other, so a change to one refreshes both. */
 export function invalidateJobQueries(queryClient) {
-  return Promise.all(['jobs', 'applications'].map((area) => queryClient.invalidateQueries({ queryKey: [area] })));
+  return Promise.all(
+    ['jobs', 'applications'].map((area) => queryClient.invalidateQueries({ queryKey: [area] })),
+  );
 }
 
 export function useJob(jobId) {
@@ -18,12 +30,18 @@ export function useJob(jobId) {
 
 /** @param {{state?: 'open' | 'draft' | 'past'}} [filters] */
 export function useMyJobs({ state } = {}) {
-  return usePagedQuery({ queryKey: ['jobs', 'mine', { state }], fetchPage: (cursor) => fetchMyJobs({ state, cursor }) });
+  return usePagedQuery({
+    queryKey: ['jobs', 'mine', { state }],
+    fetchPage: (cursor) => fetchMyJobs({ state, cursor }),
+  });
 }
 
 /** The open jobs that `userId` has posted. */
 export function useEmployerJobs(userId) {
-  return usePagedQuery({ queryKey: ['jobs', 'employer', userId], fetchPage: (cursor) => fetchEmployerJobs(userId, { cursor }) });
+  return usePagedQuery({
+    queryKey: ['jobs', 'employer', userId],
+    fetchPage: (cursor) => fetchEmployerJobs(userId, { cursor }),
+  });
 }
 
 /** The open jobs that name `organizationId`. */
@@ -59,15 +77,15 @@ export function useSaveJob(jobId) {
 }
 
 /** A refusal means that the screen was out of date, so it refreshes too. */
-export function useJobMutation(mutationFn) {
+export function useJobMutation(mutationFn, options) {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSettled: () => invalidateJobQueries(queryClient) });
+  return useMutation({ mutationFn, onSettled: () => invalidateJobQueries(queryClient), ...options });
 }
 
 export function useCloseJob() {
   return useJobMutation(closeJob);
 }
 
-export function useDeleteDraft() {
-  return useJobMutation(deleteDraft);
+export function useDeleteDraft(onDeleted) {
+  return useJobMutation(deleteDraft, { onSuccess: () => onDeleted?.() });
 }

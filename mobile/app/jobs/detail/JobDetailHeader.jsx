@@ -16,7 +16,7 @@ import { useOwnJobActions } from '../useOwnJobActions';
  */
 export default function JobDetailHeader({ tone, job, isOwn, isCollapsed }) {
   const navigation = useNavigation();
-  const ownActions = useOwnJobActions(job);
+  const ownActions = useOwnJobActions(job, navigation.goBack);
   const menu = (
     <ModerationMenu
       targetType="job"
@@ -28,7 +28,11 @@ export default function JobDetailHeader({ tone, job, isOwn, isCollapsed }) {
     />
   );
 
-  return isCollapsed ? <Header title={job.title} actions={menu} /> : <Header tone={tone} statusBarStyle="dark" actions={menu} />;
+  return isCollapsed ? (
+    <Header title={job.title} actions={menu} />
+  ) : (
+    <Header tone={tone} statusBarStyle="dark" actions={menu} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,38 +1,39 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateRangeField, FieldRow, LocationField, StepperField, TagsField, TextField, TimeField } from '../../../components/form';
+import {
+  ChoiceField,
+  DateRangeField,
+  FieldRow,
+  LocationField,
+  StepperField,
+  TagsField,
+  TextField,
+  TimeField,
+} from '../../../components/form';
 import { MAX_LONG_TEXT_LENGTH } from '../../../config/limits';
 import { getToday } from '../../../utils/dates';
 import OrganizationField from '../../organizations/OrganizationField';
-import { JOB_TYPES } from '../jobRules';
+import JobTypeChips from '../JobTypeChips';
 import { MAX_MIN_EXPERIENCE } from './jobForm';
 import PayFields from './PayFields';
 
 /** @param {{control: import('react-hook-form').Control}} props */
 export default function JobFields({ control }) {
   const { t } = useTranslation();
+  const { field: typeField } = useController({ control, name: 'type' });
   return (
     <>
-      <TextField control={control} name="title" label={t('jobs.form.title')} placeholder={t('jobs.form.titlePlaceholder')} />
-      <ChoiceField scroll control={control} name="type" label={t('jobs.form.type')} options={JOB_TYPES.map((value) => ({ value, label: t(`jobs.types.${value}`) }))} />
-      <TagsField control={control} name="roleTags" kind="roles" label={t('jobs.form.roles')} />
-      <TagsField control={control} name="licenseTags" kind="licenses" label={t('jobs.form.licenses')} />
-      <LocationField control={control} name="location" label={t('jobs.form.location')} />
-      <DateRangeField optionalEnd control={control} startName="startDate" endName="endDate" minDate={getToday()} />
-      <PayFields control={control} />
-      <OrganizationField optional control={control} name="organizationId" />
-      <FieldRow>
-        <StepperField control={control} name="minExperience" label={t('jobs.form.minExperience')} min={0} max={MAX_MIN_EXPERIENCE} />
-        <TimeField optional control={control} name="startTime" label={t('jobs.form.startTime')} />
-      </FieldRow>
       <TextField
-        optional
-        multiline
         control={control}
-        name="description"
-        label={t('jobs.form.description')}
-        placeholder={t('jobs.form.descriptionPlaceholder')}
-        limit={MAX_LONG_TEXT_LENGTH}
+        name="title"
+        label={t('jobs.form.title')}
+        placeholder={t('jobs.form.titlePlaceholder')}
+      />
+      <JobTypeChips
+        label={t('jobs.form.type')}
+        selectedTypes={[typeField.value]}
+        onSelect={typeField.onChange}
       />
     </>
   );

@@ -1,0 +1,67 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorResponse, renderScreen } from '../../../test';
+import { createJob, createPage } from '../../../test/jobFactories';
+import PostJobScreen from './PostJobScreen';
+
+const job = createJob({
+  startTime: '08:00:00',
+  locationInput: { portCode: null, lat: 43.2, lng: 7.6, name: 'Near Antibes' },
+});
+
+async function renderForm(params, routes) {
+  const result = await renderScreen(PostJobScreen, {
+    params,
+    routes: {
+      'GET /jobs/job-1': job,
+      'GET /me/organizations': createPage(),
+      'GET /job-quote': job.rateQuote,
+      ...routes,
+    },
+  });
+  await screen.findByText('Crew receive €162 a day after the 10% fee.');
+  return result;
+}
+
+it('sends the edited rate in minor units with the unchanged fields', async () => {
+  const { api } = await renderForm({ jobId: 'job-1' }, { 'PUT /jobs/job-1': job });
+  fireEvent.changeText(screen.getByLabelText('Rate'), '150,5');
+
+  fireEvent.press(screen.getByText('Save changes'));
+
+  await screen.findByText('Changes saved.');
+  expect(api.getRequests('PUT /jobs/job-1')[0].body).toMatchObject({
+    rateMinor: 15050,
+    startTime: '08:00',
+    location: { lat: 43.2, lng: 7.6 },
+  });
+});
+
+it('requires new dates for a duplicate', async () => {
+  await renderForm({ duplicateOfJobId: 'job-1' });
+
+  fireEvent.press(screen.getByText('Publish'));
+
+  expect(await screen.findByText('Choose a start date.')).toBeOnTheScreen();
+});
+
+it('shows a field error of the server', async () => {
+  const refusal = createErrorResponse('job_start_in_past', {
+    status: 422,
+    fields: { startDate: { code: 'job_start_in_past' } },
+  });
+  await renderForm({ jobId: 'job-1' }, { 'PUT /jobs/job-1': refusal });
+
+  fireEvent.press(screen.getByText('Save changes'));
+
+  expect(await screen.findByText('That date has already passed at this port.')).toBeOnTheScreen();
+});
+
+it('blocks posting while offline', async () => {
+  const { adapters } = await renderForm({ jobId: 'job-1' });
+  act(() => adapters.network.emitChange(false));
+
+  fireEvent.press(screen.getByText('Save changes'));
+
+  expect(await screen.findByText('Posting a job needs a connection.')).toBeOnTheScreen();
+});
