@@ -30,7 +30,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 6,
   },
   previous: { flexShrink: 1, textDecorationLine: 'line-through' },

@@ -23,7 +23,14 @@ export default function ValueRow({ label, value }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 2,
+  },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  value: { maxWidth: '100%' },
 });

@@ -1,9 +1,8 @@
 from uuid import uuid4
 
+from dev.seed.chat import seed_message
 from dev.seed.context import SeedContext
 from dev.seed.contract_steps import DEFAULT_TERMS, SeedContract, seed_contract, set_local_time
-from fairlead.chat.schemas import MessageInput
-from fairlead.chat.service import send_message
 from fairlead.contracts.disputes import dispute_contract, reply_to_dispute
 from fairlead.contracts.models import ContractState as State
 from fairlead.contracts.offers import counter_offer, propose_offer
@@ -49,6 +48,15 @@ CONTRACTS = {
     "funded": SeedContract("freya", "tern", "maya", "Sea-trial deckhand", 21, 23, 20000, State.FUNDED),
 }
 
+# (sender key, recipient key, day, hour, body), sent before each dispute opens.
+DISPUTE_MESSAGES = [
+    ("hugo", "teo", -3, 18, "Where were you this afternoon? We had guests waiting on the beach."),
+    ("teo", "hugo", -3, 19, "The mate stood me down at noon, when the engine alarm went off again."),
+    ("hugo", "teo", -3, 20, "Nobody told me that. I can’t sign off four full days."),
+    ("sean", "tom", -2, 15, "Still no sign of the impeller kit. Do you want me to keep waiting?"),
+    ("tom", "sean", -2, 16, "No, leave it. We’ll settle up once the tender is running."),
+]
+
 # (contract key, author key, day, text). The first statement on a contract opens its dispute.
 STATEMENTS = [
     (
@@ -75,6 +83,10 @@ STATEMENTS = [
 
 
 async def seed_disputes(context: SeedContext) -> None:
+    for sender_key, recipient_key, day, hour, body in DISPUTE_MESSAGES:
+        set_local_time(context, day, hour, 5)
+        await seed_message(context, sender_key, recipient_key, body)
+
     disputed_keys = set()
     for key, author_key, day, text in STATEMENTS:
         add_statement = reply_to_dispute if key in disputed_keys else dispute_contract
@@ -109,12 +121,10 @@ async def seed_counter_offer(context: SeedContext) -> None:
     async with context.begin_unit_of_work() as uow:
         contract = await propose_offer(uow, user_id=maya_id, details=proposal)
 
-    body = "I can stretch to €200 if you stay for the guest drop-off."
-    message = MessageInput(recipient_id=maya_id, client_id=str(uuid4()), body=body)
     counter = CounterInput(version=1, **dict(build_charter_terms(context, rate_minor=20000, end_day=5)))
     context.set_time_ago(minutes=3)
+    await seed_message(context, "tom", "maya", "I can stretch to €200 if you stay for the guest drop-off.")
     async with context.begin_unit_of_work() as uow:
-        await send_message(uow, sender_id=tom_id, details=message)
         await counter_offer(uow, user_id=tom_id, contract_id=contract.id, details=counter)
     context.contracts["countered"] = contract.id
 

@@ -30,6 +30,8 @@ from fairlead.contracts.state_machine import require_transition
 from fairlead.contracts.transitions import enter_state
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.jobs.models import Job
+from fairlead.jobs.service import require_open_job
 
 OFFER_RATE_LIMIT = RateLimit("offers per user", max_count=200, window_minutes=60)
 
@@ -122,6 +124,8 @@ async def counter_offer(
     contract = await lock_latest_offer(uow, user_id=user_id, contract_id=contract_id, version=details.version)
     to_state = require_transition(contract, ContractAction.COUNTER, contract.get_actor(user_id), uow.now)
     await require_available_party(uow, user_id=user_id, other_party_id=contract.offer_author_id)
+    if contract.job_id and not contract.is_renewal:
+        require_open_job(await uow.session.get_one(Job, contract.job_id))
 
     for column, value in await price_terms(uow, Engagement.model_validate(contract), details):
         setattr(contract, column, value)

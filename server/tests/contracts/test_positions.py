@@ -1,10 +1,12 @@
 import pytest
 
+from tests.clients import get_refusal
 from tests.contracts.factories import (
     create_accepted_contract,
     create_funded_contract,
     create_offer,
     perform_action,
+    send_action,
 )
 from tests.jobs.factories import create_job
 
@@ -49,3 +51,11 @@ async def test_renewal_neither_takes_nor_returns_position(employer, crew):
     await perform_action(crew, renewal, "cancel")
 
     assert await get_job_state(employer, job) == "filled"
+
+
+async def test_offer_for_filled_job_cannot_be_countered(employer, crew, unrelated_user):
+    job = await create_job(employer)
+    contract = await create_offer(employer, crew, jobId=job["id"])
+    await create_accepted_contract(employer, unrelated_user, jobId=job["id"])
+
+    assert get_refusal(await send_action(crew, contract, "counter")) == (409, "job_filled")

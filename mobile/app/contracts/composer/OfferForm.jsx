@@ -29,6 +29,7 @@ import {
 import PayFields from './PayFields';
 import QuoteCard from './QuoteCard';
 import QuoteTotals from './QuoteTotals';
+import QuoteWarning from './QuoteWarning';
 import ScopeFields from './ScopeFields';
 import { useLiveQuote } from './useLiveQuote';
 import { useSendOffer } from './useSendOffer';
@@ -118,6 +119,7 @@ export default function OfferForm({ header, kind, recipient, contract, jobs = []
       ) : null}
       {kind === 'new' ? <ScopeFields form={form} jobs={jobs} /> : null}
       <PayFields form={form} minDate={getEarliestStartDate(isRenewal)} />
+      <QuoteWarning {...liveQuote} {...parties} />
       {organization?.commercial ? (
         <Note icon="information-circle">{t('contracts.composer.feeCoverRequired')}</Note>
       ) : (
