@@ -7,6 +7,7 @@ import { createStyles, useTheme } from '../context/ThemeContext';
 import { useIsOnline } from '../stores/connectivity';
 import Divider from './Divider';
 import EmptyState from './EmptyState';
+import { getVisibleData } from './getVisibleData';
 import Note from './Note';
 import QueryPlaceholder from './QueryPlaceholder';
 import SkeletonCard from './SkeletonCard';
@@ -47,9 +48,9 @@ export default function QueryList({
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom =
     useBottomInset() + spacing.gutter + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
-  const { data } = query;
+  const data = getVisibleData(query);
   const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
-  const hasRefreshError = isOnline && query.isRefetchError;
+  const hasRefreshError = isOnline && data !== undefined && query.isRefetchError;
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetchNextPageError && !query.isFetchingNextPage) query.fetchNextPage();

@@ -63,3 +63,14 @@ it('keeps its rows and warns when a refresh fails', async () => {
   expect(await screen.findByText(/may be out of date/)).toBeOnTheScreen();
   expect(screen.getByText('Palma')).toBeOnTheScreen();
 });
+
+it('hides its cached rows once the server refuses access', async () => {
+  const { api, queryClient } = await renderList(LAST_PAGE);
+  await screen.findByText('Palma');
+  api.setRoutes({ 'GET /ports': createErrorResponse('not_found', { status: 404 }) });
+
+  await act(() => queryClient.invalidateQueries({ queryKey: ['ports'] }));
+
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(screen.queryByText('Palma')).toBeNull();
+});

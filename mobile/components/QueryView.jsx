@@ -1,4 +1,5 @@
 import { createStyles } from '../context/ThemeContext';
+import { getVisibleData } from './getVisibleData';
 import QueryPlaceholder from './QueryPlaceholder';
 import SkeletonCard from './SkeletonCard';
 
@@ -20,7 +21,8 @@ const DEFAULT_SKELETON = (
  */
 export default function QueryView({ query, skeleton = DEFAULT_SKELETON, padded = false, children }) {
   const styles = useStyles();
-  if (query.data !== undefined) return children(query.data);
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
   return (
     <QueryPlaceholder
       query={query}

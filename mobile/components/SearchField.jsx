@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingLeft: 12,
+    paddingHorizontal: 12,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
@@ -74,6 +74,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   clear: {
     width: spacing.touchTarget,
     height: spacing.touchTarget,
+    marginRight: -12,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -6,7 +6,6 @@ import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { useAdapters } from '../../context/AdaptersContext';
 import { joinDetails } from './formatting';
-import OnSitePill from './OnSitePill';
 import { useContactActions } from './useContactActions';
 
 /** @param {{checkIn: import('../../services/api/schema').OpenCheckIn, isTicked: boolean, onToggle: () => void}} props */
@@ -33,8 +32,7 @@ export default function RollCallRow({ checkIn, isTicked, onToggle }) {
         />
       }
       title={<Text variant="headline">{name}</Text>}
-      subtitle={joinDetails(checkIn.role, checkIn.company)}
-      trailing={checkIn.overnight ? <OnSitePill checkIn={checkIn} /> : null}
+      subtitle={joinDetails(checkIn.role, checkIn.company, checkIn.overnight && t('sites.onSite.overnight'))}
       action={
         checkIn.phone ? (
           <IconButton

@@ -48,6 +48,8 @@ export default function RulesField({ control }) {
       {fields.map((field, index) => (
         <TextField
           key={field.id}
+          multiline
+          inputStyle={styles.input}
           control={control}
           name={`rules.${index}.text`}
           label={getLabel(index)}
@@ -85,5 +87,6 @@ export default function RulesField({ control }) {
 }
 
 const styles = StyleSheet.create({
+  input: { minHeight: 68 },
   menuButton: { marginRight: -10, marginLeft: -6 },
 });
