@@ -6,8 +6,8 @@ import HeroCard from '../../components/HeroCard';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import { createStyles } from '../../context/ThemeContext';
+import { joinDetails } from '../../utils/text';
 import CheckInAvatar from './CheckInAvatar';
-import { joinDetails } from './formatting';
 import { useOpenCheckIns } from './queries';
 
 const AVATAR_COUNT = 2;

@@ -5,7 +5,7 @@ import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import { useConfirm } from '../../context/OverlayContext';
-import { formatList } from './formatting';
+import { formatList } from '../../utils/text';
 import { useOpenCheckIns } from './queries';
 import RollCallProgress from './RollCallProgress';
 import RollCallRow from './RollCallRow';

@@ -13,8 +13,8 @@ import {
 import Note from '../../components/Note';
 import Sheet from '../../components/Sheet';
 import { useConfirm, useToast } from '../../context/OverlayContext';
+import { formatList } from '../../utils/text';
 import DocumentsField from './DocumentsField';
-import { formatList } from './formatting';
 import { useArchiveVisitor, useSaveVisitor } from './mutations';
 import { visitorSchema } from './schemas';
 

@@ -1,4 +1,3 @@
-import i18n from '../../locales';
 import { formatDate } from '../../utils/dates';
 
 // A check-in timestamp has the site's UTC offset, so its text is the site's local date and time.
@@ -14,16 +13,6 @@ export function getSiteTime(timestamp) {
 export function formatSiteTimestamp(timestamp, referenceDate) {
   const date = getSiteDate(timestamp);
   return date === referenceDate ? getSiteTime(timestamp) : `${formatDate(date)}, ${getSiteTime(timestamp)}`;
-}
-
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
-}
-
-/** Formats as "ID, Insurance and Work permit". */
-export function formatList(names) {
-  if (names.length === 1) return names[0];
-  return i18n.t('sites.list', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
 }
 
 export function getSiteIcon(site) {
