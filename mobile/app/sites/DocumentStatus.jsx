@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import MetaItem from '../../components/MetaItem';
 import Note from '../../components/Note';
 import { formatDate } from '../../utils/dates';
-import { formatList } from './formatting';
+import { formatList } from '../../utils/text';
 
 /**
  * Warns of expired documents, and otherwise names the valid ones.

@@ -7,7 +7,7 @@ import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import UserRow from '../../components/UserRow';
 import { formatDateRange } from '../../utils/dates';
-import { joinDetails } from './formatting';
+import { joinDetails } from '../../utils/text';
 import { useRegisterExpectedVisitor } from './mutations';
 import { useOpenCheckInScreen } from './useOpenCheckInScreen';
 

@@ -11,10 +11,10 @@ import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import TextButton from '../../components/TextButton';
 import { formatDuration } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { useNow } from '../../utils/useNow';
 import CheckInAvatar from './CheckInAvatar';
 import CheckOutButton from './CheckOutButton';
-import { joinDetails } from './formatting';
 import OnSitePill from './OnSitePill';
 import { useOpenCheckIns } from './queries';
 

@@ -5,7 +5,8 @@ import Card from '../../components/Card';
 import MetaItem from '../../components/MetaItem';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
-import { formatSiteTimestamp, joinDetails } from './formatting';
+import { joinDetails } from '../../utils/text';
+import { formatSiteTimestamp } from './formatting';
 import OnSitePill from './OnSitePill';
 
 /** @param {{checkIn: import('../../services/api/schema').CheckInSummary, today: string}} props */

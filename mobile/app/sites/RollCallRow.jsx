@@ -5,7 +5,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { useAdapters } from '../../context/AdaptersContext';
-import { joinDetails } from './formatting';
+import { joinDetails } from '../../utils/text';
 import { useContactActions } from './useContactActions';
 
 /** @param {{checkIn: import('../../services/api/schema').OpenCheckIn, isTicked: boolean, onToggle: () => void}} props */

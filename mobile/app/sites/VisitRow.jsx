@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { formatDuration } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import CheckInAvatar from './CheckInAvatar';
-import { getSiteTime, joinDetails } from './formatting';
+import { getSiteTime } from './formatting';
 
 /** @param {{checkIn: import('../../services/api/schema').CheckInSummary, onPress: () => void}} props */
 export default function VisitRow({ checkIn, onPress }) {

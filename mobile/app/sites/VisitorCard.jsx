@@ -6,8 +6,8 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 import Text from '../../components/Text';
+import { joinDetails } from '../../utils/text';
 import DocumentStatus from './DocumentStatus';
-import { joinDetails } from './formatting';
 import OnSitePill from './OnSitePill';
 import VisitorActions from './VisitorActions';
 

@@ -6,8 +6,8 @@ import QueryList from '../../components/QueryList';
 import SearchField from '../../components/SearchField';
 import Sheet from '../../components/Sheet';
 import UserRow from '../../components/UserRow';
+import { joinDetails } from '../../utils/text';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
-import { joinDetails } from './formatting';
 import OnSitePill from './OnSitePill';
 import { useVisitors } from './queries';
 
