@@ -31,9 +31,20 @@ export default function ApplicantButtons({ applicant, jobId, isHiring }) {
   return (
     <ButtonRow>
       {canOffer && applicant.state !== 'declined' ? (
-        <Button size="small" variant="outline" label={t('applications.decline.label')} loading={declineApplication.isPending} onPress={handleDecline} />
+        <Button
+          size="small"
+          variant="outline"
+          label={t('applications.decline.label')}
+          loading={declineApplication.isPending}
+          onPress={handleDecline}
+        />
       ) : null}
-      <Button size="small" variant="secondary" label={t('applications.message')} onPress={() => navigation.navigate('Chat', { userId })} />
+      <Button
+        size="small"
+        variant="secondary"
+        label={t('applications.message')}
+        onPress={() => navigation.navigate('Chat', { userId })}
+      />
       {canOffer ? <Button size="small" label={t('applications.sendOffer')} onPress={openComposer} /> : null}
       {applicant.contractId ? <ContractButton size="small" application={applicant} /> : null}
     </ButtonRow>

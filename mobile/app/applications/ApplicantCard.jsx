@@ -21,7 +21,8 @@ export default function ApplicantCard({ applicant, jobId, isHiring }) {
   const { crew, note, checklist, createdAt } = applicant;
 
   function renderStatus() {
-    if (applicant.hired) return <Pill label={t('applications.statuses.hired')} {...APPLICATION_STATUSES.hired} />;
+    if (applicant.hired)
+      return <Pill label={t('applications.statuses.hired')} {...APPLICATION_STATUSES.hired} />;
     if (applicant.contractId) return <Pill tone="warning" label={t('applications.statuses.offered')} />;
     if (applicant.state === 'declined') return <Pill label={t('applications.applicants.declined')} />;
     if (!applicant.viewedAt) return <Pill tone="primary" label={t('applications.applicants.new')} />;

@@ -26,8 +26,14 @@ export default function ApplicantsScreen({ navigation, route }) {
       {job ? (
         <ListRow
           chevron
-          leading={<OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} size={40} />}
-          title={<Text variant="label" numberOfLines={1}>{job.title}</Text>}
+          leading={
+            <OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} size={40} />
+          }
+          title={
+            <Text variant="label" numberOfLines={1}>
+              {job.title}
+            </Text>
+          }
           subtitle={`${formatDateRange(job.startDate, job.endDate)} · ${t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions })}`}
           onPress={() => navigation.navigate('JobDetail', { jobId })}
           style={styles.job}
@@ -49,8 +55,14 @@ export default function ApplicantsScreen({ navigation, route }) {
         }
         empty={{
           title: t('applications.applicants.emptyTitle'),
-          message: t(isHiring ? 'applications.applicants.emptyMessage' : 'applications.applicants.emptyClosedMessage'),
-          action: { label: t('applications.applicants.findCrew'), icon: 'people-outline', onPress: () => navigation.popTo('Tabs', { screen: 'Crew' }) },
+          message: t(
+            isHiring ? 'applications.applicants.emptyMessage' : 'applications.applicants.emptyClosedMessage',
+          ),
+          action: {
+            label: t('applications.applicants.findCrew'),
+            icon: 'people-outline',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Crew' }),
+          },
         }}
         renderItem={({ item }) => <ApplicantCard applicant={item} jobId={jobId} isHiring={isHiring} />}
       />

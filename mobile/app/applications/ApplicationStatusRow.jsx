@@ -23,7 +23,9 @@ export default function ApplicationStatusRow({ application, job }) {
     <PillRow style={styles.row}>
       <Pill label={t(`applications.statuses.${status}`)} {...APPLICATION_STATUSES[status]} />
       <Text variant="meta" color="textSecondary">
-        {t(viewedAt ? 'applications.seenAt' : 'applications.sentAt', { time: formatDateTime(viewedAt ?? createdAt) })}
+        {t(viewedAt ? 'applications.seenAt' : 'applications.sentAt', {
+          time: formatDateTime(viewedAt ?? createdAt),
+        })}
       </Text>
     </PillRow>
   );

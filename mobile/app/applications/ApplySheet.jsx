@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import Button from '../../components/Button';
-import { applyServerErrors, FormError, longTextRule, TextField, useFormDraft, useValidatedForm } from '../../components/form';
+import {
+  applyServerErrors,
+  FormError,
+  longTextRule,
+  TextField,
+  useFormDraft,
+  useValidatedForm,
+} from '../../components/form';
 import Sheet from '../../components/Sheet';
 import { MAX_LONG_TEXT_LENGTH } from '../../config/limits';
 import { useAdapters } from '../../context/AdaptersContext';
@@ -41,7 +48,11 @@ export default function ApplySheet({ job, onClose }) {
   const footer = (
     <>
       <FormError control={form.control} />
-      <Button label={t('applications.apply.send')} loading={form.formState.isSubmitting} onPress={handleSend} />
+      <Button
+        label={t('applications.apply.send')}
+        loading={form.formState.isSubmitting}
+        onPress={handleSend}
+      />
     </>
   );
 

@@ -12,6 +12,10 @@ export default function ContractButton({ application: { hired, contractId }, ...
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Button label={t(hired ? 'applications.viewContract' : 'applications.viewOffer')} onPress={() => navigation.navigate('ContractDetail', { contractId })} {...buttonProps} />
+    <Button
+      label={t(hired ? 'applications.viewContract' : 'applications.viewOffer')}
+      onPress={() => navigation.navigate('ContractDetail', { contractId })}
+      {...buttonProps}
+    />
   );
 }

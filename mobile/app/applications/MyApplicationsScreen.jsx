@@ -18,7 +18,11 @@ export default function MyApplicationsScreen({ navigation }) {
         empty={{
           title: t('applications.mine.emptyTitle'),
           message: t('applications.mine.emptyMessage'),
-          action: { label: t('applications.mine.findJobs'), icon: 'briefcase-outline', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) },
+          action: {
+            label: t('applications.mine.findJobs'),
+            icon: 'briefcase-outline',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }),
+          },
         }}
         renderItem={({ item }) => (
           <JobCard job={item.job}>

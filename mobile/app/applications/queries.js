@@ -2,23 +2,37 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { MAX_PAGE_SIZE } from '../../config/limits';
-import { applyToJob, declineApplication, fetchApplicants, fetchMyApplications, markApplicationsViewed, withdrawApplication } from '../../services/api/applications';
+import {
+  applyToJob,
+  declineApplication,
+  fetchApplicants,
+  fetchMyApplications,
+  markApplicationsViewed,
+  withdrawApplication,
+} from '../../services/api/applications';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { getJobKey, invalidateJobQueries, useJobMutation } from '../jobs/queries';
 
 export function useMyApplications() {
-  return usePagedQuery({ queryKey: ['applications', 'mine'], fetchPage: (cursor) => fetchMyApplications({ cursor }) });
+  return usePagedQuery({
+    queryKey: ['applications', 'mine'],
+    fetchPage: (cursor) => fetchMyApplications({ cursor }),
+  });
 }
 
 export function useApplicants(jobId) {
-  return usePagedQuery({ queryKey: ['applications', 'job', jobId], fetchPage: (cursor) => fetchApplicants(jobId, { cursor }) });
+  return usePagedQuery({
+    queryKey: ['applications', 'job', jobId],
+    fetchPage: (cursor) => fetchApplicants(jobId, { cursor }),
+  });
 }
 
 export function useApplyToJob(jobId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (details) => applyToJob(jobId, details),
-    onSuccess: (application) => queryClient.setQueryData(getJobKey(jobId), (job) => job && { ...job, application }),
+    onSuccess: (application) =>
+      queryClient.setQueryData(getJobKey(jobId), (job) => job && { ...job, application }),
     onSettled: () => {
       invalidateJobQueries(queryClient);
     },

@@ -30,7 +30,10 @@ export default function CrewCard({ member, style, children }) {
   const tint = getAvatarTint(member.id);
 
   return (
-    <Card onPress={() => navigation.navigate('PublicProfile', { userId: member.id })} style={[styles.card, style]}>
+    <Card
+      onPress={() => navigation.navigate('PublicProfile', { userId: member.id })}
+      style={[styles.card, style]}
+    >
       <View style={styles.band}>
         <View style={[styles.bandFill, { backgroundColor: tint.background }]} />
         <Waves height={32} fill={tint.foreground} opacity={0.08} />
@@ -39,7 +42,7 @@ export default function CrewCard({ member, style, children }) {
         <Avatar user={member} size={72} />
       </View>
       <View style={styles.text}>
-        <UserName user={member} variant="body" weight="semibold" />
+        <UserName user={member} variant="body" weight="semibold" align="center" numberOfLines={2} />
         <Text variant="meta" color="textSecondary" align="center" numberOfLines={2}>
           {member.roles.slice(0, MAX_ROLE_COUNT).map(getRoleLabel).join(' · ')}
         </Text>
@@ -67,8 +70,14 @@ const useStyles = createStyles(({ colors, isDark, radii }) => ({
   band: { height: 64, overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   bandFill: { flex: 1, opacity: isDark ? 0.14 : 0.55 },
   featured: { position: 'absolute', top: 7, left: 8, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  avatarRing: { alignSelf: 'center', marginTop: -42, padding: 3, borderRadius: radii.round, backgroundColor: colors.surface },
-  text: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 8, paddingTop: 4, paddingBottom: 10 },
+  avatarRing: {
+    alignSelf: 'center',
+    marginTop: -42,
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+  text: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 10 },
   standing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,5 +10,7 @@ export function useCrewGrid() {
   const { width, fontScale } = useWindowDimensions();
   const fullWidth = width - 2 * spacing.gutter;
   const halfWidth = (fullWidth - spacing.cardGap) / 2;
-  return halfWidth >= MIN_CARD_WIDTH * fontScale ? { columnCount: 2, cardWidth: halfWidth } : { columnCount: 1, cardWidth: fullWidth };
+  return halfWidth >= MIN_CARD_WIDTH * fontScale
+    ? { columnCount: 2, cardWidth: halfWidth }
+    : { columnCount: 1, cardWidth: fullWidth };
 }

@@ -28,14 +28,21 @@ export default function JobFacts({ job, weekday = false }) {
   return (
     <>
       <View style={styles.meta}>
-        <MetaItem icon="calendar-clear-outline" label={formatDateRange(job.startDate, job.endDate, { weekday })} />
+        <MetaItem
+          icon="calendar-clear-outline"
+          label={formatDateRange(job.startDate, job.endDate, { weekday })}
+        />
         {job.startTime ? <MetaItem icon="time-outline" label={trimSeconds(job.startTime)} /> : null}
         <LocationMeta location={job.location} distanceKm={job.distanceKm} />
       </View>
       <PillRow style={styles.pills}>
         {status === 'open' ? null : <Pill label={t(`jobs.statuses.${status}`)} {...STATUS_PILLS[status]} />}
-        {job.employer.verified ? <Pill tone="primary" icon="shield-checkmark" label={t('jobs.verified')} /> : null}
-        {imminentStart ? <Pill tone="warning" icon="flash" label={t(`jobs.starts.${imminentStart}`)} /> : null}
+        {job.employer.verified ? (
+          <Pill tone="primary" icon="shield-checkmark" label={t('jobs.verified')} />
+        ) : null}
+        {imminentStart ? (
+          <Pill tone="warning" icon="flash" label={t(`jobs.starts.${imminentStart}`)} />
+        ) : null}
         <Pill label={t(`jobs.types.${job.type}`)} />
       </PillRow>
     </>

@@ -32,8 +32,15 @@ export default function JobsScreen({ navigation }) {
 
   return (
     <Screen header={header} offlineDetail={t('jobs.offline')}>
-      <SearchResults search={search} query={query} hasFloatingButton={isEmployer} renderItem={({ item }) => <JobCard job={item} />} />
-      {isEmployer ? <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} /> : null}
+      <SearchResults
+        search={search}
+        query={query}
+        hasFloatingButton={isEmployer}
+        renderItem={({ item }) => <JobCard job={item} />}
+      />
+      {isEmployer ? (
+        <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />
+      ) : null}
     </Screen>
   );
 }

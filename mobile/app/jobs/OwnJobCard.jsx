@@ -27,17 +27,37 @@ export default function OwnJobCard({ job }) {
     icon: 'people-outline',
     title: t('jobs.applicants', { count: total }),
     subtitle: t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions }),
-    trailing: unviewed > 0 ? <Pill tone="primary" label={t('jobs.mine.newApplicants', { count: unviewed })} /> : null,
+    trailing:
+      unviewed > 0 ? <Pill tone="primary" label={t('jobs.mine.newApplicants', { count: unviewed })} /> : null,
     onPress: () => navigation.navigate('Applicants', { jobId: job.id }),
   };
   const menuButton = (
-    <IconButton icon="ellipsis-horizontal" label={t('jobs.mine.openActions', { title: job.title })} onPress={() => setIsMenuOpen(true)} style={styles.menuButton} />
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('jobs.mine.openActions', { title: job.title })}
+      onPress={() => setIsMenuOpen(true)}
+      style={styles.menuButton}
+    />
   );
 
   return (
     <>
-      <JobCard job={job} footer={<ListRow titleColor="primaryText" action={menuButton} {...(job.state === 'draft' ? draftRow : applicantsRow)} />} />
-      <ActionSheet visible={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={job.title} actions={actions} />
+      <JobCard
+        job={job}
+        footer={
+          <ListRow
+            titleColor="primaryText"
+            action={menuButton}
+            {...(job.state === 'draft' ? draftRow : applicantsRow)}
+          />
+        }
+      />
+      <ActionSheet
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={job.title}
+        actions={actions}
+      />
     </>
   );
 }

@@ -18,7 +18,9 @@ export default function FilterChips({ search }) {
   const { kind, filters, updateFilters } = search;
   const [openSectionName, setOpenSectionName] = useState(null);
   const activeChips = useActiveFilterChips(filters);
-  const unusedSectionNames = SECTION_NAMES[kind].filter((name) => !activeChips.some((chip) => chip.sectionName === name));
+  const unusedSectionNames = SECTION_NAMES[kind].filter(
+    (name) => !activeChips.some((chip) => chip.sectionName === name),
+  );
 
   function renderUnusedChip(name) {
     const chipProps =
@@ -41,7 +43,14 @@ export default function FilterChips({ search }) {
       {/* The key scrolls the row back to its start, where a new filter appears. */}
       <ChipRow scroll key={activeChips.length}>
         {activeChips.map(({ sectionName, label, icon, removal }) => (
-          <Chip key={`${sectionName}:${label}`} selected removable label={label} icon={icon} onPress={() => updateFilters(removal)} />
+          <Chip
+            key={`${sectionName}:${label}`}
+            selected
+            removable
+            label={label}
+            icon={icon}
+            onPress={() => updateFilters(removal)}
+          />
         ))}
         {unusedSectionNames.map(renderUnusedChip)}
       </ChipRow>

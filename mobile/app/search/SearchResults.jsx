@@ -28,8 +28,13 @@ export default function SearchResults({ search, header, ...listProps }) {
   useScrollToTop(listRef);
 
   const radius = filters.radiusKm && { port, distance: formatDistance(filters.radiusKm) };
-  const hasOtherFilters = text !== '' || filters.online || countActiveFilters({ ...filters, origin: null, radiusKm: null }) > 0;
-  const everywhereAction = { label: t('search.everywhere'), icon: 'earth-outline', onPress: () => updateFilters({ radiusKm: null }) };
+  const hasOtherFilters =
+    text !== '' || filters.online || countActiveFilters({ ...filters, origin: null, radiusKm: null }) > 0;
+  const everywhereAction = {
+    label: t('search.everywhere'),
+    icon: 'earth-outline',
+    onPress: () => updateFilters({ radiusKm: null }),
+  };
   const clearAction = {
     label: t('search.clearFilters'),
     onPress: () => {
@@ -40,7 +45,11 @@ export default function SearchResults({ search, header, ...listProps }) {
 
   function getEmptyState() {
     if (radius) {
-      return { message: t('search.noneInRadius', radius), action: everywhereAction, secondaryAction: hasOtherFilters ? clearAction : null };
+      return {
+        message: t('search.noneInRadius', radius),
+        action: everywhereAction,
+        secondaryAction: hasOtherFilters ? clearAction : null,
+      };
     }
     if (hasOtherFilters) return { message: t('search.noneMatching'), action: clearAction };
     return { message: t(`search.${kind}.noneYet`) };

@@ -47,6 +47,16 @@ export function buildSearchParams(filters, text = '') {
  *
  * @param {Filters} filters
  */
-export function countActiveFilters({ types, roles, licenses, minExperience, origin, radiusKm, dates, verified }) {
-  return [...types, ...roles, ...licenses, minExperience, origin ?? radiusKm, dates, verified].filter(Boolean).length;
+export function countActiveFilters({
+  types,
+  roles,
+  licenses,
+  minExperience,
+  origin,
+  radiusKm,
+  dates,
+  verified,
+}) {
+  return [...types, ...roles, ...licenses, minExperience, origin ?? radiusKm, dates, verified].filter(Boolean)
+    .length;
 }

@@ -26,7 +26,11 @@ export function useActiveFilterChips(filters) {
 
   function createListChips(sectionName, getLabel) {
     const codes = filters[sectionName];
-    return codes.map((code) => ({ sectionName, label: getLabel(code), removal: { [sectionName]: toggleValue(codes, code) } }));
+    return codes.map((code) => ({
+      sectionName,
+      label: getLabel(code),
+      removal: { [sectionName]: toggleValue(codes, code) },
+    }));
   }
 
   function getDistanceLabel() {

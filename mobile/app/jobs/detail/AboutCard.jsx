@@ -15,7 +15,10 @@ export default function AboutCard({ job: { description, roleTags, publishedAt } 
   const { getRoleLabel } = useCatalog();
   return (
     <Card style={styles.card}>
-      <SectionHeader title={t('jobs.detail.about')} detail={publishedAt ? formatRelativeTime(publishedAt) : null} />
+      <SectionHeader
+        title={t('jobs.detail.about')}
+        detail={publishedAt ? formatRelativeTime(publishedAt) : null}
+      />
       {description ? <Text selectable>{description}</Text> : null}
       <PillRow>
         {roleTags.map((code) => (

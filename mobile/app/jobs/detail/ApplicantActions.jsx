@@ -36,15 +36,32 @@ export default function ApplicantActions({ job }) {
     if (application?.state === 'declined') return null;
     if (getJobStatus(job) !== 'open') return <Button disabled label={t('jobs.detail.notHiring')} />;
     if (application && application.state !== 'withdrawn') {
-      return <Button variant="outline" label={t('applications.withdraw.label')} loading={withdrawApplication.isPending} onPress={handleWithdraw} />;
+      return (
+        <Button
+          variant="outline"
+          label={t('applications.withdraw.label')}
+          loading={withdrawApplication.isPending}
+          onPress={handleWithdraw}
+        />
+      );
     }
-    return <Button label={t(application ? 'applications.apply.again' : 'applications.apply.label')} onPress={openApplySheet} />;
+    return (
+      <Button
+        label={t(application ? 'applications.apply.again' : 'applications.apply.label')}
+        onPress={openApplySheet}
+      />
+    );
   }
 
   return (
     <>
       <ButtonRow>
-        <Button variant="secondary" icon="chatbubble-outline" label={t('applications.message')} onPress={() => navigation.navigate('Chat', { userId: job.employer.id })} />
+        <Button
+          variant="secondary"
+          icon="chatbubble-outline"
+          label={t('applications.message')}
+          onPress={() => navigation.navigate('Chat', { userId: job.employer.id })}
+        />
         {renderMainButton()}
       </ButtonRow>
       {isApplying ? <ApplySheet job={job} onClose={() => setIsApplying(false)} /> : null}

@@ -13,13 +13,20 @@ export default function EmployerActions({ job: { id, state, applicants } }) {
 
   const secondaryAction =
     state === 'closed'
-      ? { icon: 'copy-outline', label: t('jobs.actions.duplicate'), onPress: () => navigation.navigate('PostJob', { duplicateOfJobId: id }) }
+      ? {
+          icon: 'copy-outline',
+          label: t('jobs.actions.duplicate'),
+          onPress: () => navigation.navigate('PostJob', { duplicateOfJobId: id }),
+        }
       : { icon: 'create-outline', label: t('common.edit'), onPress: editJob };
 
   return (
     <ButtonRow>
       <Button variant="secondary" {...secondaryAction} />
-      <Button label={t('jobs.detail.seeApplicants', { count: applicants.total })} onPress={() => navigation.navigate('Applicants', { jobId: id })} />
+      <Button
+        label={t('jobs.detail.seeApplicants', { count: applicants.total })}
+        onPress={() => navigation.navigate('Applicants', { jobId: id })}
+      />
     </ButtonRow>
   );
 }

@@ -21,7 +21,13 @@ export default function EmployerCard({ job: { employer, organization } }) {
       <UserRow
         chevron
         user={employer}
-        subtitle={<Rating average={ratingAvg} count={ratingCount} detail={t('jobs.detail.reviews', { count: ratingCount })} />}
+        subtitle={
+          <Rating
+            average={ratingAvg}
+            count={ratingCount}
+            detail={t('jobs.detail.reviews', { count: ratingCount })}
+          />
+        }
         onPress={() => navigation.navigate('PublicProfile', { userId: employer.id })}
       />
       {organization ? (
@@ -33,7 +39,13 @@ export default function EmployerCard({ job: { employer, organization } }) {
           onPress={() => navigation.navigate('Organization', { organizationId: organization.id })}
         />
       ) : null}
-      {employer.verified ? <MetaItem icon="shield-checkmark-outline" label={t('jobs.detail.verifiedExplanation')} style={styles.explanation} /> : null}
+      {employer.verified ? (
+        <MetaItem
+          icon="shield-checkmark-outline"
+          label={t('jobs.detail.verifiedExplanation')}
+          style={styles.explanation}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -10,7 +10,8 @@ import JobDetailView from './JobDetailView';
 export default function JobDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = useJob(route.params.jobId);
-  if (query.data && query.error?.code !== 'not_found') return <JobDetailView job={query.data} onRefresh={query.refetch} />;
+  if (query.data && query.error?.code !== 'not_found')
+    return <JobDetailView job={query.data} onRefresh={query.refetch} />;
 
   return (
     <Screen scroll header={<Header title={t('jobs.detail.title')} />}>

@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { createStyles, useTheme } from '../../../context/ThemeContext';
+import { useIsOnline } from '../../../stores/connectivity';
 import ApplicationStatusCard from '../../applications/ApplicationStatusCard';
 import { useCurrentUser } from '../../auth/queries';
 import JobFacts from '../JobFacts';
@@ -31,10 +32,15 @@ export default function JobDetailView({ job, onRefresh }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
+  // The offline banner hangs from the header, and would otherwise cut across the picture.
+  const isHeaderCollapsed = !useIsOnline() || isHeroHidden;
   const isOwn = useCurrentUser().id === job.employer.id;
   const heroStyle = { height: HERO_HEIGHT + insets.top };
   const photoUrl = job.organization?.photoUrl;
-  const positions = t(job.filledPositions ? 'jobs.positionsFilled' : 'jobs.positions', { filled: job.filledPositions, count: job.positions });
+  const positions = t(job.filledPositions ? 'jobs.positionsFilled' : 'jobs.positions', {
+    filled: job.filledPositions,
+    count: job.positions,
+  });
 
   function handleScroll({ nativeEvent }) {
     setIsHeroHidden(nativeEvent.contentOffset.y > HERO_HEIGHT - spacing.headerHeight);
@@ -42,11 +48,15 @@ export default function JobDetailView({ job, onRefresh }) {
 
   return (
     <Screen
-      header={<JobDetailHeader tone="overlay" job={job} isOwn={isOwn} isCollapsed={isHeroHidden} />}
+      header={<JobDetailHeader tone="overlay" job={job} isOwn={isOwn} isCollapsed={isHeaderCollapsed} />}
       footer={isOwn ? <EmployerActions job={job} /> : <ApplicantActions job={job} />}
     >
       <ScrollView refreshControl={refreshControl} onScroll={handleScroll} scrollEventThrottle={16}>
-        {photoUrl ? <RemoteImage path={photoUrl} style={heroStyle} /> : <Illustration name="vessel" contentPosition="bottom" style={heroStyle} />}
+        {photoUrl ? (
+          <RemoteImage path={photoUrl} style={heroStyle} />
+        ) : (
+          <Illustration name="vessel" contentPosition="bottom" style={heroStyle} />
+        )}
         <View style={styles.summary}>
           <View>
             <Text role="heading" variant="titleLarge">

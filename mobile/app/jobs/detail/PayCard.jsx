@@ -36,9 +36,15 @@ export default function PayCard({ job, isOwn }) {
       <View style={styles.columns}>
         {renderColumn(t(`jobs.pay.rate.${job.rateUnit}`), 'payMinor')}
         <Divider vertical />
-        {renderColumn(t(employerCoversFee ? 'jobs.pay.payout' : 'jobs.pay.payoutAfterFee', { context }), 'payoutMinor', 'success')}
+        {renderColumn(
+          t(employerCoversFee ? 'jobs.pay.payout' : 'jobs.pay.payoutAfterFee', { context }),
+          'payoutMinor',
+          'success',
+        )}
       </View>
-      {employerCoversFee ? <MetaItem icon="checkmark-circle" color="success" label={t('jobs.pay.feeCovered', { context })} /> : null}
+      {employerCoversFee ? (
+        <MetaItem icon="checkmark-circle" color="success" label={t('jobs.pay.feeCovered', { context })} />
+      ) : null}
     </Card>
   );
 }

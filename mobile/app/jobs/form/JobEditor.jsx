@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import { applyServerErrors, FormError, useDiscardGuard, useFormDraft, useValidatedForm } from '../../../components/form';
+import {
+  applyServerErrors,
+  FormError,
+  useDiscardGuard,
+  useFormDraft,
+  useValidatedForm,
+} from '../../../components/form';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../context/OverlayContext';
 import { useOnlineAction } from '../../../utils/useOnlineAction';
@@ -46,7 +52,10 @@ export default function JobEditor({ header, draftKey, defaultValues, job }) {
     }
   }
 
-  const submitForm = useOnlineAction((publish) => form.handleSubmit((values) => saveValues(values, publish))(), t('jobs.form.offline'));
+  const submitForm = useOnlineAction(
+    (publish) => form.handleSubmit((values) => saveValues(values, publish))(),
+    t('jobs.form.offline'),
+  );
 
   function getButtonProps(publish) {
     const loading = saveJob.isPending && saveJob.variables.publish === publish;
@@ -57,14 +66,25 @@ export default function JobEditor({ header, draftKey, defaultValues, job }) {
     <>
       <FormError summary control={form.control} />
       <ButtonRow>
-        {isPublished ? null : <Button variant="secondary" label={t('jobs.form.saveDraft')} {...getButtonProps(false)} />}
-        <Button label={t(isPublished ? 'jobs.form.saveChanges' : 'jobs.form.publish')} {...getButtonProps(true)} />
+        {isPublished ? null : (
+          <Button variant="secondary" label={t('jobs.form.saveDraft')} {...getButtonProps(false)} />
+        )}
+        <Button
+          label={t(isPublished ? 'jobs.form.saveChanges' : 'jobs.form.publish')}
+          {...getButtonProps(true)}
+        />
       </ButtonRow>
     </>
   );
 
   return (
-    <Screen scroll background="surface" header={header} footer={footer} offlineDetail={t('jobs.form.offlineDetail')}>
+    <Screen
+      scroll
+      background="surface"
+      header={header}
+      footer={footer}
+      offlineDetail={t('jobs.form.offlineDetail')}
+    >
       <JobFields control={form.control} />
     </Screen>
   );

@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ChoiceField,
   DateRangeField,
   FieldRow,
   LocationField,
@@ -34,6 +33,37 @@ export default function JobFields({ control }) {
         label={t('jobs.form.type')}
         selectedTypes={[typeField.value]}
         onSelect={typeField.onChange}
+      />
+      <TagsField control={control} name="roleTags" kind="roles" label={t('jobs.form.roles')} />
+      <TagsField control={control} name="licenseTags" kind="licenses" label={t('jobs.form.licenses')} />
+      <LocationField control={control} name="location" label={t('jobs.form.location')} />
+      <DateRangeField
+        optionalEnd
+        control={control}
+        startName="startDate"
+        endName="endDate"
+        minDate={getToday()}
+      />
+      <PayFields control={control} />
+      <OrganizationField optional control={control} name="organizationId" />
+      <FieldRow>
+        <StepperField
+          control={control}
+          name="minExperience"
+          label={t('jobs.form.minExperience')}
+          min={0}
+          max={MAX_MIN_EXPERIENCE}
+        />
+        <TimeField optional control={control} name="startTime" label={t('jobs.form.startTime')} />
+      </FieldRow>
+      <TextField
+        optional
+        multiline
+        control={control}
+        name="description"
+        label={t('jobs.form.description')}
+        placeholder={t('jobs.form.descriptionPlaceholder')}
+        limit={MAX_LONG_TEXT_LENGTH}
       />
     </>
   );

@@ -2,7 +2,13 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAmountMinor, InlineSelect, MoneyField, SelectField, StepperField } from '../../../components/form';
+import {
+  getAmountMinor,
+  InlineSelect,
+  MoneyField,
+  SelectField,
+  StepperField,
+} from '../../../components/form';
 import ListRow from '../../../components/ListRow';
 import Switch from '../../../components/Switch';
 import { useCatalog } from '../../catalog/queries';
@@ -16,30 +22,70 @@ const RATE_UNITS = ['hour', 'day', 'month', 'fixed'];
 export default function PayFields({ control }) {
   const { t } = useTranslation();
   const { currencies } = useCatalog();
-  const [rate, rateUnit, currency, organizationId] = useWatch({ control, name: ['rate', 'rateUnit', 'currency', 'organizationId'] });
+  const [rate, rateUnit, currency, organizationId] = useWatch({
+    control,
+    name: ['rate', 'rateUnit', 'currency', 'organizationId'],
+  });
   const { field: feeField } = useController({ control, name: 'employerCoversFee' });
   const organizations = useManagedOrganizations().data?.items ?? [];
   const isCommercial = organizations.some(({ id, commercial }) => id === organizationId && commercial);
   const employerCoversFee = isCommercial || feeField.value;
 
   const unitSelect = (
-    <InlineSelect control={control} name="rateUnit" label={t('jobs.form.rateUnit')} options={RATE_UNITS.map((value) => ({ value, label: t(`common.rateUnit.${value}`) }))} />
+    <InlineSelect
+      control={control}
+      name="rateUnit"
+      label={t('jobs.form.rateUnit')}
+      options={RATE_UNITS.map((value) => ({ value, label: t(`common.rateUnit.${value}`) }))}
+    />
   );
 
   return (
     <>
       <View style={styles.group}>
         <View style={styles.row}>
-          <MoneyField control={control} name="rate" label={t('jobs.form.rate')} currency={currency} trailing={unitSelect} style={styles.rate} />
-          <StepperField control={control} name="positions" label={t('jobs.form.positions')} min={1} max={MAX_POSITIONS} style={styles.positions} />
+          <MoneyField
+            control={control}
+            name="rate"
+            label={t('jobs.form.rate')}
+            currency={currency}
+            trailing={unitSelect}
+            style={styles.rate}
+          />
+          <StepperField
+            control={control}
+            name="positions"
+            label={t('jobs.form.positions')}
+            min={1}
+            max={MAX_POSITIONS}
+            style={styles.positions}
+          />
         </View>
-        <PayoutLine rateMinor={getAmountMinor(rate, currency)} currency={currency} rateUnit={rateUnit} employerCoversFee={employerCoversFee} />
+        <PayoutLine
+          rateMinor={getAmountMinor(rate, currency)}
+          currency={currency}
+          rateUnit={rateUnit}
+          employerCoversFee={employerCoversFee}
+        />
       </View>
-      <SelectField control={control} name="currency" label={t('jobs.form.currency')} icon="cash-outline" options={currencies.map(({ code }) => ({ value: code, label: code }))} />
+      <SelectField
+        control={control}
+        name="currency"
+        label={t('jobs.form.currency')}
+        icon="cash-outline"
+        options={currencies.map(({ code }) => ({ value: code, label: code }))}
+      />
       <ListRow
         title={t('jobs.form.coverFee')}
         subtitle={t(isCommercial ? 'jobs.form.coverFeeCommercial' : 'jobs.form.coverFeeHint')}
-        action={<Switch label={t('jobs.form.coverFee')} value={employerCoversFee} disabled={isCommercial} onValueChange={feeField.onChange} />}
+        action={
+          <Switch
+            label={t('jobs.form.coverFee')}
+            value={employerCoversFee}
+            disabled={isCommercial}
+            onValueChange={feeField.onChange}
+          />
+        }
         style={styles.fee}
       />
     </>

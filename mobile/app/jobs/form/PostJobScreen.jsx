@@ -28,8 +28,17 @@ export default function PostJobScreen({ route }) {
     );
   }
   return jobId ? (
-    <JobEditor header={header} draftKey={`job.edit.${jobId}`} defaultValues={createJobValues(source)} job={source} />
+    <JobEditor
+      header={header}
+      draftKey={`job.edit.${jobId}`}
+      defaultValues={createJobValues(source)}
+      job={source}
+    />
   ) : (
-    <JobEditor header={header} draftKey={`job.duplicate.${duplicateOfJobId}`} defaultValues={createDuplicateValues(source)} />
+    <JobEditor
+      header={header}
+      draftKey={`job.duplicate.${duplicateOfJobId}`}
+      defaultValues={createDuplicateValues(source)}
+    />
   );
 }

@@ -1,6 +1,20 @@
 import { object, string } from 'yup';
 
-import { createEndDateRule, createIntegerRule, createLocationInput, createMessage, createMoneyRule, dateRule, getAmountMinor, getAmountText, locationRule, longTextRule, shortTextRule, tagsRule, timeRule } from '../../../components/form';
+import {
+  createEndDateRule,
+  createIntegerRule,
+  createLocationInput,
+  createMessage,
+  createMoneyRule,
+  dateRule,
+  getAmountMinor,
+  getAmountText,
+  locationRule,
+  longTextRule,
+  shortTextRule,
+  tagsRule,
+  timeRule,
+} from '../../../components/form';
 import { trimSeconds } from '../jobRules';
 
 export const MAX_POSITIONS = 99;

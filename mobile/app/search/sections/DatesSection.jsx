@@ -20,7 +20,9 @@ export default function DatesSection({ kind, filters: { dates }, onChange }) {
         placeholder={t(`search.${kind}.anyDate`)}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen ? <DatesSheet kind={kind} dates={dates} onChange={onChange} onClose={() => setIsSheetOpen(false)} /> : null}
+      {isSheetOpen ? (
+        <DatesSheet kind={kind} dates={dates} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+      ) : null}
     </Field>
   );
 }

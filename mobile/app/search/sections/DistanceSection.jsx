@@ -17,7 +17,8 @@ export default function DistanceSection({ filters: { origin, radiusKm }, onChang
   const viewerPort = useViewerPort();
   const port = useOriginName(origin);
   const [isPortSheetOpen, setIsPortSheetOpen] = useState(false);
-  const formatRadius = (kilometers) => (kilometers ? formatDistance(kilometers) : t('search.distance.anywhere'));
+  const formatRadius = (kilometers) =>
+    kilometers ? formatDistance(kilometers) : t('search.distance.anywhere');
 
   return (
     <View style={styles.section}>
@@ -35,9 +36,16 @@ export default function DistanceSection({ filters: { origin, radiusKm }, onChang
         </Text>
       </View>
       {origin || viewerPort.hasCoordinates ? (
-        <RadiusSlider value={radiusKm} formatValue={formatRadius} onChange={(value) => onChange({ radiusKm: value })} />
+        <RadiusSlider
+          value={radiusKm}
+          formatValue={formatRadius}
+          onChange={(value) => onChange({ radiusKm: value })}
+        />
       ) : (
-        <Note tone="neutral" action={{ label: t('form.location.placeholder'), onPress: () => setIsPortSheetOpen(true) }}>
+        <Note
+          tone="neutral"
+          action={{ label: t('form.location.placeholder'), onPress: () => setIsPortSheetOpen(true) }}
+        >
           {t('search.distance.unknownPort')}
         </Note>
       )}

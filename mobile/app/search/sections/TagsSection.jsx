@@ -38,7 +38,11 @@ export default function TagsSection({ name, kind, filters, onChange }) {
             onPress={() => onChange({ [name]: toggleValue(selectedCodes, code) })}
           />
         ))}
-        <Chip label={t('search.more')} aria-label={t(`search.moreTags.${name}`)} onPress={() => setIsCatalogOpen(true)} />
+        <Chip
+          label={t('search.more')}
+          aria-label={t(`search.moreTags.${name}`)}
+          onPress={() => setIsCatalogOpen(true)}
+        />
       </ChipRow>
       <CatalogSheet
         multiple

@@ -12,7 +12,9 @@ export default function VerifiedSection({ filters, onChange }) {
     <ListRow
       title={label}
       subtitle={t('search.verifiedHint')}
-      action={<Switch label={label} value={filters.verified} onValueChange={(verified) => onChange({ verified })} />}
+      action={
+        <Switch label={label} value={filters.verified} onValueChange={(verified) => onChange({ verified })} />
+      }
       style={styles.row}
     />
   );
