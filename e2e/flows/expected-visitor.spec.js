@@ -9,7 +9,11 @@ test('hired crew go from a funded contract to an offline roll call', async ({ op
   const crew = await createUser({ name: 'Maya Lindqvist' });
   const staff = await createStaff();
   const credential = await uploadCredential(crew, { type: 'stcw' });
-  await staff.api.post(`/admin/credentials/${credential.id}/approve`, { version: 1, type: 'stcw', expiry: null });
+  await staff.api.post(`/admin/credentials/${credential.id}/approval`, {
+    version: 1,
+    type: 'stcw',
+    expiry: null,
+  });
   const vessel = await owner.api.post('/organizations', { kind: 'vessel', name: 'M/Y Halcyon Reach' });
   const site = await createSite(owner, { organizationId: vessel.id });
   await owner.api.put(`/sites/${site.id}/operators/${operator.id}`);

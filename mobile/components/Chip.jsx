@@ -21,6 +21,7 @@ function getAppearance(selected, removable) {
  * @param {string} [props.icon]
  * @param {boolean} [props.dropdown] Adds a chevron.
  * @param {boolean} [props.removable] Adds a cross, and is announced as "Remove {label}".
+ * @param {boolean} [props.dense] Narrow padding and no check mark, for a fixed set that fills one row.
  */
 export default function Chip({
   label,
@@ -29,6 +30,7 @@ export default function Chip({
   icon,
   dropdown = false,
   removable = false,
+  dense = false,
   disabled = false,
   style,
   ...pressableProps
@@ -37,7 +39,7 @@ export default function Chip({
   const styles = useStyles();
   const appearance = getAppearance(selected, removable);
   const foreground = FOREGROUNDS[appearance];
-  const leadingIcon = role === 'checkbox' && selected ? 'checkmark' : icon;
+  const leadingIcon = role === 'checkbox' && selected && !dense ? 'checkmark' : icon;
   const stateProps = role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };
 
   return (
@@ -50,7 +52,7 @@ export default function Chip({
       {...stateProps}
       {...pressableProps}
     >
-      <View style={[styles.chip, styles[appearance]]}>
+      <View style={[styles.chip, styles[appearance], dense && styles.dense]}>
         {leadingIcon ? <Icon name={leadingIcon} size={16} color={foreground} /> : null}
         <Text
           variant="label"
@@ -89,6 +91,7 @@ const useStyles = createStyles(({ backdrop, colors, radii, spacing }) => ({
       : { backgroundColor: colors.surfaceMuted },
   selected: { backgroundColor: colors.primary },
   tag: { backgroundColor: colors.primarySoft },
+  dense: { paddingHorizontal: 6 },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 }));

@@ -3,13 +3,20 @@ import { pickById } from '../utils/avatars';
 import Illustration from './Illustration';
 import RemoteImage from './RemoteImage';
 
-const ILLUSTRATION_NAMES = ['thumb-1', 'thumb-2', 'thumb-3', 'thumb-4'];
+const SAILING_VESSEL_TYPES = ['sailing_yacht', 'catamaran'];
+const SAILING_ILLUSTRATION = 'thumb-2';
+const MOTOR_ILLUSTRATIONS = ['thumb-1', 'thumb-3', 'thumb-4'];
+
+function getIllustrationName(organization, fallbackId) {
+  if (SAILING_VESSEL_TYPES.includes(organization?.vesselType)) return SAILING_ILLUSTRATION;
+  return pickById(MOTOR_ILLUSTRATIONS, organization?.name ?? fallbackId);
+}
 
 /**
- * Shows the organization's photo, or an illustration that is fixed per id.
+ * Shows the organization's photo, or an illustration that is fixed by its vessel type and name.
  *
  * @param {object} props
- * @param {{id: string, photoUrl?: string|null}|null} [props.organization]
+ * @param {import('../services/api/schema').OrganizationSummary|null} [props.organization]
  * @param {string} [props.fallbackId] Selects the illustration when `organization` is null.
  * @param {number} [props.size]
  */
@@ -17,5 +24,5 @@ export default function OrganizationThumbnail({ organization, fallbackId = '', s
   const { radii } = useTheme();
   const style = { width: size, height: size, borderRadius: radii.tile };
   if (organization?.photoUrl) return <RemoteImage path={organization.photoUrl} style={style} />;
-  return <Illustration name={pickById(ILLUSTRATION_NAMES, organization?.id ?? fallbackId)} style={style} />;
+  return <Illustration name={getIllustrationName(organization, fallbackId)} style={style} />;
 }
