@@ -5,7 +5,7 @@ import RemoteImage from './RemoteImage';
 
 const SAILING_VESSEL_TYPES = ['sailing_yacht', 'catamaran'];
 const SAILING_ILLUSTRATION = 'thumb-2';
-const MOTOR_ILLUSTRATIONS = ['thumb-1', 'thumb-3', 'thumb-4'];
+const MOTOR_ILLUSTRATIONS = ['thumb-4', 'thumb-3', 'thumb-1'];
 
 function getIllustrationName(organization, fallbackId) {
   if (SAILING_VESSEL_TYPES.includes(organization?.vesselType)) return SAILING_ILLUSTRATION;

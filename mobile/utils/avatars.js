@@ -1,9 +1,15 @@
 import { AVATAR_TINTS } from '../config/theme';
 
+const HASH_MULTIPLIER = 37;
+const HASH_MODULUS = 2_147_483_647;
+
 /** Returns the element of `options` that `id` hashes to, which is the same on every device. */
 export function pickById(options, id) {
-  const checksum = [...id].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return options[checksum % options.length];
+  const hash = [...id].reduce(
+    (sum, character) => (sum * HASH_MULTIPLIER + character.codePointAt(0)) % HASH_MODULUS,
+    0,
+  );
+  return options[hash % options.length];
 }
 
 /** @returns {{background: string, foreground: string}} */
