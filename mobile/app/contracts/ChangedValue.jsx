@@ -14,11 +14,13 @@ export default function ChangedValue({ previous, current }) {
       <Text variant="bodySmall" color="textTertiary" style={styles.previous}>
         {previous}
       </Text>
-      <Icon name="arrow-forward" size={13} color="textTertiary" />
-      <View style={styles.current}>
-        <Text variant="label" color="warning">
-          {current}
-        </Text>
+      <View style={styles.replacement}>
+        <Icon name="arrow-forward" size={13} color="textTertiary" />
+        <View style={styles.current}>
+          <Text variant="label" color="warning">
+            {current}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -33,6 +35,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: 6,
   },
   previous: { flexShrink: 1, textDecorationLine: 'line-through' },
+  replacement: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
   current: {
     flexShrink: 1,
     paddingHorizontal: 6,

@@ -6,6 +6,7 @@ from tests.contracts.factories import (
     create_completed_contract,
     create_offer,
     create_started_contract,
+    fetch_contract,
     perform_action,
 )
 
@@ -80,3 +81,13 @@ async def test_contract_is_hidden_from_other_users(employer, crew, unrelated_use
 
     assert get_refusal(await unrelated_user.get(f"/contracts/{contract['id']}")) == (404, "not_found")
     assert (await unrelated_user.get_json("/contracts"))["items"] == []
+
+
+async def test_parties_in_distant_time_zones_see_same_start_date(create_user):
+    employer = await create_user(timeZone="Pacific/Honolulu")
+    crew = await create_user(timeZone="Pacific/Auckland")
+
+    contract = await create_offer(employer, crew, startDate="2027-03-10")
+
+    for party in (employer, crew):
+        assert (await fetch_contract(party, contract))["startDate"] == "2027-03-10"

@@ -10,6 +10,7 @@ import PriceBreakdown from '../PriceBreakdown';
 import { getLatestOffer } from '../terms';
 import { getLatestTransfer } from './status';
 
+const VOID_STATES = ['declined', 'cancelled', 'refunded'];
 const BALANCE_APPEARANCES = {
   unfunded: { tone: 'neutral' },
   held: { tone: 'primary', icon: 'lock-closed' },
@@ -41,6 +42,7 @@ export default function PaymentCard({ contract }) {
         <PriceBreakdown
           terms={getLatestOffer(contract)}
           viewerRole={contract.viewerRole}
+          isVoid={VOID_STATES.includes(contract.state)}
           name={getFirstName(contract.otherParty.name)}
         />
       </Card>
