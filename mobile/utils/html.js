@@ -20,6 +20,6 @@ function renderValue(value) {
  * A template tag that escapes every value except a nested template. An array is concatenated, and null or
  * undefined renders nothing. `String(result)` is the HTML.
  */
-export function html(strings, ...values) {
+export function buildHtml(strings, ...values) {
   return new Markup(strings.map((text, index) => text + renderValue(values[index])).join(''));
 }

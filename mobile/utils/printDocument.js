@@ -1,14 +1,14 @@
 import { getTheme } from '../config/theme';
 import i18n from '../locales';
-import { html } from './html';
+import { buildHtml } from './html';
 
 /** Paper is white, so a document always uses the light colors. */
 export const PRINT_COLORS = getTheme(false).colors;
 
-/** Returns the logo and the name, as an `html` template. */
+/** Returns the logo and the name, as a `buildHtml` template. */
 export function renderBrand() {
   const { navy, onNavy, accent } = PRINT_COLORS;
-  return html`<div class="brand">
+  return buildHtml`<div class="brand">
     <svg width="28" height="28" viewBox="0 0 512 512" fill="none">
       <rect width="512" height="512" rx="114" fill="${navy}" />
       <rect x="122" y="200" width="268" height="116" rx="58" stroke="${onNavy}" stroke-width="36" />
@@ -29,11 +29,11 @@ export function renderBrand() {
 /**
  * Returns the HTML of an A4 document for `sharing.sharePdf`.
  *
- * @param {{title: string, styles: object, body: object}} parts `styles` and `body` are `html` templates.
+ * @param {{title: string, styles: object, body: object}} parts `styles` and `body` are `buildHtml` templates.
  */
 export function renderPrintDocument({ title, styles, body }) {
   return String(
-    html`<!doctype html>
+    buildHtml`<!doctype html>
       <html lang="${i18n.language}">
         <head>
           <meta charset="utf-8" />

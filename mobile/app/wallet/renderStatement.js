@@ -1,6 +1,6 @@
 import i18n from '../../locales';
 import { formatDate, formatDateRange, getToday } from '../../utils/dates';
-import { html } from '../../utils/html';
+import { buildHtml } from '../../utils/html';
 import { formatMoney } from '../../utils/money';
 import { renderBrand, renderPrintDocument } from '../../utils/printDocument';
 import { STATEMENT_STYLES } from './statementStyles';
@@ -19,13 +19,13 @@ function listAmountColumns(mode) {
 function renderAmountCells(amounts, columns) {
   return columns.map(({ field }) => {
     const text = amounts[field] === 0 ? '–' : formatMoney(amounts[field], amounts.currency, { exact: true });
-    return html`<td class="amount">${text}</td>`;
+    return buildHtml`<td class="amount">${text}</td>`;
   });
 }
 
 function renderLine(line, columns) {
   const parties = [line.organizationName, line.counterpartyName].filter(Boolean).join(' · ');
-  return html`<tr>
+  return buildHtml`<tr>
     <td class="date">${formatDate(line.settledOn, { year: true })}</td>
     <td>
       <strong>${line.title}</strong>
@@ -37,7 +37,7 @@ function renderLine(line, columns) {
 }
 
 function renderTotalRow(total, columns) {
-  return html`<tr class="total">
+  return buildHtml`<tr class="total">
     <th colspan="2">${t('total', { currency: total.currency })}</th>
     ${renderAmountCells(total, columns)}
   </tr>`;
@@ -47,13 +47,13 @@ function renderHeadlineTotal({ currency, payoutMinor, feeMinor }, mode) {
   const amount = formatMoney(mode === 'crew' ? payoutMinor : payoutMinor + feeMinor, currency, {
     exact: true,
   });
-  return html`<div>${t(`${mode}.total`, { currency })}<strong>${amount}</strong></div>`;
+  return buildHtml`<div>${t(`${mode}.total`, { currency })}<strong>${amount}</strong></div>`;
 }
 
 function renderPayments({ lines, totals }, mode) {
-  if (lines.length === 0) return html`<p>${t('noLines')}</p>`;
+  if (lines.length === 0) return buildHtml`<p>${t('noLines')}</p>`;
   const columns = listAmountColumns(mode);
-  return html`
+  return buildHtml`
     <section class="totals">${totals.map((total) => renderHeadlineTotal(total, mode))}</section>
     <p class="muted">${t('scope')}</p>
     <table>
@@ -61,7 +61,7 @@ function renderPayments({ lines, totals }, mode) {
         <tr>
           <th>${t('date')}</th>
           <th>${t('job')}</th>
-          ${columns.map(({ label }) => html`<th class="amount">${label}</th>`)}
+          ${columns.map(({ label }) => buildHtml`<th class="amount">${label}</th>`)}
         </tr>
       </thead>
       <tbody>
@@ -82,7 +82,7 @@ export function renderStatement(statement, { mode, profile, email, phone }) {
   const [start, end, date] = [statement.startDate, statement.endDate, getToday()].map((value) =>
     formatDate(value, { year: true }),
   );
-  const body = html`
+  const body = buildHtml`
     <header class="row">${renderBrand()}<span class="muted">${t('issuedOn', { date })}</span></header>
     <section class="row">
       <div>

@@ -1,7 +1,7 @@
-import { html } from '../../utils/html';
+import { buildHtml } from '../../utils/html';
 import { PRINT_COLORS } from '../../utils/printDocument';
 
-export const STATEMENT_STYLES = html`<style>
+export const STATEMENT_STYLES = buildHtml`<style>
   .row {
     display: flex;
     align-items: flex-end;
