@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
-import JobCard from '../jobs/JobCard';
+import JobSummaryCard from '../jobs/JobSummaryCard';
 import ApplicationStatusRow from './ApplicationStatusRow';
 import { useMyApplications } from './queries';
 
@@ -25,9 +25,9 @@ export default function MyApplicationsScreen({ navigation }) {
           },
         }}
         renderItem={({ item }) => (
-          <JobCard job={item.job}>
+          <JobSummaryCard job={item.job}>
             <ApplicationStatusRow application={item} job={item.job} />
-          </JobCard>
+          </JobSummaryCard>
         )}
       />
     </Screen>

@@ -10,7 +10,7 @@ import { useSearchResults } from '../search/queries';
 import SearchBar from '../search/SearchBar';
 import SearchResults from '../search/SearchResults';
 import { useSearch } from '../search/useSearch';
-import JobCard from './JobCard';
+import JobSummaryCard from './JobSummaryCard';
 
 export default function JobsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export default function JobsScreen({ navigation }) {
         search={search}
         query={query}
         hasFloatingButton={isEmployer}
-        renderItem={({ item }) => <JobCard job={item} />}
+        renderItem={({ item }) => <JobSummaryCard job={item} />}
       />
       {isEmployer ? (
         <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />

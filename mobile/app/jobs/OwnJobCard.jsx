@@ -7,7 +7,7 @@ import ActionSheet from '../../components/ActionSheet';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
-import JobCard from './JobCard';
+import JobSummaryCard from './JobSummaryCard';
 import { useOwnJobActions } from './useOwnJobActions';
 
 /** @param {{job: import('../../services/api/schema').OwnJob}} props */
@@ -42,7 +42,7 @@ export default function OwnJobCard({ job }) {
 
   return (
     <>
-      <JobCard
+      <JobSummaryCard
         job={job}
         footer={
           <ListRow

@@ -1,8 +1,9 @@
 import asyncio
 
+from tests.chat.factories import create_block
 from tests.clients import get_refusal
 from tests.contracts.factories import create_accepted_contract, create_offer
-from tests.jobs.factories import create_application, create_block, create_job, list_notification_titles
+from tests.jobs.factories import create_application, create_job, list_notification_titles
 
 
 async def get_only_application(crew):
@@ -45,7 +46,7 @@ async def test_ended_job_takes_no_application(crew, clock, applications_path):
 
 
 async def test_blocked_user_cannot_apply(employer, crew, applications_path):
-    await create_block(employer, crew)
+    await create_block(employer.runtime, employer, crew)
 
     assert get_refusal(await crew.post(applications_path, json={})) == (404, "not_found")
 

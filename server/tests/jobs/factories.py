@@ -1,7 +1,3 @@
-from fairlead.core.unit_of_work import begin_unit_of_work
-from fairlead.moderation.models import Block
-
-
 def build_job_body(**overrides):
     """Return a published five-day job in Antibes that starts nine days after the test clock's date."""
     return {
@@ -34,8 +30,3 @@ async def create_vessel(owner, **overrides):
 
 async def list_notification_titles(user):
     return [notification["title"] for notification in (await user.get_json("/notifications"))["items"]]
-
-
-async def create_block(blocker, blocked):
-    async with begin_unit_of_work(blocker.runtime) as uow:
-        uow.session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=uow.now))

@@ -2,8 +2,9 @@ import pytest
 
 from fairlead.core.unit_of_work import begin_unit_of_work
 from fairlead.profiles.presence import record_heartbeat
+from tests.chat.factories import create_block
 from tests.contracts.factories import create_accepted_contract
-from tests.jobs.factories import create_block, create_job
+from tests.jobs.factories import create_job
 
 
 async def search_names(viewer, **filters):
@@ -22,7 +23,7 @@ async def set_availability(user, start, end):
 async def test_search_excludes_viewer_and_hidden_and_blocked_users(employer, crew, create_user):
     await create_user("Hidden", profile_values={"hidden": True})
     blocker = await create_user("Blocker")
-    await create_block(blocker, employer)
+    await create_block(blocker.runtime, blocker, employer)
 
     assert await search_names(employer) == ["Maya Lindqvist"]
 

@@ -1,7 +1,9 @@
 import pytest
 
+from fairlead.core.pagination import encode_cursor
+from tests.chat.factories import create_block
 from tests.clients import get_refusal
-from tests.jobs.factories import create_block, create_job, create_vessel
+from tests.jobs.factories import create_job, create_vessel
 
 
 async def search_titles(viewer, **filters):
@@ -36,7 +38,7 @@ async def test_job_is_listed_until_midnight_at_its_port(employer, crew, clock, h
 async def test_search_excludes_jobs_of_blocked_employer(employer, crew):
     await create_job(employer)
 
-    await create_block(crew, employer)
+    await create_block(crew.runtime, crew, employer)
 
     assert await search_titles(crew) == []
 
@@ -109,3 +111,22 @@ async def test_search_rejects_more_than_ten_roles(crew):
 
 async def test_search_rejects_malformed_cursor(crew):
     assert get_refusal(await crew.get("/search/jobs?cursor=abc")) == (422, "invalid_cursor")
+
+
+async def test_cursor_with_lowest_integers_returns_empty_page(employer, crew):
+    job = await create_job(employer)
+
+    cursor = encode_cursor([-(2**31), 0.0, -(2**31), -(2**31), job["id"]])
+
+    assert await search_titles(crew, cursor=cursor) == []
+
+
+async def test_page_of_twenty_jobs_is_under_20_kilobytes(employer, crew):
+    vessel = await create_vessel(employer, vesselType="motor_yacht", lengthMeters=52)
+    for _ in range(20):
+        await create_job(employer, organizationId=vessel["id"])
+
+    response = await crew.get("/search/jobs")
+
+    assert len(response.json()["items"]) == 20
+    assert len(response.content) < 20_000

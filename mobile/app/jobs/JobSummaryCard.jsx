@@ -15,7 +15,7 @@ import JobHeadline from './JobHeadline';
  * @param {React.ReactNode} [props.children] Content under a divider, inside the pressable area.
  * @param {React.ReactNode} [props.footer] Controls under a divider, outside the pressable area.
  */
-export default function JobCard({ job, onPress, footer, children }) {
+export default function JobSummaryCard({ job, onPress, footer, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
