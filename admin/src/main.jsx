@@ -8,6 +8,9 @@ import App from './App';
 import './index.css';
 import { queryClient } from './services/queryClient';
 
+// A release replaces the page chunks to which an open tab still refers.
+window.addEventListener('vite:preloadError', () => window.location.reload());
+
 createRoot(document.getElementById('root')).render(
   <StrictMode>
     <QueryClientProvider client={queryClient}>

@@ -1,14 +1,28 @@
-import { ChartColumn, History, Landmark, Scale } from 'lucide-react';
+import { BadgeCheck, ChartColumn, Flag, History, Landmark, Scale, Users } from 'lucide-react';
 import { lazy } from 'react';
 
 /** The sidebar's links and their pages. `countKey` names a field of `GET /api/admin/counts`. */
 export const SECTIONS = [
+  {
+    path: '/credentials',
+    label: 'Credentials',
+    icon: BadgeCheck,
+    countKey: 'credentials',
+    Component: lazy(() => import('./pages/credentials/CredentialsPage')),
+  },
   {
     path: '/disputes',
     label: 'Disputes',
     icon: Scale,
     countKey: 'disputes',
     Component: lazy(() => import('./pages/disputes/DisputesPage')),
+  },
+  {
+    path: '/reports',
+    label: 'Reports',
+    icon: Flag,
+    countKey: 'reports',
+    Component: lazy(() => import('./pages/reports/ReportsPage')),
   },
   {
     path: '/payments',
@@ -22,6 +36,12 @@ export const SECTIONS = [
     label: 'Dashboard',
     icon: ChartColumn,
     Component: lazy(() => import('./pages/dashboard/DashboardPage')),
+  },
+  {
+    path: '/users',
+    label: 'Members',
+    icon: Users,
+    Component: lazy(() => import('./pages/users/UserRoutes')),
   },
   {
     path: '/audit-log',

@@ -64,8 +64,11 @@ function printAddresses() {
 `);
 }
 
-function recordFailure() {
-  process.exitCode = 1;
+function waitForExitCode({ result }) {
+  return result.then(
+    () => 0,
+    () => 1,
+  );
 }
 
 async function main() {
@@ -78,12 +81,12 @@ async function main() {
 
   // The server starts alone so that its start-up error, such as an unreachable database, is the last line.
   const server = startCommands([serverCommand]);
-  const serverExit = server.result.catch(recordFailure);
-  if (!(await waitForServer(server.commands[0]))) return;
+  const serverExitCode = waitForExitCode(server);
+  if (!(await waitForServer(server.commands[0]))) process.exit(1);
 
   printAddresses();
   const clients = startCommands(clientCommands);
-  await Promise.race([serverExit, clients.result.catch(recordFailure)]);
+  process.exitCode = await Promise.race([serverExitCode, waitForExitCode(clients)]);
   [...server.commands, ...clients.commands].forEach((command) => command.kill());
 }
 

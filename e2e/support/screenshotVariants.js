@@ -34,7 +34,7 @@ function hasDataStates(screen) {
 
 export const SCREENSHOT_VARIANTS = {
   light: {},
-  dark: { appliesTo: (screen) => !screen.admin, options: { colorScheme: 'dark' } },
+  dark: { options: { colorScheme: 'dark' } },
   small: { appliesTo: (screen) => !screen.admin, options: { viewport: { width: 320, height: 568 } } },
   loading: {
     appliesTo: hasDataStates,

@@ -39,7 +39,7 @@ export default function Queue({ label, query, empty, describeItem, children }) {
   return (
     <QueryState query={query} empty={empty}>
       {() => (
-        <div className="grid grid-cols-1 gap-4 xl:min-h-0 xl:flex-1 xl:grid-cols-[minmax(14rem,2fr)_minmax(0,3fr)_21rem] xl:grid-rows-1">
+        <div className="grid grid-cols-1 gap-4 xl:min-h-156 xl:flex-1 xl:grid-cols-[minmax(14rem,2fr)_minmax(0,3fr)_21rem] xl:grid-rows-1">
           <Card isFlush className="flex flex-col max-xl:max-h-72">
             <div className="flex-1 overflow-y-auto">
               <ul aria-label={label}>

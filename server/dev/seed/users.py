@@ -29,6 +29,7 @@ USERS = [
     ("sean", "Seán O’Driscoll", "mechanic", "palma", Mode.CREW),
     ("kiri", "Kiri Tamatea", "dive_master", "palma", Mode.CREW),
     ("wes", "Wes Calloway", "deckhand", "fort_lauderdale", Mode.CREW),
+    ("victor", "Victor Sallow", "crew_agency", "dubai", Mode.EMPLOYER),
 ]
 REFERRER_KEYS = {"jonas": "maya", "noor": "maya", "ben": "sipho"}
 

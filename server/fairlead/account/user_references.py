@@ -54,6 +54,8 @@ USER_REFERENCE_POLICIES = [
     ReferencePolicy("post.author_id", Erasure.DELETE),
     ReferencePolicy("presence.user_id", Erasure.DELETE),
     ReferencePolicy("profile.user_id", Erasure.CUSTOM),
+    ReferencePolicy("report.author_id", Erasure.DELETE, is_exported=False),
+    ReferencePolicy("report.reporter_id", Erasure.DELETE),
     ReferencePolicy("review.author_id", Erasure.CUSTOM),
     ReferencePolicy("review.subject_id", Erasure.DELETE),
     ReferencePolicy("shown_review_prompt.user_id", Erasure.DELETE),

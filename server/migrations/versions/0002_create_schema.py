@@ -588,6 +588,84 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "report",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "profile",
+                "organization",
+                "job",
+                "post",
+                "comment",
+                "review",
+                "message",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "harassment",
+                "discrimination",
+                "impersonation",
+                "inappropriate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("content_text", sa.Text(), nullable=False),
+        sa.Column("content_photo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "dismissed",
+                "content_removed",
+                "user_suspended",
+                name="reportstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["user_account.id"], name=op.f("fk_report_author_id")),
+        sa.ForeignKeyConstraint(
+            ["content_photo_id"],
+            ["stored_file.id"],
+            name=op.f("fk_report_content_photo_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["user_account.id"], name=op.f("fk_report_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
+    )
+    op.create_index(op.f("ix_report_author_id"), "report", ["author_id"], unique=False)
+    op.create_index(op.f("ix_report_content_photo_id"), "report", ["content_photo_id"], unique=False)
+    op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_report_state_created_at_id"), "report", ["state", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_report_open",
+        "report",
+        ["target_id", "target_type", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_table(
         "session_socket",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -1379,6 +1457,12 @@ def downgrade() -> None:
     op.drop_table("comment")
     op.drop_index(op.f("ix_session_socket_session_id"), table_name="session_socket")
     op.drop_table("session_socket")
+    op.drop_index("uq_report_open", table_name="report", postgresql_where=sa.text("state = 'open'"))
+    op.drop_index(op.f("ix_report_state_created_at_id"), table_name="report")
+    op.drop_index(op.f("ix_report_reporter_id"), table_name="report")
+    op.drop_index(op.f("ix_report_content_photo_id"), table_name="report")
+    op.drop_index(op.f("ix_report_author_id"), table_name="report")
+    op.drop_table("report")
     op.drop_index(
         op.f("ix_profile_search_text"),
         table_name="profile",

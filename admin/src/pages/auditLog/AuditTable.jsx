@@ -3,13 +3,31 @@ import DataTable from '../../components/DataTable';
 import UserLink from '../../components/UserLink';
 import { fetchAuditEntries } from '../../services/auditLog';
 import { usePagedQuery } from '../../services/usePagedQuery';
-import { formatCode, formatDateTime } from '../../utils/format';
+import { formatDateTime } from '../../utils/format';
+import ActionPill from './ActionPill';
 
 const COLUMNS = [
-  { header: 'When', renderCell: (entry) => formatDateTime(entry.createdAt) },
-  { header: 'Staff', renderCell: (entry) => <UserLink user={entry.staff} /> },
-  { header: 'Action', renderCell: (entry) => formatCode(entry.action) },
-  { header: 'Note', renderCell: (entry) => entry.note },
+  {
+    header: 'When',
+    renderCell: (entry) => (
+      <span className="whitespace-nowrap tabular-nums">{formatDateTime(entry.createdAt)}</span>
+    ),
+  },
+  { header: 'Action', renderCell: (entry) => <ActionPill action={entry.action} /> },
+  {
+    header: 'Member',
+    renderCell: (entry) =>
+      entry.subject && (
+        <div className="min-w-44">
+          <UserLink user={entry.subject} />
+        </div>
+      ),
+  },
+  {
+    header: 'Note',
+    renderCell: (entry) => <p className="max-w-sm text-secondary wrap-anywhere">{entry.note}</p>,
+  },
+  { header: 'Staff', renderCell: (entry) => entry.staff.name },
 ];
 
 export default function AuditTable({ filters }) {
@@ -21,7 +39,7 @@ export default function AuditTable({ filters }) {
     <DataTable
       label="Decision log"
       query={query}
-      columns={COLUMNS}
+      columns={filters.subjectId ? COLUMNS.filter(({ header }) => header !== 'Member') : COLUMNS}
       empty={{
         icon: History,
         title: 'Nothing logged yet',

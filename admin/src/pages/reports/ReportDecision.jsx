@@ -1,0 +1,103 @@
+import { Ban, Check, Trash2 } from 'lucide-react';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import DetailList from '../../components/DetailList';
+import NoteDialog from '../../components/NoteDialog';
+import { resolveReport } from '../../services/reports';
+import { formatDateTime } from '../../utils/format';
+import { SUSPENSION_EFFECT } from '../users/SuspensionButton';
+import { LABEL_BY_STATE } from './labels';
+
+const REMOVAL_EFFECTS = {
+  profile: 'The headline, bio, photo and earlier vessels are erased. The name stays.',
+  organization: 'The page’s text and photo are erased. Its jobs stay.',
+  job: 'The job is closed and its text is erased. Its contracts carry on.',
+  post: 'The post and its comments are deleted.',
+  comment: 'The comment is deleted.',
+  review: 'The review is hidden and no longer counts toward the rating.',
+  message: 'The message is erased for both people.',
+};
+
+function listDecisions(report) {
+  const removalEffect = REMOVAL_EFFECTS[report.targetType];
+  return [
+    {
+      action: 'dismiss',
+      label: 'Dismiss',
+      icon: Check,
+      variant: 'secondary',
+      title: 'Dismiss this report?',
+      effect: 'The content stays. The reporter is told that it breaks no rule.',
+      successMessage: 'Report dismissed',
+    },
+    {
+      action: 'remove_content',
+      label: 'Remove content',
+      icon: Trash2,
+      variant: 'destructive',
+      title: 'Remove this content?',
+      effect: `${removalEffect} This cannot be undone.`,
+      successMessage: 'Content removed',
+    },
+    {
+      action: 'suspend_user',
+      label: 'Remove and suspend',
+      icon: Ban,
+      variant: 'destructive',
+      title: `Suspend ${report.author.name}?`,
+      effect: `${SUSPENSION_EFFECT} ${removalEffect}`,
+      successMessage: `${report.author.name} is suspended`,
+    },
+  ];
+}
+
+export default function ReportDecision({ report }) {
+  const [openDecision, setOpenDecision] = useState(null);
+
+  if (report.state !== 'open') {
+    return (
+      <Card title="Decision">
+        <DetailList
+          rows={[
+            ['Outcome', LABEL_BY_STATE[report.state]],
+            ['Decided', formatDateTime(report.resolvedAt)],
+          ]}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card title="Decision">
+      <p className="-mt-1.5 text-meta text-secondary">
+        It closes every open report of this {report.targetType}.
+      </p>
+      <div className="mt-3 grid gap-2">
+        {listDecisions(report).map((decision) => (
+          <Button
+            key={decision.action}
+            variant={decision.variant}
+            icon={decision.icon}
+            onClick={() => setOpenDecision(decision)}
+          >
+            {decision.label}
+          </Button>
+        ))}
+      </div>
+      {openDecision && (
+        <NoteDialog
+          title={openDecision.title}
+          noteLabel="Note for the log"
+          confirmLabel={openDecision.label}
+          confirmVariant={openDecision.variant}
+          successMessage={openDecision.successMessage}
+          onConfirm={(note) => resolveReport(report.id, { action: openDecision.action, note })}
+          onClose={() => setOpenDecision(null)}
+        >
+          {openDecision.effect}
+        </NoteDialog>
+      )}
+    </Card>
+  );
+}

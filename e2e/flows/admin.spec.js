@@ -1,0 +1,75 @@
+import { createStaff, createUser, expect, readSignInCode, registerStaff, test } from '../support';
+import { uploadCredential } from '../support/credentials';
+
+test('staff sign in with an emailed code', async ({ openAdmin }) => {
+  const email = await registerStaff();
+  const page = await openAdmin(null);
+
+  await page.getByLabel('Staff email').fill(email);
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Six-digit code')).toBeFocused();
+  await page.keyboard.type(await readSignInCode(email));
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('heading', { name: 'Credential queue' })).toBeVisible();
+});
+
+test('an account without staff access sees no admin page', async ({ openAdmin }) => {
+  const page = await openAdmin(await createUser(), '/users');
+
+  await expect(page.getByRole('heading', { name: 'Staff only' })).toBeVisible();
+});
+
+test('the credential queue is operated by keyboard', async ({ openAdmin }) => {
+  const crew = await createUser();
+  await uploadCredential(crew, { type: 'stcw' });
+  await uploadCredential(crew, { type: 'vhf' });
+  const page = await openAdmin(await createStaff(), '/credentials');
+
+  await page.getByRole('figure', { name: 'STCW' }).waitFor();
+  await page.keyboard.press('j');
+  await page.getByRole('figure', { name: 'VHF' }).waitFor();
+  await page.keyboard.press('Shift+A');
+  await page.getByRole('figure', { name: 'STCW' }).waitFor();
+  await page.keyboard.press('n');
+  await page.keyboard.type('A corner is missing');
+  await page.getByRole('button', { name: 'Reject with note' }).press('Enter');
+
+  await expect(page.getByText('All caught up')).toBeVisible();
+  expect((await crew.api.get('/credentials')).items).toMatchObject([
+    { type: 'vhf', state: 'approved' },
+    { type: 'stcw', state: 'rejected', reviewerNote: 'A corner is missing' },
+  ]);
+});
+
+test('an approval saves the corrected type and expiry', async ({ openAdmin }) => {
+  const crew = await createUser();
+  await uploadCredential(crew, { type: 'powerboat_2' });
+  const page = await openAdmin(await createStaff(), '/credentials');
+
+  await page.getByRole('button', { name: 'Correct type or expiry' }).click();
+  await page.getByLabel('Type', { exact: true }).selectOption('Tender');
+  await page.getByLabel('Expiry').fill('2062-04-15');
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await expect(page.getByText('All caught up')).toBeVisible();
+  expect((await crew.api.get('/credentials')).items).toMatchObject([
+    { type: 'tender', expiry: '2062-04-15' },
+  ]);
+});
+
+test('staff find a suspended member and lift the suspension', async ({ openAdmin }) => {
+  const staff = await createStaff();
+  const member = await createUser({ name: 'Éloïse Martin' });
+  await staff.api.put(`/admin/users/${member.id}/suspension`, { suspended: true, note: 'Reported twice' });
+  const page = await openAdmin(staff, '/users');
+
+  await page.getByRole('searchbox').fill('eloise');
+  await expect(page.getByRole('table').getByRole('link')).toHaveCount(1);
+  await page.getByRole('link', { name: 'Éloïse Martin' }).click();
+  await page.getByRole('button', { name: 'Unsuspend' }).click();
+  await page.keyboard.type('Mistaken identity');
+  await page.getByRole('dialog').getByRole('button', { name: 'Unsuspend' }).click();
+
+  await expect(page.getByRole('row', { name: /Lifted suspension.*Mistaken identity/ })).toBeVisible();
+});

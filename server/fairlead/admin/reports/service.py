@@ -1,0 +1,40 @@
+from sqlalchemy import select
+
+from fairlead.admin.reports.schemas import ReportQueueItem
+from fairlead.admin.users.summaries import load_account_summaries
+from fairlead.core.pagination import Page, PageRequest, fetch_page
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.files.schemas import build_photo_url
+from fairlead.moderation.models import Report, ReportState
+
+
+async def list_reports(uow: UnitOfWork, *, state: ReportState, page: PageRequest) -> Page[ReportQueueItem]:
+    """List open reports oldest first, and resolved ones newest first."""
+    rows, next_cursor = await fetch_page(
+        uow.session,
+        select(Report).filter_by(state=state),
+        page,
+        sort_keys=[Report.created_at, Report.id],
+        descending=state is not ReportState.OPEN,
+    )
+    reports = [row.Report for row in rows]
+    accounts = await load_account_summaries(
+        uow, (user_id for report in reports for user_id in (report.reporter_id, report.author_id))
+    )
+    items = [
+        ReportQueueItem(
+            id=report.id,
+            reporter=accounts[report.reporter_id],
+            author=accounts[report.author_id],
+            target_type=report.target_type,
+            reason=report.reason,
+            details=report.details,
+            content_text=report.content_text,
+            content_photo_url=build_photo_url(report.content_photo_id),
+            state=report.state,
+            created_at=report.created_at,
+            resolved_at=report.resolved_at,
+        )
+        for report in reports
+    ]
+    return Page(items=items, next_cursor=next_cursor)

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.files.service import delete_file
+from fairlead.organizations.models import Organization
+
+
+async def remove_organization_content(uow: UnitOfWork, organization_id: UUID) -> None:
+    """Erase the text and the photo, without a manager check. The row stays for its jobs and contracts."""
+    organization = await uow.session.get_one(
+        Organization, organization_id, with_for_update={"key_share": True}
+    )
+    photo_id = organization.photo_id
+    organization.name = f"Unnamed {organization.kind}"
+    organization.flag = organization.search_text = ""
+    organization.photo_id = None
+    await uow.session.flush()
+    if photo_id:
+        await delete_file(uow, photo_id)
