@@ -73,3 +73,23 @@ test('staff find a suspended member and lift the suspension', async ({ openAdmin
 
   await expect(page.getByRole('row', { name: /Lifted suspension.*Mistaken identity/ })).toBeVisible();
 });
+
+test('a double click on Approve decides one credential', async ({ openAdmin }) => {
+  const crew = await createUser();
+  await uploadCredential(crew, { type: 'stcw' });
+  await uploadCredential(crew, { type: 'vhf' });
+  const page = await openAdmin(await createStaff(), '/credentials');
+
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await page.getByRole('figure', { name: 'VHF' }).waitFor();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.getByRole('button', { name: 'Cropped' }).click();
+  await page.getByRole('button', { name: 'Reject with note' }).click();
+
+  await expect(page.getByText('All caught up')).toBeVisible();
+  expect((await crew.api.get('/credentials')).items).toMatchObject([
+    { state: 'rejected' },
+    { state: 'approved' },
+  ]);
+});

@@ -47,7 +47,7 @@ def main() -> None:
     environment.app.state.dev_environment = environment
     environment.app.include_router(routes.router)
     port = int(os.environ.get("PORT", DEFAULT_PORT))
-    uvicorn.run(environment.app, host="0.0.0.0", port=port, access_log=False, proxy_headers=False)
+    uvicorn.run(environment.app, host="0.0.0.0", port=port, log_level="warning", proxy_headers=False)
 
 
 if __name__ == "__main__":
