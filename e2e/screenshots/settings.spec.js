@@ -13,9 +13,29 @@ async function requestPhoneCode(page) {
 test('side-menu', captureScreen({ user: 'maya', path: '/', steps: openSideMenu }));
 test('side-menu-employer', captureScreen({ user: 'tom', path: '/', steps: openSideMenu }));
 test('settings', captureScreen({ user: 'maya', path: '/settings' }));
-test('settings-support', captureScreen({ user: 'maya', path: '/settings', steps: (page) => page.getByText(/^Fairlead \d/).scrollIntoViewIfNeeded() }));
-test('settings-address', captureScreen({ user: 'maya', path: '/sign-in-address?channel=email', states: false }));
-test('settings-address-code', captureScreen({ user: 'maya', path: '/sign-in-address?channel=phone', steps: requestPhoneCode }));
+test(
+  'settings-support',
+  captureScreen({
+    user: 'maya',
+    path: '/settings',
+    steps: (page) => page.getByText(/^Fairlead \d/).scrollIntoViewIfNeeded(),
+  }),
+);
+test(
+  'settings-address',
+  captureScreen({ user: 'maya', path: '/sign-in-address?channel=email', states: false }),
+);
+test(
+  'settings-address-code',
+  captureScreen({ user: 'maya', path: '/sign-in-address?channel=phone', steps: requestPhoneCode }),
+);
 test('settings-devices', captureScreen({ user: 'maya', path: '/devices' }));
-test('settings-help', captureScreen({ user: 'maya', path: '/help', steps: (page) => page.getByText('When do I get paid?').click() }));
+test(
+  'settings-help',
+  captureScreen({
+    user: 'maya',
+    path: '/help',
+    steps: (page) => page.getByText('When do I get paid?').click(),
+  }),
+);
 test('settings-delete-account', captureScreen({ user: 'maya', path: '/delete-account' }));

@@ -7,6 +7,8 @@ import { ApiError } from '../services/api/ApiError';
 import { sanitizeFileName } from '../utils/fileNames';
 
 const A4_PAGE_POINTS = { width: 595, height: 842 };
+// iOS ignores the margins of the CSS `@page` rule, which Android uses.
+const PAGE_MARGIN_POINTS = { top: 45, right: 45, bottom: 45, left: 45 };
 
 export const EXPORT_DIRECTORY_NAME = 'Exports';
 
@@ -41,7 +43,7 @@ async function shareDownload({ url, headers, fileName, mimeType }) {
 
 /** Renders `html` as an A4 PDF and shares it. */
 async function sharePdf({ html, fileName }) {
-  const { uri } = await printToFileAsync({ html, ...A4_PAGE_POINTS });
+  const { uri } = await printToFileAsync({ html, ...A4_PAGE_POINTS, margins: PAGE_MARGIN_POINTS });
   const file = getExportFile(fileName);
   await new File(uri).move(file, { overwrite: true });
   await shareAsync(file.uri, { mimeType: 'application/pdf' });

@@ -15,7 +15,11 @@ function renderCrash() {
   const onError = jest.fn();
   // React logs every error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  render(<ErrorBoundary onError={onError}>{(hasRecovered) => (hasRecovered ? <Text>Home</Text> : <FaultyScreen />)}</ErrorBoundary>);
+  render(
+    <ErrorBoundary onError={onError}>
+      {(hasRecovered) => (hasRecovered ? <Text>Home</Text> : <FaultyScreen />)}
+    </ErrorBoundary>,
+  );
   consoleError.mockRestore();
   return onError;
 }

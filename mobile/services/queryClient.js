@@ -15,7 +15,7 @@ export function createQueryClient() {
         retry: (failureCount, error) => isConnectionError(error) && failureCount < MAX_CONNECTION_RETRIES,
       },
       // The default mode would queue an offline mutation and replay it later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }

@@ -1,7 +1,7 @@
 import '../locales';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
@@ -29,6 +29,13 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 // TanStack Query notifies components from a timer, outside any `act` scope of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+// Its garbage collection timers run for minutes, and must not keep the jest process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // FlatList renders further rows from its own timer, which no test can wrap in `act`.
 const LIST_TIMER_WARNING = 'An update to VirtualizedList inside a test was not wrapped in act';

@@ -13,7 +13,9 @@ export default function AccountSection() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const signInChannels = useConfigQuery().data?.signInChannels ?? [];
-  const channels = Object.keys(CHANNEL_ICONS).filter((channel) => user[channel] || signInChannels.includes(channel));
+  const channels = Object.keys(CHANNEL_ICONS).filter(
+    (channel) => user[channel] || signInChannels.includes(channel),
+  );
 
   return (
     <>
@@ -29,7 +31,12 @@ export default function AccountSection() {
             onPress={() => navigation.navigate('SignInAddress', { channel })}
           />
         ))}
-        <ListRow icon="phone-portrait-outline" title={t('settings.devices.title')} chevron onPress={() => navigation.navigate('Devices')} />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('settings.devices.title')}
+          chevron
+          onPress={() => navigation.navigate('Devices')}
+        />
       </Card>
     </>
   );

@@ -5,5 +5,12 @@ import ExternalLinkRow from './ExternalLinkRow';
 /** @param {{email: string}} props */
 export default function ContactSupportRow({ email }) {
   const { t } = useTranslation();
-  return <ExternalLinkRow icon="help-buoy-outline" title={t('settings.support.contact')} subtitle={email} url={`mailto:${email}`} />;
+  return (
+    <ExternalLinkRow
+      icon="help-buoy-outline"
+      title={t('settings.support.contact')}
+      subtitle={email}
+      url={`mailto:${email}`}
+    />
+  );
 }

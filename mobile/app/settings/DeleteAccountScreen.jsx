@@ -49,7 +49,10 @@ export default function DeleteAccountScreen({ navigation }) {
                 role="alert"
                 tone="warning"
                 icon="lock-closed"
-                action={{ label: t('settings.deletion.openWallet'), onPress: () => navigation.navigate('Wallet') }}
+                action={{
+                  label: t('settings.deletion.openWallet'),
+                  onPress: () => navigation.navigate('Wallet'),
+                }}
               >
                 {t('settings.deletion.unsettled', { count: unsettledContractCount })}
               </Note>
@@ -60,7 +63,12 @@ export default function DeleteAccountScreen({ navigation }) {
             )}
             <Card divided>
               {Object.entries(EFFECT_ICONS).map(([effect, icon]) => (
-                <ListRow key={effect} icon={icon} title={t(`settings.deletion.${effect}.title`)} subtitle={t(`settings.deletion.${effect}.detail`)} />
+                <ListRow
+                  key={effect}
+                  icon={icon}
+                  title={t(`settings.deletion.${effect}.title`)}
+                  subtitle={t(`settings.deletion.${effect}.detail`)}
+                />
               ))}
             </Card>
             <Card divided>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import Card from '../../components/Card';
 import Header from '../../components/Header';
 import Note from '../../components/Note';
 import QueryList from '../../components/QueryList';
@@ -11,11 +12,14 @@ export default function DevicesScreen() {
   const { t } = useTranslation();
   const devicesQuery = useDevices();
   return (
-    <Screen background="surface" header={<Header title={t('settings.devices.title')} />}>
+    <Screen header={<Header title={t('settings.devices.title')} />}>
       <QueryList
         query={devicesQuery}
-        variant="rows"
-        renderItem={({ item }) => <DeviceRow device={item} />}
+        renderItem={({ item }) => (
+          <Card divided>
+            <DeviceRow device={item} />
+          </Card>
+        )}
         footer={<Note icon="shield-checkmark-outline">{t('settings.devices.note')}</Note>}
         empty={{ icon: 'phone-portrait-outline', title: t('settings.devices.empty') }}
       />

@@ -15,5 +15,12 @@ export default function ExternalLinkRow({ url, ...rowProps }) {
     if (!(await links.openUrl(url))) showToast(t('settings.support.cannotOpen'), { tone: 'error' });
   }
 
-  return <ListRow role="link" trailing={<Icon name="open-outline" size={18} />} onPress={handlePress} {...rowProps} />;
+  return (
+    <ListRow
+      role="link"
+      trailing={<Icon name="open-outline" size={18} />}
+      onPress={handlePress}
+      {...rowProps}
+    />
+  );
 }

@@ -16,7 +16,10 @@ export default function HelpScreen() {
   const [searchText, setSearchText] = useState('');
   const config = useConfigQuery().data;
   const allArticles = t('help.articles', { returnObjects: true });
-  const articles = searchEntries(allArticles, searchText, ({ question, answer }) => [question, `${question} ${answer}`]);
+  const articles = searchEntries(allArticles, searchText, ({ question, answer }) => [
+    question,
+    `${question} ${answer}`,
+  ]);
 
   const header = (
     <Header title={t('settings.help.title')}>
@@ -32,7 +35,12 @@ export default function HelpScreen() {
           ))}
         </Card>
       ) : (
-        <EmptyState icon="search-outline" tone="neutral" title={t('settings.help.emptyTitle')} message={t('settings.help.emptyMessage')} />
+        <EmptyState
+          icon="search-outline"
+          tone="neutral"
+          title={t('settings.help.emptyTitle')}
+          message={t('settings.help.emptyMessage')}
+        />
       )}
       {config ? (
         <Card divided>

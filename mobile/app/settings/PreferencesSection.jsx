@@ -7,7 +7,13 @@ import SectionHeader from '../../components/SectionHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import Switch from '../../components/Switch';
 import Text from '../../components/Text';
-import { APPEARANCES, DISTANCE_UNITS, setAppearance, setDistanceUnit, usePreferencesStore } from '../../stores/preferences';
+import {
+  APPEARANCES,
+  DISTANCE_UNITS,
+  setAppearance,
+  setDistanceUnit,
+  usePreferencesStore,
+} from '../../stores/preferences';
 import { useCurrentUser } from '../auth/queries';
 import { useAccountSettings, useUpdateAccountSettings } from './queries';
 

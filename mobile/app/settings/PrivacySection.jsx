@@ -13,9 +13,20 @@ export default function PrivacySection() {
     <>
       <SectionHeader title={t('settings.privacy.title')} />
       <Card divided>
-        <ListRow icon="ban-outline" title={t('settings.privacy.blockedUsers')} chevron onPress={() => navigation.navigate('BlockedUsers')} />
+        <ListRow
+          icon="ban-outline"
+          title={t('settings.privacy.blockedUsers')}
+          chevron
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
         <ExportRow />
-        <ListRow icon="trash-outline" title={t('settings.deletion.title')} titleColor="danger" chevron onPress={() => navigation.navigate('DeleteAccount')} />
+        <ListRow
+          icon="trash-outline"
+          title={t('settings.deletion.title')}
+          titleColor="danger"
+          chevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Card>
     </>
   );

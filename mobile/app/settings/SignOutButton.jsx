@@ -15,12 +15,22 @@ export default function SignOutButton() {
     const hasUnsentMessages = unsentCount > 0;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
-      message: hasUnsentMessages ? t('settings.signOut.unsent', { count: unsentCount }) : t('settings.signOut.message'),
+      message: hasUnsentMessages
+        ? t('settings.signOut.unsent', { count: unsentCount })
+        : t('settings.signOut.message'),
       confirmLabel: t(hasUnsentMessages ? 'settings.signOut.anyway' : 'app.signOut'),
       destructive: hasUnsentMessages,
     });
     if (isConfirmed) signOut.mutate();
   }
 
-  return <Button variant="outline" icon="log-out-outline" label={t('app.signOut')} loading={signOut.isPending} onPress={handlePress} />;
+  return (
+    <Button
+      variant="outline"
+      icon="log-out-outline"
+      label={t('app.signOut')}
+      loading={signOut.isPending}
+      onPress={handlePress}
+    />
+  );
 }

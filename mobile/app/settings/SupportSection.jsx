@@ -16,10 +16,28 @@ export default function SupportSection() {
     <>
       <SectionHeader title={t('settings.support.title')} />
       <Card divided>
-        <ListRow icon="help-circle-outline" title={t('settings.help.title')} subtitle={t('settings.help.hint')} chevron onPress={() => navigation.navigate('Help')} />
+        <ListRow
+          icon="help-circle-outline"
+          title={t('settings.help.title')}
+          subtitle={t('settings.help.hint')}
+          chevron
+          onPress={() => navigation.navigate('Help')}
+        />
         {config ? <ContactSupportRow email={config.supportEmail} /> : null}
-        {config ? <ExternalLinkRow icon="document-text-outline" title={t('settings.support.terms')} url={config.termsUrl} /> : null}
-        {config ? <ExternalLinkRow icon="lock-closed-outline" title={t('settings.support.privacy')} url={config.privacyUrl} /> : null}
+        {config ? (
+          <ExternalLinkRow
+            icon="document-text-outline"
+            title={t('settings.support.terms')}
+            url={config.termsUrl}
+          />
+        ) : null}
+        {config ? (
+          <ExternalLinkRow
+            icon="lock-closed-outline"
+            title={t('settings.support.privacy')}
+            url={config.privacyUrl}
+          />
+        ) : null}
       </Card>
     </>
   );

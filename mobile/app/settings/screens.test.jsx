@@ -68,27 +68,56 @@ describe('Help', () => {
 });
 
 describe('SignInAddress', () => {
-  it('explains that a verified address belongs to another account', async () => {
-    await renderScreen(screens.SignInAddress, {
+  async function requestEmailChange(saveAddress) {
+    const result = await renderScreen(screens.SignInAddress, {
       params: { channel: 'email' },
       routes: {
-        'POST /auth/codes': { recipient: 'tom@example.com', resendAt: '2027-01-01T00:00:00Z' },
-        'PUT /account/sign-in-address': createErrorResponse('recipient_taken'),
+        'POST /auth/codes': ({ body }) => ({ recipient: body.recipient, resendAt: '2027-01-01T00:00:00Z' }),
+        'PUT /account/sign-in-address': saveAddress,
       },
     });
-
-    fireEvent.changeText(screen.getByLabelText('Email address'), 'tom@example.com');
+    fireEvent.changeText(screen.getByLabelText('Email address'), 'new@example.com');
     fireEvent.press(screen.getByText('Send code'));
-    fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '004217');
+    return result;
+  }
+
+  async function submitCode(recipient, code) {
+    await screen.findByText(`we sent to ${recipient}`, { exact: false });
+    fireEvent.changeText(screen.getByLabelText('Six-digit code'), code);
     fireEvent.press(screen.getByText('Verify'));
+  }
+
+  it('explains that a verified address belongs to another account', async () => {
+    await requestEmailChange(createErrorResponse('recipient_taken'));
+
+    await submitCode('new@example.com', '004217');
 
     expect(await screen.findByText('This already signs in to another Fairlead account.')).toBeOnTheScreen();
+  });
+
+  it('takes a second code from the current address when the server asks for it', async () => {
+    const { api } = await requestEmailChange(({ body }) =>
+      body.currentCode ? null : createErrorResponse('current_code_required'),
+    );
+
+    await submitCode('new@example.com', '004217');
+    await submitCode('maya@example.com', '880001');
+
+    await screen.findByText('Email address saved.');
+    expect(api.getRequests('PUT /account/sign-in-address').at(-1).body).toEqual({
+      channel: 'email',
+      recipient: 'new@example.com',
+      code: '004217',
+      currentCode: '880001',
+    });
   });
 });
 
 describe('DeleteAccount', () => {
   it('gives the reason and disables deletion while money is in escrow', async () => {
-    await renderScreen(screens.DeleteAccount, { routes: { 'GET /account/deletion-status': { unsettledContractCount: 2 } } });
+    await renderScreen(screens.DeleteAccount, {
+      routes: { 'GET /account/deletion-status': { unsettledContractCount: 2 } },
+    });
 
     expect(await screen.findByText(/2 contracts still have money in escrow/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();

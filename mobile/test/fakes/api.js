@@ -2,7 +2,10 @@ import { AxiosError, AxiosHeaders } from 'axios';
 
 import { apiClient, setServerUrl } from '../../services/api/client';
 
-export const SERVER_URL = 'https://fairlead.example.com';
+/** The route key that answers every request without a route of its own. */
+export const ANY_ROUTE = '*';
+
+const SERVER_URL = 'https://fairlead.example.com';
 
 class FakeResponse {
   constructor(response) {
@@ -40,11 +43,13 @@ export function installFakeApi(initialRoutes = {}) {
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     const request = { route, params: config.params, body, headers: config.headers };
     requests.push(request);
-    if (!(route in routes)) {
+    const routeKey = route in routes ? route : ANY_ROUTE;
+    if (!(routeKey in routes)) {
       console.error(`the fake API has no route '${route}'`);
       return createErrorResponse('not_found', { status: 404 });
     }
-    const result = typeof routes[route] === 'function' ? await routes[route](request) : routes[route];
+    const result =
+      typeof routes[routeKey] === 'function' ? await routes[routeKey](request) : routes[routeKey];
     return result instanceof FakeResponse ? result : createResponse({ data: result });
   }
 
@@ -53,7 +58,8 @@ export function installFakeApi(initialRoutes = {}) {
     const { errorCode, status, data, headers } = await handleRequest(config);
     if (errorCode) throw new AxiosError('no response', errorCode, config);
     const response = { status, data, headers: new AxiosHeaders(headers), config };
-    if (status >= 400) throw new AxiosError(`status=${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+    if (status >= 400)
+      throw new AxiosError(`status=${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     return response;
   };
 

@@ -56,7 +56,8 @@ export function createFakeSocketServer(acknowledgements = {}) {
   return {
     createSocket,
     isConnected: () => Boolean(client?.socket.connected),
-    getPayloads: (event) => receivedEvents.filter((entry) => entry.event === event).map((entry) => entry.payload),
+    getPayloads: (event) =>
+      receivedEvents.filter((entry) => entry.event === event).map((entry) => entry.payload),
     /** Delivers a server event. As with the real server, a disconnected client misses it. */
     emitToClient(event, payload) {
       if (client.socket.connected) client.emitter.emit('serverEvent', event, payload);

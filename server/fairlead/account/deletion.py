@@ -42,7 +42,9 @@ async def get_deletion_status(uow: UnitOfWork, *, user_id: UUID) -> DeletionStat
         has_pending_hold(Contract.id),
         is_owed_to(user_id),
     )
-    result = await uow.session.execute(select(func.count(Contract.id)).where(has_party(user_id), is_unsettled))
+    result = await uow.session.execute(
+        select(func.count(Contract.id)).where(has_party(user_id), is_unsettled)
+    )
     return DeletionStatus(unsettled_contract_count=result.scalar_one())
 
 
@@ -57,8 +59,12 @@ async def delete_account(uow: UnitOfWork, *, user_id: UUID) -> None:
     unfunded_contracts = await lock_contracts(uow, has_party(user_id), Contract.state.in_(UNFUNDED_STATES))
     status = await get_deletion_status(uow, user_id=user_id)
     if status.unsettled_contract_count > 0:
-        raise EscrowUnsettledError(f"user_id={user_id} has {status.unsettled_contract_count} unsettled contracts")
+        raise EscrowUnsettledError(
+            f"user_id={user_id} has {status.unsettled_contract_count} unsettled contracts"
+        )
 
     for contract in unfunded_contracts:
-        await perform_action(uow, contract, get_closing_action(contract, user_id), contract.get_actor(user_id))
+        await perform_action(
+            uow, contract, get_closing_action(contract, user_id), contract.get_actor(user_id)
+        )
     await erase_user(uow, user_id)

@@ -50,7 +50,9 @@ async def load_user_rows(uow: UnitOfWork, user_id: UUID) -> dict[str, list[dict[
     rows_by_table = {}
     for table, conditions in build_row_conditions(user_id).items():
         columns = [column for column in table.c if column.name not in INTERNAL_COLUMN_NAMES]
-        result = await uow.session.execute(select(*columns).where(or_(*conditions)).order_by(*table.primary_key))
+        result = await uow.session.execute(
+            select(*columns).where(or_(*conditions)).order_by(*table.primary_key)
+        )
         rows_by_table[table.name] = [dict(row) for row in result.mappings()]
     return rows_by_table
 

@@ -21,7 +21,9 @@ async def get_account_settings(uow: UnitOfWorkDep, viewer: AccountDep) -> Accoun
 
 
 @router.put("/settings")
-async def update_account_settings(uow: UnitOfWorkDep, viewer: AccountDep, body: AccountSettings) -> AccountSettings:
+async def update_account_settings(
+    uow: UnitOfWorkDep, viewer: AccountDep, body: AccountSettings
+) -> AccountSettings:
     return await service.update_settings(uow, user_id=viewer.id, settings=body)
 
 
