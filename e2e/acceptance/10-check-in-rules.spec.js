@@ -6,7 +6,10 @@ import { ACKNOWLEDGEMENT_LABEL, createSite } from '../support/sites';
 test('check-in needs acknowledged rules, and the export contains its row', async ({ openApp }) => {
   const operator = await createUser({ name: 'Tom Averill', role: 'captain', mode: 'employer' });
   const site = await createSite(operator, { timeZone: 'Asia/Dubai' });
-  await operator.api.post(`/sites/${site.id}/visitors`, { name: 'Élodie Garnier', company: 'Sails, "Rigging" & Søn' });
+  await operator.api.post(`/sites/${site.id}/visitors`, {
+    name: 'Élodie Garnier',
+    company: 'Sails, "Rigging" & Søn',
+  });
   const listOpenCheckIns = async () => (await operator.api.get(`/sites/${site.id}/open-check-ins`)).items;
   const page = await openApp(operator, '/visitors');
   await page.getByRole('button', { name: 'Check in Élodie Garnier' }).click();
@@ -35,7 +38,8 @@ test('check-in needs acknowledged rules, and the export contains its row', async
     const [{ inAt }] = await listOpenCheckIns();
     expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
     expect(bytes.subarray(3).toString('utf8')).toBe(
-      'visitor,company,role,in,out\r\n' + `Élodie Garnier,"Sails, ""Rigging"" & Søn",Contractor,${inAt.slice(0, 19)}+04:00,\r\n`,
+      'visitor,company,role,in,out\r\n' +
+        `Élodie Garnier,"Sails, ""Rigging"" & Søn",Contractor,${inAt.slice(0, 19)}+04:00,\r\n`,
     );
   });
 });

@@ -20,10 +20,16 @@ function createClickStep(role, name) {
 
 test('visitors', captureOperatorScreen('/visitors'));
 test('visitors-first-run', captureScreen({ user: 'maya', path: '/visitors', states: false }));
-test('visitors-search', captureOperatorScreen('/visitors', (page) => page.getByRole('searchbox').fill('mar')));
+test(
+  'visitors-search',
+  captureOperatorScreen('/visitors', (page) => page.getByRole('searchbox').fill('mar')),
+);
 test('visitors-menu', captureOperatorScreen('/visitors', createClickStep('button', 'Site menu')));
 test('visitor-form', captureOperatorScreen('/visitors', createClickStep('button', /^Élodie Garnier/)));
-test('check-in', captureOperatorScreen(createCheckInPath('Élodie'), createClickStep('checkbox', ACKNOWLEDGEMENT_LABEL)));
+test(
+  'check-in',
+  captureOperatorScreen(createCheckInPath('Élodie'), createClickStep('checkbox', ACKNOWLEDGEMENT_LABEL)),
+);
 test('check-in-expired-document', captureOperatorScreen(createCheckInPath('Marek')));
 test('check-in-open-visit', captureScreen({ user: 'tom', path: createCheckInPath('Nadia'), states: false }));
 test('check-in-visitor-picker', captureOperatorScreen('/check-in', createClickStep('button', 'Visitor')));

@@ -15,7 +15,13 @@ function PortList() {
     queryKey: ['ports'],
     fetchPage: async (cursor) => (await apiClient.get('/ports', { params: { cursor } })).data,
   });
-  return <QueryList query={query} empty={{ title: 'No ports' }} renderItem={({ item }) => <Text>{item.name}</Text>} />;
+  return (
+    <QueryList
+      query={query}
+      empty={{ title: 'No ports' }}
+      renderItem={({ item }) => <Text>{item.name}</Text>}
+    />
+  );
 }
 
 function renderList(response) {

@@ -85,7 +85,10 @@ it.each([
     const confirm = useConfirm();
     return (
       <SheetOpener>
-        <Button label="Reset" onPress={() => onConfirmation(confirm({ title: 'Reset?', confirmLabel: 'Discard' }))} />
+        <Button
+          label="Reset"
+          onPress={() => onConfirmation(confirm({ title: 'Reset?', confirmLabel: 'Discard' }))}
+        />
       </SheetOpener>
     );
   }

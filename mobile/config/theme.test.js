@@ -3,7 +3,9 @@ import { getTheme, TONES } from './theme';
 const MIN_TEXT_CONTRAST = 4.5;
 const TEXT_TOKENS = ['textPrimary', 'textSecondary', 'textTertiary', 'primaryText'];
 const COLOR_PAIRS = [
-  ...['backdrop', 'surfaceMuted', 'primarySoft'].flatMap((background) => TEXT_TOKENS.map((foreground) => ({ background, foreground }))),
+  ...['backdrop', 'surfaceMuted', 'primarySoft'].flatMap((background) =>
+    TEXT_TOKENS.map((foreground) => ({ background, foreground })),
+  ),
   ...Object.values(TONES).filter(({ background }) => background !== 'transparent'),
   { background: 'primary', foreground: 'onPrimary' },
 ];
@@ -26,7 +28,9 @@ describe.each(['light', 'dark'])('%s scheme', (scheme) => {
   it.each(['background', 'surface', 'surfaceRaised', 'navy'])('keeps text contrast on %s', (backdrop) => {
     const { colors } = getTheme(scheme === 'dark', backdrop);
 
-    const failingPairs = COLOR_PAIRS.filter(({ background, foreground }) => getContrast(colors[background], colors[foreground]) < MIN_TEXT_CONTRAST);
+    const failingPairs = COLOR_PAIRS.filter(
+      ({ background, foreground }) => getContrast(colors[background], colors[foreground]) < MIN_TEXT_CONTRAST,
+    );
 
     expect(failingPairs).toEqual([]);
   });

@@ -3,7 +3,12 @@ import asyncio
 import pytest
 
 from tests.clients import get_refusal
-from tests.contracts.factories import create_accepted_contract, create_funded_contract, create_started_contract, perform_action
+from tests.contracts.factories import (
+    create_accepted_contract,
+    create_funded_contract,
+    create_started_contract,
+    perform_action,
+)
 from tests.credentials.factories import Verifier, upload_credential
 from tests.sites.clients import create_site
 
@@ -27,8 +32,12 @@ async def register_visitor(site, contract):
     return await site.client.post(f"{site.path}/expected-visitors/{contract['id']}/register")
 
 
-@pytest.mark.parametrize(("elapsed_days", "expected_flags"), [(8, [False]), (9, [True]), (13, [True]), (14, [])])
-async def test_funded_crew_is_expected_for_contract_dates(site, employer, crew, vessel, clock, elapsed_days, expected_flags):
+@pytest.mark.parametrize(
+    ("elapsed_days", "expected_flags"), [(8, [False]), (9, [True]), (13, [True]), (14, [])]
+)
+async def test_funded_crew_is_expected_for_contract_dates(
+    site, employer, crew, vessel, clock, elapsed_days, expected_flags
+):
     await create_funded_contract(employer, crew, organizationId=vessel["id"])
 
     clock.advance_time(days=elapsed_days)
@@ -70,7 +79,10 @@ async def test_register_copies_only_public_verified_credentials(site, crew, cont
 
     visitor = (await register_visitor(site, contract)).json()
 
-    assert [(document["type"], document["expiry"]) for document in visitor["documents"]] == [("ID", None), ("STCW", "2029-03-14")]
+    assert [(document["type"], document["expiry"]) for document in visitor["documents"]] == [
+        ("ID", None),
+        ("STCW", "2029-03-14"),
+    ]
 
 
 async def test_update_visitor_keeps_verified_documents(site, employer, crew, contract, verifier):
