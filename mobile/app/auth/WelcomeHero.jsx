@@ -8,8 +8,9 @@ import Text from '../../components/Text';
 import { Backdrop, createStyles } from '../../context/ThemeContext';
 
 const ART_ASPECT_RATIO = 390 / 580;
-// The height of the art's yacht and moon as a fraction of its width. Text stays above them.
-const SCENE_HEIGHT_RATIO = 0.7;
+// Fractions of the width: the room left under the text for the yacht, and the water that is cropped.
+const FULL_SCENE = { heightRatio: 0.7, cropRatio: 0 };
+const COMPACT_SCENE = { heightRatio: 0.56, cropRatio: 0.1 };
 const MIN_FULL_SCENE_WINDOW_HEIGHT = 780;
 
 export default function WelcomeHero() {
@@ -18,17 +19,14 @@ export default function WelcomeHero() {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isCompact = height < MIN_FULL_SCENE_WINDOW_HEIGHT;
-  const sceneHeight = width * (isCompact ? SCENE_HEIGHT_RATIO / 2 : SCENE_HEIGHT_RATIO);
+  const { heightRatio, cropRatio } = isCompact ? COMPACT_SCENE : FULL_SCENE;
 
   return (
     <Backdrop color="navy">
-      <View style={[styles.hero, { paddingTop: insets.top + 16, paddingBottom: sceneHeight }]}>
+      <View style={[styles.hero, { paddingTop: insets.top + 16, paddingBottom: width * heightRatio }]}>
         <Illustration
           name="welcome"
-          style={[
-            styles.art,
-            { width, height: width / ART_ASPECT_RATIO, bottom: isCompact ? -width * 0.17 : 0 },
-          ]}
+          style={[styles.art, { width, height: width / ART_ASPECT_RATIO, bottom: -width * cropRatio }]}
         />
         <Logo wordmark style={styles.logo} />
         <Text role="heading" variant={isCompact ? 'titleLarge' : 'display'} maxFontSizeMultiplier={1.3}>

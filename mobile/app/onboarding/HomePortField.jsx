@@ -59,6 +59,7 @@ export default function HomePortField({ control, name, label }) {
               label={t(status === 'locating' ? 'form.location.locating' : 'form.location.useDevice')}
               disabled={status === 'locating'}
               onPress={locateDevice}
+              style={styles.deviceButton}
             />
           ) : null}
         </View>
@@ -85,5 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: 6,
   },
   input: { flex: 1, minWidth: 96, minHeight: 48, marginLeft: 10, fontSize: 15 },
+  deviceButton: { marginLeft: -8 },
   option: { paddingHorizontal: 14, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import Pill from '../../components/Pill';
@@ -11,6 +11,8 @@ import { Backdrop, createStyles } from '../../context/ThemeContext';
 import { useCatalog } from '../catalog/queries';
 import ProfileStats from './ProfileStats';
 
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+
 /**
  * The first child of a scrolling screen with a navy header. It extends through the screen's padding.
  *
@@ -20,6 +22,7 @@ export default function ProfileHero({ profile }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { getRoleLabel } = useCatalog();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const headline = profile.headline || getRoleLabel(profile.roles[0]);
   const port = (profile.currentPort ?? profile.homePort).name;
 
@@ -28,9 +31,14 @@ export default function ProfileHero({ profile }) {
       <View style={styles.hero}>
         <Waves height={96} />
         <View style={styles.identity}>
-          <Avatar user={profile} size={80} />
+          <Avatar user={profile} size={isNarrow ? 64 : 80} />
           <View style={styles.text}>
-            <UserName role="heading" user={profile} variant="titleLarge" numberOfLines={3} />
+            <UserName
+              role="heading"
+              user={profile}
+              variant={isNarrow ? 'title' : 'titleLarge'}
+              numberOfLines={3}
+            />
             <Text variant="bodySmall" color="textSecondary">
               {t('profiles.headlineAndPort', { headline, port })}
             </Text>

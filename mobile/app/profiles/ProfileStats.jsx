@@ -26,7 +26,10 @@ function Stat({ value, label, icon }) {
 /** @param {{profile: import('../../services/api/schema').PublicProfile}} props */
 export default function ProfileStats({ profile }) {
   const { t } = useTranslation();
-  const { ratingAvg, ratingCount, completedJobCount, experienceYears } = profile;
+  const { ratingAvg, ratingCount, completedJobCount, completedHireCount, experienceYears } = profile;
+  const isMainlyEmployer = completedHireCount > completedJobCount;
+  const contractCount = isMainlyEmployer ? completedHireCount : completedJobCount;
+
   return (
     <View style={styles.row}>
       <Stat
@@ -35,7 +38,12 @@ export default function ProfileStats({ profile }) {
         label={t('profiles.stats.reviews', { count: ratingCount })}
       />
       <Divider vertical />
-      <Stat value={completedJobCount} label={t('profiles.stats.jobs', { count: completedJobCount ?? 0 })} />
+      <Stat
+        value={contractCount}
+        label={t(isMainlyEmployer ? 'profiles.stats.hires' : 'profiles.stats.jobs', {
+          count: contractCount ?? 0,
+        })}
+      />
       <Divider vertical />
       <Stat
         value={experienceYears === null ? null : t('profiles.stats.years', { count: experienceYears })}

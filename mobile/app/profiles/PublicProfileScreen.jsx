@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import { useUserId } from '../../stores/session';
 import { useOnlineAction } from '../../utils/useOnlineAction';
 import ModerationMenu from '../moderation/ModerationMenu';
+import OpenJobsSection from './OpenJobsSection';
 import ProfileHero from './ProfileHero';
 import ProfileSections from './ProfileSections';
 import { usePublicProfile } from './queries';
@@ -49,6 +50,7 @@ export default function PublicProfileScreen({ navigation, route }) {
           <>
             <ProfileHero profile={profile} />
             <ProfileSections profile={profile} />
+            <OpenJobsSection userId={userId} />
           </>
         )}
       </QueryView>

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 
 from fairlead.catalog.entries import LICENSES, expand_licenses
 from fairlead.contracts.models import Contract, ContractState
@@ -33,10 +33,8 @@ def build_verified_licenses(credentials: Iterable[Credential]) -> list[VerifiedL
     return sorted(licenses, key=lambda entry: not entry.pinned)
 
 
-async def count_completed_jobs(uow: UnitOfWork, user_id: UUID) -> int:
-    statement = select(func.count()).where(
-        Contract.crew_id == user_id, Contract.state == ContractState.COMPLETED
-    )
+async def count_completed_contracts(uow: UnitOfWork, is_party: ColumnElement[bool]) -> int:
+    statement = select(func.count()).where(is_party, Contract.state == ContractState.COMPLETED)
     return (await uow.session.scalars(statement)).one()
 
 
@@ -70,7 +68,8 @@ async def get_public_profile(uow: UnitOfWork, *, viewer_id: UUID, user_id: UUID)
         home_port=await load_location_summary(uow, profile.home_location_id),
         current_port=await load_location_summary(uow, current_location_id) if current_location_id else None,
         xp=profile.xp,
-        completed_job_count=await count_completed_jobs(uow, user_id),
+        completed_job_count=await count_completed_contracts(uow, Contract.crew_id == user_id),
+        completed_hire_count=await count_completed_contracts(uow, Contract.employer_id == user_id),
         verified_licenses=build_verified_licenses(credentials),
         self_declared_licenses=[code for code in profile.license_tags if code not in omitted_tags],
         free_ranges=free_ranges,

@@ -160,6 +160,7 @@ class PublicProfile(UserSummary):
     current_port: LocationSummary | None
     xp: int
     completed_job_count: int
+    completed_hire_count: int
     verified_licenses: list[VerifiedLicense]
     self_declared_licenses: list[str]
     # Availability from today on, without the booked dates.

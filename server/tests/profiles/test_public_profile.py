@@ -38,11 +38,12 @@ async def test_visas_show_only_to_employer_who_received_application(crew, employ
     assert (unrelated_view["verifiedLicenses"], unrelated_view["selfDeclaredLicenses"]) == ([], [])
 
 
-async def test_job_count_includes_only_completed_contracts(crew, employer):
+async def test_job_and_hire_counts_include_only_completed_contracts(crew, employer):
     await create_completed_contract(employer, crew)
     await create_funded_contract(employer, crew)
 
     assert (await employer.get_json(f"/profiles/{crew.id}"))["completedJobCount"] == 1
+    assert (await crew.get_json(f"/profiles/{employer.id}"))["completedHireCount"] == 1
 
 
 async def test_profile_hidden_from_search_still_opens(crew, employer):
