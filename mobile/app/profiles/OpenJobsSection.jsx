@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import SectionHeader from '../../components/SectionHeader';
-import JobCard from '../jobs/JobCard';
+import JobSummaryCard from '../jobs/JobSummaryCard';
 import { useEmployerJobs } from '../jobs/queries';
 
 const PREVIEW_COUNT = 2;
@@ -20,7 +20,7 @@ export default function OpenJobsSection({ userId }) {
     <>
       <SectionHeader title={t('profiles.openJobs.title')} />
       {jobs.map((job) => (
-        <JobCard key={job.id} job={job} />
+        <JobSummaryCard key={job.id} job={job} />
       ))}
       {jobs.length < items.length || hasNextPage ? (
         <Button

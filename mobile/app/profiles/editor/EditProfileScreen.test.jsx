@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createCurrentUser, createErrorResponse, renderScreen } from '../../../test';
 import EditProfileScreen from './EditProfileScreen';
@@ -27,7 +27,8 @@ it('sends only the changed fields', async () => {
 it('warns a verified user before a name change is saved', async () => {
   const { api, onGoBack } = await renderEditor();
   await fireEventAsync.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
-  await fireEventAsync.press(screen.getByText('Save'));
+  // The handler stays pending until the dialog is answered, so this press is not awaited.
+  fireEvent.press(screen.getByText('Save'));
 
   await screen.findByText(/Your ID goes back for review/);
   expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
