@@ -51,6 +51,7 @@ export default function JobFields({ control }) {
           control={control}
           name="minExperience"
           label={t('jobs.form.minExperience')}
+          hint={t('jobs.form.minExperienceHint')}
           min={0}
           max={MAX_MIN_EXPERIENCE}
         />
