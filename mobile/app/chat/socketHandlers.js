@@ -1,4 +1,5 @@
 import { useSessionStore } from '../../stores/session';
+import { getContractOptions } from '../contracts/queries';
 import { cacheMessages, findGap, getMessagesKey } from './messageCache';
 import { getConversationOptions, getMessagesOptions, scheduleConversationRefresh } from './queries';
 
@@ -13,6 +14,7 @@ function handleNewMessage(queryClient, event) {
   const isFirstCachedMessage = messages.length === 1;
   if (isFirstCachedMessage) queryClient.prefetchQuery(getConversationOptions(peerId));
   if (isFirstCachedMessage || findGap(messages)) queryClient.prefetchQuery(getMessagesOptions(peerId));
+  if (event.message.kind === 'offer') queryClient.prefetchQuery(getContractOptions(event.message.contractId));
   scheduleConversationRefresh(queryClient);
 }
 

@@ -1,6 +1,7 @@
 import { fetchConversations } from '../../services/api/chat';
 import { startOutboxSender } from '../../services/outboxSender';
 import { addConnectListener } from '../../services/socket';
+import { getContractOptions } from '../contracts/queries';
 import { cacheMessages } from './messageCache';
 import { getConversationOptions, getMessagesOptions } from './queries';
 
@@ -9,9 +10,10 @@ async function prefetchUnreadChats(queryClient) {
   let cursor = null;
   do {
     const page = await fetchConversations({ filter: 'unread', cursor });
-    const chatQueries = page.items.flatMap(({ peer }) => [
+    const chatQueries = page.items.flatMap(({ peer, contract }) => [
       getConversationOptions(peer.id),
       getMessagesOptions(peer.id),
+      ...(contract ? [getContractOptions(contract.id)] : []),
     ]);
     await Promise.all(chatQueries.map((options) => queryClient.prefetchQuery(options)));
     cursor = page.nextCursor;

@@ -13,11 +13,14 @@ import { enqueueMessage, useOutboxStore } from '../../stores/outbox';
 import { startSession } from '../../stores/session';
 
 const RECOVERY_DELAY_MS = 25;
+// socket.io notices a cut during its handshake only by this timeout, whose default is 20 seconds.
+const CONNECT_TIMEOUT_MS = 1000;
 
 // These two adapters only shorten the waits after a cut, so that a hundred cuts fit into the test.
 function createSocket(url, options) {
   return io(url, {
     ...options,
+    timeout: CONNECT_TIMEOUT_MS,
     reconnectionDelay: RECOVERY_DELAY_MS,
     reconnectionDelayMax: RECOVERY_DELAY_MS,
   });
