@@ -3,21 +3,23 @@ import i18n from '../../locales';
 /** @typedef {{ portCode: string } | { lat: number, lng: number, name: string } | { name: string }} LocationInput */
 
 /**
- * Convert a location in an API response to the value of a `LocationField`.
+ * Convert a location in an API response to the value of a `LocationField`. A response that withholds its
+ * coordinates gives a value for display only, which must not be sent back.
  *
- * @param {{ name: string, portCode: string | null, lat?: number, lng?: number } | null} location
+ * @param {{ name: string, portCode: string | null, lat?: number, lng?: number, hasCoordinates?: boolean } | null} location
  * @returns {LocationInput | null}
  */
 export function createLocationInput(location) {
   if (!location) return null;
-  const { portCode, name, lat, lng } = location;
+  const { portCode, name, lat, lng, hasCoordinates } = location;
   if (portCode) return { portCode };
-  return typeof lat === 'number' ? { lat, lng, name } : { name };
+  if (typeof lat === 'number') return { lat, lng, name };
+  return hasCoordinates ? { name, hasCoordinates } : { name };
 }
 
 /** @param {LocationInput | null} location */
 export function isFreeTextLocation(location) {
-  return Boolean(location) && !location.portCode && location.lat === undefined;
+  return Boolean(location) && !location.portCode && !location.hasCoordinates && location.lat === undefined;
 }
 
 /** Return the display text of a location input, such as "Palma, Spain". */

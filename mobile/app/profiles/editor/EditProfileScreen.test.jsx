@@ -24,6 +24,26 @@ it('sends only the changed fields', async () => {
   expect(api.getRequests(UPDATE_ROUTE)[0].body).toEqual({ headline: 'Lead deckhand' });
 });
 
+it('shows no free text warning for a saved device location', async () => {
+  const homePort = { name: 'Near Cannes', portCode: null, country: null, hasCoordinates: true };
+  await renderEditor({ currentUser: createCurrentUser({ profile: { homePort } }) });
+
+  expect(screen.getByLabelText('Home port: Near Cannes')).toBeOnTheScreen();
+  expect(screen.queryByText(/searches by distance/)).toBeNull();
+});
+
+it('pins a credential from its menu', async () => {
+  const credential = { id: 'credential-1', type: 'tender', state: 'approved', expiry: null, pinnable: true };
+  const routes = { 'GET /credentials': { items: [credential] }, 'PUT /credentials/credential-1/pin': null };
+  const { api } = await renderEditor({ params: { tab: 'credentials' }, routes });
+
+  await fireEventAsync.press(await screen.findByText('Tender'));
+  api.setRoutes({ 'GET /credentials': { items: [{ ...credential, pinned: true }] } });
+  await fireEventAsync.press(screen.getByText('Pin to profile'));
+
+  expect(await screen.findByText('Pinned · No expiry')).toBeOnTheScreen();
+});
+
 it('warns a verified user before a name change is saved', async () => {
   const { api, onGoBack } = await renderEditor();
   await fireEventAsync.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
