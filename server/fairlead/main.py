@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import socketio
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -18,6 +19,8 @@ from fairlead.profiles import events as profiles
 from fairlead.providers.protocols import Providers
 from fairlead.scheduler import create_scheduler
 
+logger = structlog.get_logger()
+
 MAX_JSON_BODY_BYTES = 256 * 1024
 SOCKET_EVENTS = [*chat.SOCKET_EVENTS, *profiles.SOCKET_EVENTS]
 
@@ -27,10 +30,12 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime, interval_seconds=runtime.settings.scheduler_interval_seconds)
     scheduler.start()
+    logger.info("server started")
     yield
     async with runtime.task_lock:
         scheduler.shutdown()
-    await runtime.engine.dispose()
+    await runtime.exit_stack.aclose()
+    logger.info("server stopped")
 
 
 def create_app(settings: Settings, providers: Providers, clock: Clock) -> FastAPI:

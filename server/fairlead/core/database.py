@@ -10,6 +10,8 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from uuid_utils.compat import uuid7
 
 POOL_SIZE = 15
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 10
 
 # Version 7 UUIDs sort by creation order, so they break ties between equal timestamps.
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=lambda: uuid7())]
@@ -40,11 +42,21 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str, *, pool_size: int = POOL_SIZE) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, pool_size: int = POOL_SIZE, timeout_seconds: float | None = None
+) -> AsyncEngine:
+    """`pool_size` is the maximum number of connections. `timeout_seconds` limits each statement."""
     # asyncpg parses the DSN itself, so postgres://, postgresql:// and ?sslmode= all work.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "timeout": 10, "server_settings": {"jit": "off"}},
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": timeout_seconds,
+            "server_settings": {"jit": "off"},
+        },
         pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )

@@ -7,7 +7,7 @@ SERVER_TIME_HEADER = "X-Server-Time"
 
 
 class ResponseHeadersMiddleware:
-    """Adds the server's time, from which clients compute countdowns, to every HTTP response."""
+    """Adds safe defaults, and the server's time, from which clients compute countdowns, to each response."""
 
     def __init__(self, app: ASGIApp, clock: Clock) -> None:
         self.app = app
@@ -20,6 +20,7 @@ class ResponseHeadersMiddleware:
                 headers[SERVER_TIME_HEADER] = self.clock.now().isoformat(timespec="milliseconds")
                 headers["X-Content-Type-Options"] = "nosniff"
                 headers.setdefault("Cache-Control", "no-store")
+                headers.setdefault("Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'")
             await send(message)
 
         await self.app(scope, receive, send_with_headers)

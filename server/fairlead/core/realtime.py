@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
@@ -24,6 +25,9 @@ class Realtime:
             # React Native sends the server's own address as Origin. A token authenticates, never a cookie.
             cors_allowed_origins="*",
             max_http_buffer_size=MAX_PACKET_BYTES,
+            # By default each library adds a handler of its own, which ignores the logging configuration.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
         )
 
     async def emit_event(self, user_ids: Iterable[UUID], event: str, payload: dict[str, Any]) -> None:

@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import AsyncExitStack
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
@@ -16,8 +17,15 @@ class Runtime:
         self.settings = settings
         self.providers = providers
         self.clock = clock
-        self.engine = create_database_engine(settings.database_url)
+        self.engine = create_database_engine(
+            settings.database_url,
+            pool_size=settings.database_pool_size,
+            timeout_seconds=settings.database_timeout_seconds,
+        )
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.rate_limiter = RateLimiter(settings.redis_url)
         # Held while a scheduled task runs, so that shutdown can wait for it.
         self.task_lock = asyncio.Lock()
+        # Closed at shutdown, after the last request and task.
+        self.exit_stack = AsyncExitStack()
+        self.exit_stack.push_async_callback(self.engine.dispose)
