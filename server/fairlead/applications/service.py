@@ -22,6 +22,7 @@ from fairlead.moderation.visibility import require_visible_user
 from fairlead.notifications.models import NotificationSubject
 from fairlead.notifications.service import notify_user
 from fairlead.profiles.models import Profile
+from fairlead.recommendations.examples import record_application_features
 
 APPLY_RATE_LIMIT = RateLimit("applications per user", max_count=120, window_minutes=60)
 
@@ -79,6 +80,7 @@ async def apply_to_job(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID, note: st
     application.viewed_at = None
     uow.session.add(application)
     await uow.session.flush()
+    await record_application_features(uow, application, job)
 
     applicant = await uow.session.get_one(Profile, crew_id)
     await notify_user(

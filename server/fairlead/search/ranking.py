@@ -106,12 +106,18 @@ async def rank_many(
     return rows
 
 
-async def rank_candidates(uow: UnitOfWork, candidates: Candidates, page: PageRequest) -> RankedIds:
+async def load_ranks(uow: UnitOfWork, candidates: Candidates, page: PageRequest) -> RankRows:
+    """Return the ranks that follow the cursor: at most one more than the page holds."""
     boundary = decode_boundary(page)
     await configure_planner(uow)
     rows = await rank_if_few(uow, candidates, page)
     if rows is None:
         rows = await rank_many(uow, candidates, page, boundary)
+    return rows[: page.limit + 1]
+
+
+async def rank_candidates(uow: UnitOfWork, candidates: Candidates, page: PageRequest) -> RankedIds:
+    rows = await load_ranks(uow, candidates, page)
     page_rows = rows[: page.limit]
     next_cursor = encode_cursor(page_rows[-1]) if len(rows) > page.limit else None
     return RankedIds(ids=[row.id for row in page_rows], next_cursor=next_cursor)

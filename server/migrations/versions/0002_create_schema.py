@@ -86,6 +86,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("key", name=op.f("uq_location_key")),
     )
     op.create_table(
+        "model_fit",
+        sa.Column("fit_date", sa.Date(), nullable=False),
+        sa.Column("weights", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("fitted_auc", sa.Double(), nullable=True),
+        sa.Column("current_auc", sa.Double(), nullable=True),
+        sa.Column("adopted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("fit_date", name=op.f("pk_model_fit")),
+    )
+    op.create_table(
         "sign_in_code",
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -1235,6 +1244,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("kind IN ('release', 'refund') AND state <> 'failed'"),
     )
     op.create_table(
+        "feature_snapshot",
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("features", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["application.id"],
+            name=op.f("fk_feature_snapshot_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("application_id", name=op.f("pk_feature_snapshot")),
+    )
+    op.create_index(op.f("ix_feature_snapshot_created_at"), "feature_snapshot", ["created_at"], unique=False)
+    op.create_table(
         "offer",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contract_id", sa.Uuid(), nullable=False),
@@ -1375,6 +1398,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_review_author_id"), table_name="review")
     op.drop_table("review")
     op.drop_table("offer")
+    op.drop_index(op.f("ix_feature_snapshot_created_at"), table_name="feature_snapshot")
+    op.drop_table("feature_snapshot")
     op.drop_index(
         "uq_escrow_transaction_settlement",
         table_name="escrow_transaction",
@@ -1537,6 +1562,7 @@ def downgrade() -> None:
     )
     op.drop_table("user_account")
     op.drop_table("sign_in_code")
+    op.drop_table("model_fit")
     op.drop_table("location")
     op.drop_table("invariant_check")
     op.drop_index(op.f("ix_bank_hold_state_created_at_id"), table_name="bank_hold")
