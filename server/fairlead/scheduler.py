@@ -11,7 +11,6 @@ from fairlead.contracts import tasks as contracts
 from fairlead.core.runtime import Runtime
 from fairlead.core.scheduling import Task
 from fairlead.credentials import tasks as credentials
-from fairlead.daywork import tasks as daywork
 from fairlead.escrow import tasks as escrow
 from fairlead.notifications import tasks as notifications
 from fairlead.recommendations import tasks as recommendations
@@ -24,7 +23,6 @@ NIGHTLY_HOUR_UTC = 2
 # Escrow follows contracts, whose timers create transactions. Notices go out last.
 FREQUENT_TASKS = [
     *contracts.FREQUENT_TASKS,
-    *daywork.FREQUENT_TASKS,
     *saved.FREQUENT_TASKS,
     *escrow.FREQUENT_TASKS,
     *notifications.FREQUENT_TASKS,

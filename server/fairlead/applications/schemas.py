@@ -19,6 +19,12 @@ class ApplicationViews(ApiModel):
     crew_ids: Annotated[list[UUID], Field(max_length=MAX_PAGE_SIZE)]
 
 
+class ApplicationUpdate(ApiModel):
+    """The payload of the `application:update` event."""
+
+    job_id: UUID
+
+
 class ApplicationSummary(ApiModel):
     id: UUID
     state: ApplicationState

@@ -1,5 +1,6 @@
 """Every change to an application. Each one that checks the state first locks the job."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -12,6 +13,7 @@ from fairlead.applications.errors import (
     OwnJobError,
 )
 from fairlead.applications.models import ACTIVE_STATES, Application, ApplicationState
+from fairlead.applications.schemas import ApplicationUpdate
 from fairlead.core.errors import NotFoundError
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
@@ -63,6 +65,25 @@ async def lock_job_for_applicant(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID
     return job
 
 
+def emit_update(uow: UnitOfWork, user_ids: Iterable[UUID], job_id: UUID) -> None:
+    uow.emit_event(user_ids, "application:update", ApplicationUpdate(job_id=job_id))
+
+
+async def notify_employer(uow: UnitOfWork, job: Job, application: Application) -> None:
+    applicant = await uow.session.get_one(Profile, application.crew_id)
+    await notify_user(
+        uow,
+        user_id=job.employer_id,
+        subject=NotificationSubject.URGENT_RESPONSES if job.urgent else NotificationSubject.APPLICANTS,
+        subject_id=job.id,
+        actor_id=application.crew_id,
+        title="Crew available" if job.urgent else "New applicant",
+        body=f"{applicant.name} {'is available' if job.urgent else 'applied'} for “{job.title}”.",
+        # Withdrawing and applying again notifies the employer at most once a day.
+        idempotency_key=f"application:{application.id}:{uow.now.date()}",
+    )
+
+
 async def apply_to_job(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID, note: str) -> Application:
     """Create the application, or reopen a withdrawn one. A repeated request returns the existing one."""
     await uow.enforce_rate_limit(APPLY_RATE_LIMIT, crew_id)
@@ -81,27 +102,17 @@ async def apply_to_job(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID, note: st
     uow.session.add(application)
     await uow.session.flush()
     await record_application_features(uow, application, job)
-
-    applicant = await uow.session.get_one(Profile, crew_id)
-    await notify_user(
-        uow,
-        user_id=job.employer_id,
-        subject=NotificationSubject.APPLICANTS,
-        subject_id=job_id,
-        actor_id=crew_id,
-        title="New applicant",
-        body=f"{applicant.name} applied for “{job.title}”.",
-        # Withdrawing and applying again notifies the employer at most once a day.
-        idempotency_key=f"application:{application.id}:{uow.now.date()}",
-    )
+    await notify_employer(uow, job, application)
+    emit_update(uow, [job.employer_id], job_id)
     return application
 
 
 async def withdraw_application(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID) -> None:
-    await lock_job(uow, job_id)
+    job = await lock_job(uow, job_id)
     application = await get_application_without_contract(uow, job_id=job_id, crew_id=crew_id)
     require_not_declined(application)
     application.state = ApplicationState.WITHDRAWN
+    emit_update(uow, [job.employer_id], job_id)
 
 
 async def decline_application(uow: UnitOfWork, *, employer_id: UUID, job_id: UUID, crew_id: UUID) -> None:
@@ -128,13 +139,15 @@ async def mark_applications_viewed(
 ) -> None:
     """Record when the employer first saw the applications of `crew_ids`."""
     await get_own_job(uow, employer_id=employer_id, job_id=job_id)
-    await uow.session.execute(
+    viewed_crew_ids = await uow.session.scalars(
         update(Application)
         .where(
             Application.job_id == job_id, Application.crew_id.in_(crew_ids), Application.viewed_at.is_(None)
         )
         .values(viewed_at=uow.now)
+        .returning(Application.crew_id)
     )
+    emit_update(uow, viewed_crew_ids, job_id)
 
 
 async def mark_application_offered(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID) -> None:

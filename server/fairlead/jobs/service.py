@@ -24,6 +24,7 @@ from fairlead.jobs.notices import notify_remaining_applicants
 from fairlead.jobs.schemas import JobInput
 from fairlead.organizations.service import get_managed_organization
 from fairlead.profiles.models import Profile
+from fairlead.saved.alert_queue import enqueue_for_alerts
 
 CREATE_RATE_LIMIT = RateLimit("jobs per user", max_count=120, window_minutes=60)
 REMOVED_JOB_TITLE = "Removed job"
@@ -111,7 +112,18 @@ async def create_job(uow: UnitOfWork, *, employer_id: UUID, details: JobInput, u
     await apply_job_input(uow, job, details)
     uow.session.add(job)
     await uow.session.flush()
+    if details.publish:
+        enqueue_for_alerts(uow, job.id)
     return job
+
+
+def has_same_schedule(job: Job, details: JobInput) -> bool:
+    """An urgent job is one day at a day rate; with other dates or another unit it is a regular job."""
+    return (
+        job.start_date == details.start_date
+        and job.end_date == details.end_date
+        and job.rate_unit is details.rate_unit
+    )
 
 
 async def update_job(uow: UnitOfWork, *, employer_id: UUID, job_id: UUID, details: JobInput) -> Job:
@@ -124,6 +136,9 @@ async def update_job(uow: UnitOfWork, *, employer_id: UUID, job_id: UUID, detail
             field="positions",
             limit=job.filled_positions,
         )
+    if job.state is JobState.DRAFT and details.publish:
+        enqueue_for_alerts(uow, job_id)
+    job.urgent = job.urgent and has_same_schedule(job, details)
     await apply_job_input(uow, job, details)
     await update_filled_state(uow, job)
     return job

@@ -26,6 +26,7 @@ class NotificationSubject(StrEnum):
     REVIEWS = "reviews"
     REWARDS = "rewards"
     SITE = "site"
+    URGENT_JOB = "urgent_job"
     URGENT_RESPONSES = "urgent_responses"
 
 

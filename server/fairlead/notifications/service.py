@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
@@ -22,27 +23,37 @@ async def notify_user(
     idempotency_key: str | None = None,
 ) -> None:
     """Add a notification to the inbox of `user_id` and push it. A repeated `idempotency_key` does nothing."""
-    notification = await uow.session.scalar(
-        insert(Notification)
-        .values(
-            user_id=user_id,
-            actor_id=actor_id,
-            subject=subject,
-            subject_id=subject_id,
-            title=title,
-            body=body,
-            idempotency_key=idempotency_key,
-            delivery_due_at=uow.now if by_email_or_sms else None,
-            created_at=uow.now,
-        )
-        .on_conflict_do_nothing()
-        .returning(Notification)
+    await notify_users(
+        uow,
+        [user_id],
+        actor_id=actor_id,
+        subject=subject,
+        subject_id=subject_id,
+        title=title,
+        body=body,
+        idempotency_key=idempotency_key,
+        delivery_due_at=uow.now if by_email_or_sms else None,
     )
-    if notification is None:
+
+
+async def notify_users(uow: UnitOfWork, user_ids: Sequence[UUID], **columns: object) -> None:
+    """Insert one Notification with `columns` per user in bulk, and push them in the order of `user_ids`."""
+    if not user_ids:
         return
+    notifications = await uow.session.scalars(
+        insert(Notification).on_conflict_do_nothing().returning(Notification),
+        [{"user_id": user_id, "created_at": uow.now, **columns} for user_id in user_ids],
+    )
+    for notification in notifications:
+        push_notification(uow, notification)
+
+
+def push_notification(uow: UnitOfWork, notification: Notification) -> None:
+    user_id, subject_id = notification.user_id, notification.subject_id
     uow.emit_event([user_id], "notification:new", NotificationSummary.model_validate(notification))
-    data = {"subject": subject.value, "subjectId": str(subject_id) if subject_id else None}
-    uow.run_after_commit(partial(uow.runtime.providers.push.send, user_id, title, body, data))
+    data = {"subject": notification.subject.value, "subjectId": str(subject_id) if subject_id else None}
+    send_push = uow.runtime.providers.push.send
+    uow.run_after_commit(partial(send_push, user_id, notification.title, notification.body, data))
 
 
 async def register_push_token(uow: UnitOfWork, *, user_id: UUID, token: str) -> None:

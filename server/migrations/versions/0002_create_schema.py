@@ -232,6 +232,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("funds_hold"),
     )
     op.create_table(
+        "job_alert",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("origin_id", sa.Integer(), nullable=True),
+        sa.Column("radius_km", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["origin_id"], ["location.id"], name=op.f("fk_job_alert_origin_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_job_alert_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_alert")),
+        sa.UniqueConstraint("user_id", "filters", name=op.f("uq_job_alert_user_id_filters")),
+    )
+    op.create_index(op.f("ix_job_alert_origin_id"), "job_alert", ["origin_id"], unique=False)
+    op.create_index(op.f("ix_job_alert_roles"), "job_alert", ["roles"], unique=False, postgresql_using="gin")
+    op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -254,6 +270,7 @@ def upgrade() -> None:
                 "reviews",
                 "rewards",
                 "site",
+                "urgent_job",
                 "urgent_responses",
                 name="notificationsubject",
                 native_enum=False,
@@ -314,6 +331,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_presence_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presence")),
     )
+    op.create_table(
+        "shortlist_entry",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["crew_id"], ["user_account.id"], name=op.f("fk_shortlist_entry_crew_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["user_account.id"], name=op.f("fk_shortlist_entry_owner_id")),
+        sa.PrimaryKeyConstraint("owner_id", "crew_id", name=op.f("pk_shortlist_entry")),
+    )
+    op.create_index(op.f("ix_shortlist_entry_crew_id"), "shortlist_entry", ["crew_id"], unique=False)
     op.create_table(
         "stored_file",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -821,6 +849,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_site_owner_id"), "site", ["owner_id"], unique=False)
     op.create_table(
+        "alert_queue_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_alert_queue_entry_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_queue_entry")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_alert_queue_entry_job_id")),
+    )
+    op.create_table(
         "application",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
@@ -973,6 +1011,35 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("state IN ('proposed', 'countered')"),
     )
+    op.create_table(
+        "daywork_invitation",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["crew_id"], ["user_account.id"], name=op.f("fk_daywork_invitation_crew_id")),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_daywork_invitation_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", "crew_id", name=op.f("pk_daywork_invitation")),
+    )
+    op.create_index(
+        op.f("ix_daywork_invitation_created_at"),
+        "daywork_invitation",
+        ["created_at"],
+        unique=False,
+        postgresql_include=["crew_id"],
+    )
+    op.create_index(op.f("ix_daywork_invitation_crew_id"), "daywork_invitation", ["crew_id"], unique=False)
+    op.create_table(
+        "saved_job",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["job.id"], name=op.f("fk_saved_job_job_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_saved_job_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "job_id", name=op.f("pk_saved_job")),
+    )
+    op.create_index(op.f("ix_saved_job_job_id"), "saved_job", ["job_id"], unique=False)
     op.create_table(
         "site_operator",
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -1443,6 +1510,15 @@ def downgrade() -> None:
     op.drop_table("visitor")
     op.drop_index(op.f("ix_site_operator_user_id"), table_name="site_operator")
     op.drop_table("site_operator")
+    op.drop_index(op.f("ix_saved_job_job_id"), table_name="saved_job")
+    op.drop_table("saved_job")
+    op.drop_index(op.f("ix_daywork_invitation_crew_id"), table_name="daywork_invitation")
+    op.drop_index(
+        op.f("ix_daywork_invitation_created_at"),
+        table_name="daywork_invitation",
+        postgresql_include=["crew_id"],
+    )
+    op.drop_table("daywork_invitation")
     op.drop_index(
         "uq_contract_open_offer",
         table_name="contract",
@@ -1458,6 +1534,7 @@ def downgrade() -> None:
     op.drop_table("contract")
     op.drop_index(op.f("ix_application_crew_id"), table_name="application")
     op.drop_table("application")
+    op.drop_table("alert_queue_entry")
     op.drop_index(op.f("ix_site_owner_id"), table_name="site")
     op.drop_table("site")
     op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
@@ -1526,6 +1603,8 @@ def downgrade() -> None:
     op.drop_table("user_badge")
     op.drop_index(op.f("ix_stored_file_owner_id"), table_name="stored_file")
     op.drop_table("stored_file")
+    op.drop_index(op.f("ix_shortlist_entry_crew_id"), table_name="shortlist_entry")
+    op.drop_table("shortlist_entry")
     op.drop_table("presence")
     op.drop_table("payout_account")
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
@@ -1539,6 +1618,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notification_actor_id"), table_name="notification")
     op.drop_table("notification")
+    op.drop_index(op.f("ix_job_alert_roles"), table_name="job_alert", postgresql_using="gin")
+    op.drop_index(op.f("ix_job_alert_origin_id"), table_name="job_alert")
+    op.drop_table("job_alert")
     op.drop_index(
         "uq_incoming_transfer_funding", table_name="incoming_transfer", postgresql_where=sa.text("funds_hold")
     )

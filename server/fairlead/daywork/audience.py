@@ -1,0 +1,84 @@
+"""Selects the crew who are notified of an urgent job."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, and_, exists, func, or_, select
+
+from fairlead.auth.models import Mode, User
+from fairlead.catalog.models import Location
+from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.credentials.queries import PRIVATE_CODES
+from fairlead.daywork.models import DayworkInvitation
+from fairlead.daywork.schemas import AudienceInput
+from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
+from fairlead.profiles.models import AvailabilityRange, Profile
+from fairlead.profiles.summaries import is_online
+from fairlead.search.conditions import build_crew_conditions, is_available, is_booked
+from fairlead.search.schemas import CrewFilters
+
+RADIUS_KM = 50
+MAX_INVITATIONS_PER_JOB = 50
+MAX_INVITATIONS_PER_USER = 5
+LIMIT_WINDOW = timedelta(hours=24)
+
+# For a requested role, the other roles whose duties include it.
+COVERING_ROLES = {
+    "dayworker": ["deckhand", "deck_stew"],
+    "deckhand": ["lead_deckhand", "deck_stew"],
+    "steward": ["deck_stew"],
+}
+
+
+def is_free_on(work_date: date) -> ColumnElement[bool]:
+    """A user in crew mode who has entered no upcoming availability counts as free while the toggle is on."""
+    has_upcoming_range = exists().where(
+        AvailabilityRange.user_id == Profile.user_id, AvailabilityRange.end_date >= work_date
+    )
+    is_in_crew_mode = exists().where(User.id == Profile.user_id, User.mode == Mode.CREW)
+    return or_(
+        is_available(work_date, work_date),
+        and_(Profile.online, ~has_upcoming_range, is_in_crew_mode, ~is_booked(work_date, work_date)),
+    )
+
+
+def select_capped_user_ids(now: datetime) -> Select[UUID]:
+    return (
+        select(DayworkInvitation.crew_id)
+        .where(DayworkInvitation.created_at > now - LIMIT_WINDOW)
+        .group_by(DayworkInvitation.crew_id)
+        .having(func.count() >= MAX_INVITATIONS_PER_USER)
+    )
+
+
+async def list_audience(
+    uow: UnitOfWork, *, employer_id: UUID, details: AudienceInput, location: Location, work_date: date
+) -> Sequence[Row[UUID, bool]]:
+    """Return the (user_id, online) rows of the crew to notify: online first, then the nearest."""
+    origin = Coordinates(location.lat, location.lng)
+    filters = CrewFilters(
+        roles=[details.role, *COVERING_ROLES.get(details.role, [])],
+        # IDs and visas are not searchable. They appear in a responder's checklist.
+        licenses=[code for code in details.license_tags if code not in PRIVATE_CODES],
+        radius_km=RADIUS_KM,
+    )
+    online = is_online(uow.now).label("online")
+    result = await uow.session.execute(
+        select(Profile.user_id, online)
+        .join(Location, Location.id == Profile.search_location_id)
+        .where(
+            *build_crew_conditions(filters, viewer_id=employer_id, origin=origin, now=uow.now),
+            is_free_on(work_date),
+            Profile.user_id.not_in(select_capped_user_ids(uow.now)),
+        )
+        .order_by(
+            online.desc(),
+            build_location_distance_km(origin),
+            Profile.level.desc(),
+            Profile.rating_tenths.desc(),
+            Profile.user_id,
+        )
+        .limit(MAX_INVITATIONS_PER_JOB)
+    )
+    return result.all()

@@ -1,0 +1,9 @@
+from fairlead.core.errors import InvalidInputError, RateLimitedError
+
+
+class UrgentJobLimitError(RateLimitedError):
+    code = "urgent_job_limit"
+
+
+class CoordinatesRequiredError(InvalidInputError):
+    code = "coordinates_required"

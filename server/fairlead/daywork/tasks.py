@@ -1,3 +1,0 @@
-from fairlead.core.scheduling import Task
-
-FREQUENT_TASKS: list[Task] = []
