@@ -1,4 +1,6 @@
 // Entry point of `npm run dev`: starts the server, Expo, the browser preview and the admin app.
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { setTimeout: sleep } = require('node:timers/promises');
@@ -13,8 +15,6 @@ const expoPort = serverPort + 81;
 const previewPort = serverPort + 82;
 const adminPort = serverPort + 83;
 const serverUrl = `http://127.0.0.1:${serverPort}`;
-
-const serverCommand = { cwd: 'server', command: '.venv/bin/python -m dev', env: { PORT: serverPort } };
 
 const clientCommands = [
   {
@@ -35,9 +35,16 @@ const clientCommands = [
   },
 ];
 
-function startCommands(commands) {
+function startServer() {
+  return spawn('.venv/bin/python', ['-m', 'dev'], {
+    cwd: path.join(ROOT_DIRECTORY, 'server'),
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+function startClients() {
   return concurrently(
-    commands.map((command) => ({ ...command, cwd: path.join(ROOT_DIRECTORY, command.cwd) })),
+    clientCommands.map((command) => ({ ...command, cwd: path.join(ROOT_DIRECTORY, command.cwd) })),
     // Expo prints its QR code only when it writes directly to the terminal.
     { raw: true, killOthersOn: ['success', 'failure'] },
   );
@@ -45,7 +52,7 @@ function startCommands(commands) {
 
 /** Resolves to true once the health check passes, or to false if `serverProcess` exits first. */
 async function waitForServer(serverProcess) {
-  while (serverProcess.state === 'started') {
+  while (serverProcess.exitCode === null && serverProcess.signalCode === null) {
     const response = await fetch(`${serverUrl}/api/health`).catch(() => null);
     if (response?.ok) return true;
     await sleep(HEALTH_POLL_INTERVAL_MS);
@@ -64,13 +71,6 @@ function printAddresses() {
 `);
 }
 
-function waitForExitCode({ result }) {
-  return result.then(
-    () => 0,
-    () => 1,
-  );
-}
-
 async function main() {
   if (!existsSync(path.join(ROOT_DIRECTORY, 'server/.venv/bin/uvicorn'))) {
     console.error(
@@ -80,14 +80,18 @@ async function main() {
   }
 
   // The server starts alone so that its start-up error, such as an unreachable database, is the last line.
-  const server = startCommands([serverCommand]);
-  const serverExitCode = waitForExitCode(server);
-  if (!(await waitForServer(server.commands[0]))) process.exit(1);
+  const serverProcess = startServer();
+  const serverExitCode = once(serverProcess, 'exit').then(([exitCode]) => exitCode ?? 0);
+  if (!(await waitForServer(serverProcess))) process.exit(1);
 
   printAddresses();
-  const clients = startCommands(clientCommands);
-  process.exitCode = await Promise.race([serverExitCode, waitForExitCode(clients)]);
-  [...server.commands, ...clients.commands].forEach((command) => command.kill());
+  const clients = startClients();
+  const clientsExitCode = clients.result.then(
+    () => 0,
+    () => 1,
+  );
+  process.exitCode = await Promise.race([serverExitCode, clientsExitCode]);
+  [serverProcess, ...clients.commands].forEach((child) => child.kill());
 }
 
 main();

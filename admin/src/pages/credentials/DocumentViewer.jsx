@@ -1,12 +1,13 @@
 import { ChevronLeft, ChevronRight, Maximize2, RotateCw, ZoomIn, ZoomOut } from 'lucide-react';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { lazy, Suspense, useEffect, useRef, useState } from 'react';
 import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import ImagePage from './ImagePage';
 
 const PdfPage = lazy(() => import('./PdfPage'));
 
-const BASE_WIDTH_PX = 400;
+// At 100% zoom, the page takes this fraction of the viewer's width.
+const FITTED_WIDTH_FRACTION = 0.85;
 const ZOOM_LEVELS = [0.5, 0.75, 1, 1.5, 2, 3, 4];
 
 export default function DocumentViewer({ file, isPdf, label }) {
@@ -15,7 +16,14 @@ export default function DocumentViewer({ file, isPdf, label }) {
   const [rotation, setRotation] = useState(0);
   const [pageNumber, setPageNumber] = useState(1);
   const [pageCount, setPageCount] = useState(1);
-  const pageProps = { file, rotation, width: BASE_WIDTH_PX * ZOOM_LEVELS[zoomIndex] };
+  const [viewerWidth, setViewerWidth] = useState(0);
+  const pageProps = { file, rotation, width: viewerWidth * FITTED_WIDTH_FRACTION * ZOOM_LEVELS[zoomIndex] };
+
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => setViewerWidth(entry.contentRect.width));
+    observer.observe(viewerRef.current);
+    return () => observer.disconnect();
+  }, []);
 
   function toggleFullScreen() {
     return document.fullscreenElement ? document.exitFullscreen() : viewerRef.current.requestFullscreen();
