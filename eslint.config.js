@@ -8,7 +8,7 @@ const TEST_FILES = ['**/*.test.{js,jsx}', 'mobile/test/**'];
 const CONFIG_FILES = ['**/*.config.{js,mjs}'];
 
 const DEV_AND_TEST_IMPORTS = {
-  regex: '^(\\.\\.?/)+(.*/)?(dev|e2e|test)/|\\.test(\\.jsx?)?$|^fairlead-preview',
+  regex: '^(\\.\\.?/)+(.*/)?(dev|e2e|test)(/|$)|\\.test(\\.jsx?)?$|^fairlead-preview',
   message: 'Product code must not import dev or test code.',
 };
 
