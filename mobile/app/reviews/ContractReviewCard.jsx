@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { useContractReviews } from './queries';
-import ReviewItems from './ReviewItems';
+import ReviewList from './ReviewList';
 
 /**
  * A completed contract's reviews, and the button to write one until its deadline.
@@ -52,7 +52,7 @@ export default function ContractReviewCard({ contractId }) {
       {reviews.length > 0 ? (
         <Card style={styles.reviews}>
           <SectionHeader title={t('reviews.title')} />
-          <ReviewItems reviews={reviews} />
+          <ReviewList reviews={reviews} />
         </Card>
       ) : null}
     </>

@@ -8,7 +8,7 @@ import SectionHeader from '../../components/SectionHeader';
 import SkeletonRow from '../../components/SkeletonRow';
 import Text from '../../components/Text';
 import { useReviews } from './queries';
-import ReviewItems from './ReviewItems';
+import ReviewList from './ReviewList';
 
 const PREVIEW_COUNT = 2;
 
@@ -35,7 +35,7 @@ export default function ReviewsCard({ userId, ratingCount }) {
       <QueryView query={query} skeleton={<SkeletonRow />}>
         {() =>
           query.items.length > 0 ? (
-            <ReviewItems reviews={query.items.slice(0, PREVIEW_COUNT)} />
+            <ReviewList reviews={query.items.slice(0, PREVIEW_COUNT)} />
           ) : (
             <Text variant="bodySmall" color="textSecondary">
               {t('reviews.emptyMessage')}

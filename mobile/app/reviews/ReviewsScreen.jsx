@@ -6,7 +6,7 @@ import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import { useRatingBreakdown, useReviews } from './queries';
 import RatingBreakdownCard from './RatingBreakdownCard';
-import ReviewItem from './ReviewItem';
+import ReviewEntry from './ReviewEntry';
 
 export default function ReviewsScreen({ route }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function ReviewsScreen({ route }) {
         empty={{ title: t('reviews.emptyTitle'), message: t('reviews.emptyMessage') }}
         renderItem={({ item }) => (
           <Card>
-            <ReviewItem review={item} />
+            <ReviewEntry review={item} />
           </Card>
         )}
       />

@@ -1,14 +1,14 @@
 import { Fragment } from 'react';
 
 import Divider from '../../components/Divider';
-import ReviewItem from './ReviewItem';
+import ReviewEntry from './ReviewEntry';
 
 /** @param {{reviews: import('../../services/api/schema').ReviewSummary[]}} props */
-export default function ReviewItems({ reviews }) {
+export default function ReviewList({ reviews }) {
   return reviews.map((review, index) => (
     <Fragment key={review.id}>
       {index > 0 ? <Divider /> : null}
-      <ReviewItem review={review} />
+      <ReviewEntry review={review} />
     </Fragment>
   ));
 }

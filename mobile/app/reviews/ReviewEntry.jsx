@@ -8,7 +8,7 @@ import UserRow from '../../components/UserRow';
 import ModerationMenu from '../moderation/ModerationMenu';
 
 /** @param {{review: import('../../services/api/schema').ReviewSummary}} props */
-export default function ReviewItem({ review }) {
+export default function ReviewEntry({ review }) {
   const navigation = useNavigation();
   const { author } = review;
 
