@@ -1,11 +1,16 @@
 from contextlib import AbstractAsyncContextManager
 from datetime import date, timedelta
+from pathlib import Path
 from uuid import UUID
 
 from dev.environment import DevEnvironment
 from fairlead.core.clock import get_local_date
 from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
 from fairlead.scheduler import FREQUENT_TASKS
+
+
+def read_photo(name: str) -> bytes:
+    return (Path(__file__).parent / "photos" / f"{name}.jpg").read_bytes()
 
 
 class SeedContext:

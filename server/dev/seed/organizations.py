@@ -1,4 +1,5 @@
-from dev.seed.context import SeedContext
+from dev.seed.context import SeedContext, read_photo
+from fairlead.organizations.editing import replace_organization_photo
 from fairlead.organizations.models import OrganizationKind, VesselType
 from fairlead.organizations.schemas import OrganizationInput
 from fairlead.organizations.service import create_organization
@@ -35,6 +36,11 @@ async def seed_organizations(context: SeedContext) -> None:
 async def seed_organization(
     context: SeedContext, key: str, owner_key: str, details: OrganizationInput
 ) -> None:
+    owner_id = context.users[owner_key]
     async with context.begin_unit_of_work() as uow:
-        organization = await create_organization(uow, owner_id=context.users[owner_key], details=details)
+        organization = await create_organization(uow, owner_id=owner_id, details=details)
+        if details.kind is OrganizationKind.VESSEL:
+            await replace_organization_photo(
+                uow, viewer_id=owner_id, organization_id=organization.id, content=read_photo(key)
+            )
     context.organizations[key] = organization.id

@@ -10,6 +10,7 @@ from fairlead.auth.sessions import revoke_sessions
 from fairlead.catalog.schemas import LocationInput
 from fairlead.catalog.service import resolve_location
 from fairlead.chat.service import remove_user_messages
+from fairlead.communities.service import leave_all_communities
 from fairlead.contracts.models import DisputeStatement
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.service import delete_user_credentials
@@ -103,6 +104,7 @@ async def erase_user(uow: UnitOfWork, user_id: UUID) -> None:
     await erase_authored_text(uow, user_id)
     await remove_user_from_sites(uow, user_id=user_id)
     await transfer_organizations(uow, user_id)
+    await leave_all_communities(uow, user_id)
     if await uow.session.scalar(select(exists().where(Profile.user_id == user_id))):
         await delete_user_credentials(uow, user_id)
     await delete_payout_account(uow, user_id)

@@ -10,15 +10,17 @@ from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.text import match_search_text
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
+from fairlead.network.queries import select_connected_ids
 from fairlead.profiles.models import Profile
 from fairlead.profiles.schemas import UserSummary
 from fairlead.profiles.summaries import load_user_summaries
 
 
 def is_contact_of(viewer_id: UUID) -> ColumnElement[bool]:
-    """Return the condition that a Profile shares a conversation or an application with `viewer_id`."""
+    """Return the condition that a Profile shares a connection, chat or application with `viewer_id`."""
     return Profile.user_id.in_(
         union_all(
+            select_connected_ids(viewer_id),
             select(build_peer_id(viewer_id)).where(has_participant(viewer_id)),
             select(Application.crew_id).join(Job).where(Job.employer_id == viewer_id),
             select(Job.employer_id).join(Application).where(Application.crew_id == viewer_id),
@@ -29,7 +31,8 @@ def is_contact_of(viewer_id: UUID) -> ColumnElement[bool]:
 async def list_recipients(
     uow: UnitOfWork, *, viewer_id: UUID, query: str, page: PageRequest
 ) -> Page[UserSummary]:
-    """List the contacts of `viewer_id`. A `query` also finds, after them, anyone who is not hidden."""
+    """List connections, then other contacts. A `query` also finds, after them, anyone who is not hidden."""
+    is_connected = Profile.user_id.in_(select_connected_ids(viewer_id))
     is_contact = is_contact_of(viewer_id)
     matches_query = and_(match_search_text(Profile.search_text, query), or_(is_contact, ~Profile.hidden))
     rows, next_cursor = await fetch_page(
@@ -38,7 +41,7 @@ async def list_recipients(
             matches_query if query else is_contact, can_message(viewer_id, Profile.user_id)
         ),
         page,
-        sort_keys=[~is_contact, Profile.name, Profile.user_id],
+        sort_keys=[~is_connected, ~is_contact, Profile.name, Profile.user_id],
         descending=False,
     )
     summaries = await load_user_summaries(uow, [row.user_id for row in rows])

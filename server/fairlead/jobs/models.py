@@ -29,6 +29,8 @@ class Job(Base):
         CheckConstraint("start_date <= end_date", name="date_order"),
         CheckConstraint("rate_minor > 0", name="positive_rate"),
         CheckConstraint("filled_positions BETWEEN 0 AND positions", name="filled_positions_range"),
+        Index(None, "location_id", "published_at", "id"),
+        Index(None, "organization_id", "published_at", "id"),
         Index(
             "ix_job_open_location",
             "location_id",
@@ -46,7 +48,7 @@ class Job(Base):
 
     id: Mapped[PrimaryKey]
     employer_id: Mapped[UserReference] = mapped_column(index=True)
-    organization_id: Mapped[UUID | None] = mapped_column(ForeignKey("organization.id"), index=True)
+    organization_id: Mapped[UUID | None] = mapped_column(ForeignKey("organization.id"))
     title: Mapped[str]
     description: Mapped[str]
     type: Mapped[JobType]
@@ -75,6 +77,6 @@ class Job(Base):
         return self.ends_at is not None and self.ends_at <= now
 
 
-def is_job_listed(now: datetime) -> ColumnElement[bool]:
+def is_job_listed(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Return the condition that a Job is open and has not ended."""
     return and_(Job.state == JobState.OPEN, or_(Job.ends_at.is_(None), Job.ends_at > now))

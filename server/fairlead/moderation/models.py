@@ -21,6 +21,7 @@ class ReportTargetType(StrEnum):
     PROFILE = "profile"
     ORGANIZATION = "organization"
     JOB = "job"
+    COMMUNITY = "community"
     POST = "post"
     COMMENT = "comment"
     REVIEW = "review"

@@ -7,8 +7,10 @@ from uuid import UUID
 from sqlalchemy import Select, func, or_, select
 
 from fairlead.chat.models import Conversation, Message, MessageKind
+from fairlead.communities.models import Community
 from fairlead.core.errors import NotFoundError
 from fairlead.core.unit_of_work import UnitOfWork
+from fairlead.feed.audience import is_addressed_to
 from fairlead.feed.models import Comment, Post
 from fairlead.jobs.models import Job, JobState
 from fairlead.moderation.models import ReportTargetType
@@ -43,10 +45,19 @@ def build_content_query(
         case ReportTargetType.JOB:
             text = join_paragraphs(Job.title, Job.description)
             return select(Job.employer_id, text).where(Job.id == target_id, Job.state != JobState.DRAFT)
+        case ReportTargetType.COMMUNITY:
+            text = join_paragraphs(Community.name, Community.description)
+            return select(Community.creator_id, text).where(Community.id == target_id)
         case ReportTargetType.POST:
-            return select(Post.author_id, Post.text, Post.photo_id).where(Post.id == target_id)
+            return select(Post.author_id, Post.text, Post.photo_id).where(
+                Post.id == target_id, is_addressed_to(reporter_id)
+            )
         case ReportTargetType.COMMENT:
-            return select(Comment.author_id, Comment.text).where(Comment.id == target_id)
+            return (
+                select(Comment.author_id, Comment.text)
+                .join(Post)
+                .where(Comment.id == target_id, is_addressed_to(reporter_id))
+            )
         case ReportTargetType.REVIEW:
             text = join_paragraphs(func.concat(Review.stars, " out of 5 stars"), Review.text)
             return select(Review.author_id, text).where(Review.id == target_id, Review.removed_at.is_(None))

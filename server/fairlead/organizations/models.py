@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fairlead.core.database import Base, PrimaryKey, UserReference
@@ -25,6 +25,7 @@ class VesselType(StrEnum):
 
 class Organization(Base):
     __tablename__ = "organization"
+    __table_args__ = (Index(None, "name", "id"),)
 
     id: Mapped[PrimaryKey]
     owner_id: Mapped[UserReference] = mapped_column(index=True)

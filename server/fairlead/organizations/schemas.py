@@ -5,6 +5,7 @@ from pydantic import Field
 
 from fairlead.core.schemas import ApiModel, RequiredShortText, ShortText
 from fairlead.organizations.models import OrganizationKind, VesselType
+from fairlead.profiles.schemas import UserSummary
 
 MAX_LENGTH_METERS = 500
 
@@ -26,3 +27,16 @@ class OrganizationSummary(ApiModel):
     length_meters: int | None
     commercial: bool
     photo_url: str | None
+
+
+class OrganizationListing(OrganizationSummary):
+    following: bool
+    open_job_count: int
+
+
+class OrganizationDetail(OrganizationListing):
+    flag: str
+    follower_count: int
+    # Null when the owner is not visible to the viewer.
+    owner_id: UUID | None
+    managers: list[UserSummary]

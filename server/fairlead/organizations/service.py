@@ -3,20 +3,16 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from fairlead.core.errors import ForbiddenError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.text import normalize_text
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.schemas import build_photo_url
+from fairlead.organizations.errors import OrganizationNotManagedError
 from fairlead.organizations.models import Organization, OrganizationKind, OrganizationManager
 from fairlead.organizations.schemas import OrganizationInput, OrganizationSummary
 
 CREATE_RATE_LIMIT = RateLimit("organizations per user", max_count=60, window_minutes=60)
-
-
-class OrganizationNotManagedError(ForbiddenError):
-    code = "organization_not_managed"
 
 
 def build_organization_summary(organization: Organization) -> OrganizationSummary:

@@ -192,6 +192,58 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_celebration_user_id"), "celebration", ["user_id"], unique=False)
     op.create_table(
+        "community",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("member_count >= 0", name=op.f("ck_community_member_count_range")),
+        sa.ForeignKeyConstraint(["creator_id"], ["user_account.id"], name=op.f("fk_community_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_community")),
+        sa.UniqueConstraint("normalized_name", name=op.f("uq_community_normalized_name")),
+    )
+    op.create_index(op.f("ix_community_creator_id"), "community", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_community_member_count_id"), "community", ["member_count", "id"], unique=False)
+    op.create_table(
+        "connection",
+        sa.Column("first_user_id", sa.Uuid(), nullable=False),
+        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "accepted", name="connectionstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("first_user_id < second_user_id", name=op.f("ck_connection_user_order")),
+        sa.CheckConstraint(
+            "requester_id IN (first_user_id, second_user_id)", name=op.f("ck_connection_requester_in_pair")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["user_account.id"], name=op.f("fk_connection_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["user_account.id"], name=op.f("fk_connection_second_user_id")
+        ),
+        sa.PrimaryKeyConstraint("first_user_id", "second_user_id", name=op.f("pk_connection")),
+    )
+    op.create_index(
+        op.f("ix_connection_first_user_id_state_second_user_id"),
+        "connection",
+        ["first_user_id", "state", "second_user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_connection_second_user_id_state_first_user_id"),
+        "connection",
+        ["second_user_id", "state", "first_user_id"],
+        unique=False,
+    )
+    op.create_table(
         "incoming_transfer",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("bank_transaction_id", sa.Text(), nullable=False),
@@ -440,6 +492,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_credential_user_id"), "credential", ["user_id"], unique=False)
     op.create_table(
+        "membership",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("community_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["community_id"], ["community.id"], name=op.f("fk_membership_community_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_membership_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "community_id", name=op.f("pk_membership")),
+    )
+    op.create_index(
+        op.f("ix_membership_community_id_created_at_user_id"),
+        "membership",
+        ["community_id", "created_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "organization",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -475,6 +542,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["photo_id"], ["stored_file.id"], name=op.f("fk_organization_photo_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
     )
+    op.create_index(op.f("ix_organization_name_id"), "organization", ["name", "id"], unique=False)
     op.create_index(op.f("ix_organization_owner_id"), "organization", ["owner_id"], unique=False)
     op.create_table(
         "outgoing_transfer",
@@ -544,12 +612,30 @@ def upgrade() -> None:
         "post",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("community_id", sa.Uuid(), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["author_id"], ["user_account.id"], name=op.f("fk_post_author_id")),
+        sa.ForeignKeyConstraint(["community_id"], ["community.id"], name=op.f("fk_post_community_id")),
         sa.ForeignKeyConstraint(["photo_id"], ["stored_file.id"], name=op.f("fk_post_photo_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_post")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_post_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_post_author_id_created_at_id"),
+        "post",
+        ["author_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("community_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_post_community_id_created_at_id"),
+        "post",
+        ["community_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("community_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_post_photo_id"), "post", ["photo_id"], unique=False)
     op.create_table(
@@ -635,6 +721,7 @@ def upgrade() -> None:
                 "profile",
                 "organization",
                 "job",
+                "community",
                 "post",
                 "comment",
                 "review",
@@ -726,7 +813,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_comment")),
     )
     op.create_index(op.f("ix_comment_author_id"), "comment", ["author_id"], unique=False)
-    op.create_index(op.f("ix_comment_post_id"), "comment", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_comment_post_id_created_at_id"), "comment", ["post_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "follow",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organization.id"], name=op.f("fk_follow_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_follow_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "organization_id", name=op.f("pk_follow")),
+    )
+    op.create_index(op.f("ix_follow_organization_id"), "follow", ["organization_id"], unique=False)
     op.create_table(
         "job",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -800,6 +901,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_job_employer_id"), "job", ["employer_id"], unique=False)
     op.create_index(
+        op.f("ix_job_location_id_published_at_id"), "job", ["location_id", "published_at", "id"], unique=False
+    )
+    op.create_index(
         "ix_job_open_location",
         "job",
         ["location_id"],
@@ -815,7 +919,12 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_where=sa.text("state = 'open'"),
     )
-    op.create_index(op.f("ix_job_organization_id"), "job", ["organization_id"], unique=False)
+    op.create_index(
+        op.f("ix_job_organization_id_published_at_id"),
+        "job",
+        ["organization_id", "published_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "organization_manager",
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -831,6 +940,17 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_organization_manager_user_id"), "organization_manager", ["user_id"], unique=False
     )
+    op.create_table(
+        "post_like",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["post.id"], name=op.f("fk_post_like_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_post_like_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_like")),
+    )
+    op.create_index(op.f("ix_post_like_user_id"), "post_like", ["user_id"], unique=False)
     op.create_table(
         "site",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1537,9 +1657,11 @@ def downgrade() -> None:
     op.drop_table("alert_queue_entry")
     op.drop_index(op.f("ix_site_owner_id"), table_name="site")
     op.drop_table("site")
+    op.drop_index(op.f("ix_post_like_user_id"), table_name="post_like")
+    op.drop_table("post_like")
     op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
     op.drop_table("organization_manager")
-    op.drop_index(op.f("ix_job_organization_id"), table_name="job")
+    op.drop_index(op.f("ix_job_organization_id_published_at_id"), table_name="job")
     op.drop_index(
         "ix_job_open_tags",
         table_name="job",
@@ -1552,9 +1674,12 @@ def downgrade() -> None:
         postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.drop_index(op.f("ix_job_location_id_published_at_id"), table_name="job")
     op.drop_index(op.f("ix_job_employer_id"), table_name="job")
     op.drop_table("job")
-    op.drop_index(op.f("ix_comment_post_id"), table_name="comment")
+    op.drop_index(op.f("ix_follow_organization_id"), table_name="follow")
+    op.drop_table("follow")
+    op.drop_index(op.f("ix_comment_post_id_created_at_id"), table_name="comment")
     op.drop_index(op.f("ix_comment_author_id"), table_name="comment")
     op.drop_table("comment")
     op.drop_index(op.f("ix_session_socket_session_id"), table_name="session_socket")
@@ -1581,6 +1706,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_profile_photo_id"), table_name="profile")
     op.drop_table("profile")
     op.drop_index(op.f("ix_post_photo_id"), table_name="post")
+    op.drop_index(
+        op.f("ix_post_community_id_created_at_id"),
+        table_name="post",
+        postgresql_where=sa.text("community_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_post_author_id_created_at_id"),
+        table_name="post",
+        postgresql_where=sa.text("community_id IS NULL"),
+    )
     op.drop_table("post")
     op.drop_index(
         "uq_outgoing_transfer_active",
@@ -1591,7 +1726,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_transfer_export_id"), table_name="outgoing_transfer")
     op.drop_table("outgoing_transfer")
     op.drop_index(op.f("ix_organization_owner_id"), table_name="organization")
+    op.drop_index(op.f("ix_organization_name_id"), table_name="organization")
     op.drop_table("organization")
+    op.drop_index(op.f("ix_membership_community_id_created_at_user_id"), table_name="membership")
+    op.drop_table("membership")
     op.drop_index(op.f("ix_credential_user_id"), table_name="credential")
     op.drop_index(op.f("ix_credential_state_submitted_at_id"), table_name="credential")
     op.drop_index(op.f("ix_credential_state_expiry"), table_name="credential")
@@ -1626,6 +1764,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_incoming_transfer_hold_id"), table_name="incoming_transfer")
     op.drop_table("incoming_transfer")
+    op.drop_index(op.f("ix_connection_second_user_id_state_first_user_id"), table_name="connection")
+    op.drop_index(op.f("ix_connection_first_user_id_state_second_user_id"), table_name="connection")
+    op.drop_table("connection")
+    op.drop_index(op.f("ix_community_member_count_id"), table_name="community")
+    op.drop_index(op.f("ix_community_creator_id"), table_name="community")
+    op.drop_table("community")
     op.drop_index(op.f("ix_celebration_user_id"), table_name="celebration")
     op.drop_table("celebration")
     op.drop_index(op.f("ix_block_blocked_id"), table_name="block")

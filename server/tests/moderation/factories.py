@@ -1,8 +1,9 @@
-from fairlead.core.unit_of_work import begin_unit_of_work
-from fairlead.feed.models import Comment, Post
 from tests.chat.factories import send_message
+from tests.communities.factories import create_community
 from tests.contracts.factories import create_completed_contract
+from tests.feed.factories import create_comment, create_post
 from tests.jobs.factories import create_job, create_vessel
+from tests.network.factories import connect_users
 from tests.reviews.factories import create_review
 
 REPORTED_TEXT = "Pay a deposit first"
@@ -21,19 +22,18 @@ async def create_job_target(author, reporter):
     return (await create_job(author, description=REPORTED_TEXT))["id"]
 
 
-async def create_post_target(author, reporter, text=REPORTED_TEXT):
-    async with begin_unit_of_work(author.runtime) as uow:
-        post = Post(author_id=author.id, text=text, created_at=uow.now)
-        uow.session.add(post)
-    return post.id
+async def create_community_target(author, reporter):
+    return (await create_community(author, description=REPORTED_TEXT))["id"]
+
+
+async def create_post_target(author, reporter):
+    await connect_users(author, reporter)
+    return (await create_post(author, REPORTED_TEXT))["id"]
 
 
 async def create_comment_target(author, reporter):
-    post_id = await create_post_target(reporter, author, text="Free next week")
-    async with begin_unit_of_work(author.runtime) as uow:
-        comment = Comment(post_id=post_id, author_id=author.id, text=REPORTED_TEXT, created_at=uow.now)
-        uow.session.add(comment)
-    return comment.id
+    await connect_users(author, reporter)
+    return (await create_comment(author, await create_post(reporter), REPORTED_TEXT))["id"]
 
 
 async def create_review_target(author, reporter):
@@ -50,6 +50,7 @@ TARGET_FACTORIES = {
     "profile": create_profile_target,
     "organization": create_organization_target,
     "job": create_job_target,
+    "community": create_community_target,
     "post": create_post_target,
     "comment": create_comment_target,
     "review": create_review_target,

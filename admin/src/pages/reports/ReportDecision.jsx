@@ -15,6 +15,7 @@ const REMOVAL_EFFECTS = {
   job: 'The job is closed and its text is erased. Its contracts carry on.',
   post: 'The post and its comments are deleted.',
   comment: 'The comment is deleted.',
+  community: 'The name and description are erased, and the community leaves the directory.',
   review: 'The review is hidden and no longer counts toward the rating.',
   message: 'The message is erased for both people.',
 };

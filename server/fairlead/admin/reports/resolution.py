@@ -5,6 +5,7 @@ from fairlead.admin.reports.schemas import ReportAction
 from fairlead.admin.users.suspension import update_suspension
 from fairlead.audit.service import record_audit_entry
 from fairlead.chat.service import remove_message
+from fairlead.communities.service import remove_community_content
 from fairlead.core.errors import NotFoundError
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.feed.removal import remove_comment, remove_post
@@ -28,6 +29,7 @@ REMOVER_BY_TARGET_TYPE: dict[ReportTargetType, Callable[[UnitOfWork, UUID], Awai
     ReportTargetType.PROFILE: remove_profile_content,
     ReportTargetType.ORGANIZATION: remove_organization_content,
     ReportTargetType.JOB: remove_job,
+    ReportTargetType.COMMUNITY: remove_community_content,
     ReportTargetType.POST: remove_post,
     ReportTargetType.COMMENT: remove_comment,
     ReportTargetType.REVIEW: remove_review,
@@ -38,6 +40,7 @@ REMOVER_BY_TARGET_TYPE: dict[ReportTargetType, Callable[[UnitOfWork, UUID], Awai
 CONTENT_LABELS = {
     ReportTargetType.PROFILE: "profile text and photo",
     ReportTargetType.ORGANIZATION: "page’s text and photo",
+    ReportTargetType.COMMUNITY: "community’s name and description",
 }
 
 

@@ -1,12 +1,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from fastapi.responses import FileResponse
 
 from fairlead.admin.reports import resolution, service
 from fairlead.admin.reports.schemas import ReportQueueItem, ReportResolution
 from fairlead.auth.dependencies import StaffDep
 from fairlead.core.dependencies import PageRequestDep, UnitOfWorkDep
 from fairlead.core.pagination import Page
+from fairlead.files.responses import build_file_response
 from fairlead.moderation.models import ReportState
 
 router = APIRouter(prefix="/reports")
@@ -17,6 +19,11 @@ async def list_reports(
     uow: UnitOfWorkDep, page: PageRequestDep, state: ReportState = ReportState.OPEN
 ) -> Page[ReportQueueItem]:
     return await service.list_reports(uow, state=state, page=page)
+
+
+@router.get("/{report_id}/photo", response_class=FileResponse)
+async def download_reported_photo(uow: UnitOfWorkDep, report_id: UUID) -> FileResponse:
+    return await build_file_response(uow, await service.get_reported_photo(uow, report_id), cacheable=False)
 
 
 @router.post("/{report_id}/resolution", status_code=204)

@@ -1,10 +1,13 @@
+from uuid import UUID
+
 from sqlalchemy import select
 
 from fairlead.admin.reports.schemas import ReportQueueItem
 from fairlead.admin.users.summaries import load_account_summaries
+from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.files.schemas import build_photo_url
+from fairlead.files.models import StoredFile
 from fairlead.moderation.models import Report, ReportState
 
 
@@ -30,7 +33,7 @@ async def list_reports(uow: UnitOfWork, *, state: ReportState, page: PageRequest
             reason=report.reason,
             details=report.details,
             content_text=report.content_text,
-            content_photo_url=build_photo_url(report.content_photo_id),
+            content_photo_url=f"/api/admin/reports/{report.id}/photo" if report.content_photo_id else None,
             state=report.state,
             created_at=report.created_at,
             resolved_at=report.resolved_at,
@@ -38,3 +41,11 @@ async def list_reports(uow: UnitOfWork, *, state: ReportState, page: PageRequest
         for report in reports
     ]
     return Page(items=items, next_cursor=next_cursor)
+
+
+async def get_reported_photo(uow: UnitOfWork, report_id: UUID) -> StoredFile:
+    """A post's photo is private to its audience, so staff read it only through a report."""
+    photo = await uow.session.scalar(select(StoredFile).join(Report).where(Report.id == report_id))
+    if photo is None:
+        raise NotFoundError(f"report_id={report_id} has no photo")
+    return photo
