@@ -22,6 +22,8 @@ export function createFakes({
     'GET /me': currentUser,
     'GET /catalog': CATALOG,
     'GET /health': {},
+    'GET /me/bookmarks': { jobIds: [], crewIds: [] },
+    'GET /me/job-alerts': { items: [], nextCursor: null },
     ...routes,
   });
   const socketServer = createFakeSocketServer(acknowledgements);

@@ -10,11 +10,11 @@ import UserRow from '../../components/UserRow';
 import { formatRelativeTime } from '../../utils/dates';
 import { useCatalog } from '../catalog/queries';
 import ChecklistSummary from '../credentials/ChecklistSummary';
-import ApplicantButtons from './ApplicantButtons';
+import ShortlistButton from '../saved/ShortlistButton';
 import { APPLICATION_STATUSES } from './applicationStatus';
 
-/** @param {React.ComponentProps<typeof ApplicantButtons>} props */
-export default function ApplicantCard({ applicant, jobId, isHiring }) {
+/** @param {{applicant: import('../../services/api/schema').Applicant}} props The children are the buttons. */
+export default function ApplicantCard({ applicant, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getRoleLabel } = useCatalog();
@@ -43,12 +43,13 @@ export default function ApplicantCard({ applicant, jobId, isHiring }) {
           </View>
         }
         trailing={renderStatus()}
+        action={<ShortlistButton crew={crew} color="primaryText" style={styles.bookmark} />}
         onPress={() => navigation.navigate('PublicProfile', { userId: crew.id })}
         style={styles.user}
       />
       {note ? <Text variant="bodySmall">{note}</Text> : null}
       <ChecklistSummary checklist={checklist} />
-      <ApplicantButtons applicant={applicant} jobId={jobId} isHiring={isHiring} />
+      {children}
     </Card>
   );
 }
@@ -56,5 +57,6 @@ export default function ApplicantCard({ applicant, jobId, isHiring }) {
 const styles = StyleSheet.create({
   card: { gap: 12, paddingVertical: 14 },
   user: { marginVertical: -10 },
+  bookmark: { marginRight: -12, marginLeft: -8 },
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

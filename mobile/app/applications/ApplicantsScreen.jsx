@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { formatDateRange } from '../../utils/dates';
 import { useJob } from '../jobs/queries';
+import ApplicantButtons from './ApplicantButtons';
 import ApplicantCard from './ApplicantCard';
 import { useApplicants, useMarkApplicantsViewed } from './queries';
 
@@ -64,7 +65,11 @@ export default function ApplicantsScreen({ navigation, route }) {
             onPress: () => navigation.popTo('Tabs', { screen: 'Crew' }),
           },
         }}
-        renderItem={({ item }) => <ApplicantCard applicant={item} jobId={jobId} isHiring={isHiring} />}
+        renderItem={({ item }) => (
+          <ApplicantCard applicant={item}>
+            <ApplicantButtons applicant={item} jobId={jobId} isHiring={isHiring} />
+          </ApplicantCard>
+        )}
       />
     </Screen>
   );

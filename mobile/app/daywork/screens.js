@@ -1,1 +1,4 @@
-export default {};
+import UrgentDayworkScreen from './UrgentDayworkScreen';
+import UrgentResponsesScreen from './UrgentResponsesScreen';
+
+export default { UrgentDaywork: UrgentDayworkScreen, UrgentResponses: UrgentResponsesScreen };

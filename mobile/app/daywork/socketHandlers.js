@@ -1,1 +1,3 @@
-export default {};
+import { invalidateJobQueries } from '../jobs/queries';
+
+export default { 'application:update': invalidateJobQueries };

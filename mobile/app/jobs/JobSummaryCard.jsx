@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Touchable from '../../components/Touchable';
 import { createStyles } from '../../context/ThemeContext';
+import UrgentStrip from '../daywork/UrgentStrip';
 import JobFacts from './JobFacts';
 import JobHeadline from './JobHeadline';
 
@@ -22,6 +23,7 @@ export default function JobSummaryCard({ job, onPress, footer, children }) {
 
   return (
     <Card style={styles.card}>
+      <UrgentStrip job={job} style={styles.strip} />
       <Touchable onPress={onPress ?? openJob} style={styles.content}>
         <JobHeadline job={job} />
         <JobFacts job={job} />
@@ -33,8 +35,9 @@ export default function JobSummaryCard({ job, onPress, footer, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { padding: 0 },
+  strip: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   content: { gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
   divider: { marginTop: 2 },
   footer: { marginHorizontal: spacing.gutter, borderTopWidth: 1, borderTopColor: colors.border },

@@ -6,6 +6,9 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import TextButton from '../../components/TextButton';
 import { useCurrentUser } from '../auth/queries';
+import NeedCrewCard from '../daywork/NeedCrewCard';
+import JobAlertSwitch from '../saved/JobAlertSwitch';
+import { useOpenedAlertText } from '../saved/useOpenedAlertText';
 import { useSearchResults } from '../search/queries';
 import SearchBar from '../search/SearchBar';
 import SearchResults from '../search/SearchResults';
@@ -17,6 +20,8 @@ export default function JobsScreen({ navigation }) {
   const isEmployer = useCurrentUser().mode === 'employer';
   const search = useSearch('jobs');
   const query = useSearchResults('jobs', search.params, { subscribed: useIsFocused() });
+  const isEmpty = query.isSuccess && query.items.length === 0;
+  useOpenedAlertText(search.setText);
 
   const ownListButton = (
     <TextButton
@@ -35,6 +40,7 @@ export default function JobsScreen({ navigation }) {
       <SearchResults
         search={search}
         query={query}
+        header={isEmployer ? <NeedCrewCard /> : <JobAlertSwitch search={search} prominent={isEmpty} />}
         hasFloatingButton={isEmployer}
         renderItem={({ item }) => <JobSummaryCard job={item} />}
       />

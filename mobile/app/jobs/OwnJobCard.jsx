@@ -29,7 +29,7 @@ export default function OwnJobCard({ job }) {
     subtitle: t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions }),
     trailing:
       unviewed > 0 ? <Pill tone="primary" label={t('jobs.mine.newApplicants', { count: unviewed })} /> : null,
-    onPress: () => navigation.navigate('Applicants', { jobId: job.id }),
+    onPress: () => navigation.navigate(job.urgent ? 'UrgentResponses' : 'Applicants', { jobId: job.id }),
   };
   const menuButton = (
     <IconButton

@@ -35,7 +35,9 @@ export default function DeviceNotifications() {
   useEffect(
     () =>
       addPushNoticeListener((notice) => {
-        const isRedundant = isChatting && notice.data.subject === 'conversation';
+        const { subject } = notice.data;
+        // An urgent job has an in-app banner, which a system banner would cover.
+        const isRedundant = subject === 'urgent_job' || (isChatting && subject === 'conversation');
         if (isPermitted && !isRedundant)
           notifications.showNotification(notice).catch(crashReporter.captureError);
       }),

@@ -6,6 +6,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { createStyles } from '../../context/ThemeContext';
 import { formatRelativeTime } from '../../utils/dates';
+import InvitationAction from '../daywork/InvitationAction';
 import { getSubject } from './subjects';
 
 /** @param {{notification: import('../../services/api/schema').NotificationSummary, onPress: () => void}} props */
@@ -15,28 +16,34 @@ export default function NotificationRow({ notification, onPress }) {
   const isUnread = notification.readAt === null;
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <IconTile icon={getSubject(notification.subject).icon} tone={isUnread ? 'primary' : 'neutral'} />
-      <View style={styles.text}>
-        <Text variant="label" weight={isUnread ? 'semibold' : 'medium'}>
-          {notification.title}
-        </Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {notification.body}
-        </Text>
-        <Text variant="caption" color={isUnread ? 'primaryText' : 'textTertiary'}>
-          {formatRelativeTime(notification.createdAt)}
-        </Text>
-      </View>
-      {isUnread ? (
-        <View accessible role="img" aria-label={t('notifications.unread')} style={styles.dot} />
+    <View>
+      <Touchable onPress={onPress} style={styles.row}>
+        <IconTile icon={getSubject(notification.subject).icon} tone={isUnread ? 'primary' : 'neutral'} />
+        <View style={styles.text}>
+          <Text variant="label" weight={isUnread ? 'semibold' : 'medium'}>
+            {notification.title}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {notification.body}
+          </Text>
+          <Text variant="caption" color={isUnread ? 'primaryText' : 'textTertiary'}>
+            {formatRelativeTime(notification.createdAt)}
+          </Text>
+        </View>
+        {isUnread ? (
+          <View accessible role="img" aria-label={t('notifications.unread')} style={styles.dot} />
+        ) : null}
+      </Touchable>
+      {notification.subject === 'urgent_job' ? (
+        <InvitationAction notification={notification} style={styles.action} />
       ) : null}
-    </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
   row: { flexDirection: 'row', gap: 12, paddingVertical: 14 },
+  action: { alignItems: 'flex-start', marginTop: -4, paddingBottom: 14, paddingLeft: 52 },
   text: { flex: 1, gap: 2 },
   dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.round, backgroundColor: colors.primary },
 }));

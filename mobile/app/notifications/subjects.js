@@ -32,6 +32,7 @@ const SUBJECTS = {
   reviews: { icon: 'star-outline', route: 'Reviews', idParam: 'userId', areas: ['reviews', 'me'] },
   rewards: { icon: 'trophy-outline', route: 'Rewards' },
   site: { icon: 'log-in-outline', route: 'CheckIn', idParam: 'siteId', areas: ['sites'] },
+  urgent_job: { icon: 'flash-outline', route: 'JobDetail', idParam: 'jobId', areas: ['jobs'] },
   urgent_responses: { icon: 'flash-outline', route: 'UrgentResponses', idParam: 'jobId' },
 };
 

@@ -3,25 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
-import Text from '../../components/Text';
-
-const NO_VALUE = '–';
-
-function Stat({ value, label, icon }) {
-  return (
-    <View accessible style={styles.stat}>
-      <View style={styles.value}>
-        {icon}
-        <Text variant="title" maxFontSizeMultiplier={1.4}>
-          {value ?? NO_VALUE}
-        </Text>
-      </View>
-      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
-    </View>
-  );
-}
+import Stat from '../../components/Stat';
 
 /** @param {{profile: import('../../services/api/schema').PublicProfile}} props */
 export default function ProfileStats({ profile }) {
@@ -55,6 +37,4 @@ export default function ProfileStats({ profile }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  stat: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
-  value: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -7,7 +7,10 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import { useUserId } from '../../stores/session';
 import { useOnlineAction } from '../../utils/useOnlineAction';
+import { useCurrentUser } from '../auth/queries';
 import ModerationMenu from '../moderation/ModerationMenu';
+import ShortlistButton from '../saved/ShortlistButton';
+import ShortlistSection from '../saved/ShortlistSection';
 import OpenJobsSection from './OpenJobsSection';
 import ProfileHero from './ProfileHero';
 import ProfileSections from './ProfileSections';
@@ -21,10 +24,14 @@ export default function PublicProfileScreen({ navigation, route }) {
   // A cached profile must not outlive a block, a suspension or a deletion.
   const profile = query.error?.code === 'not_found' ? undefined : query.data;
   const hasActions = Boolean(profile) && !isOwn;
+  const canShortlist = useCurrentUser().mode === 'employer' && hasActions;
   const handleSendOffer = useOnlineAction(() => navigation.navigate('OfferComposer', { userId }));
 
   const actions = hasActions ? (
-    <ModerationMenu targetType="profile" targetId={userId} author={profile} onBlocked={navigation.goBack} />
+    <>
+      {canShortlist ? <ShortlistButton crew={profile} /> : null}
+      <ModerationMenu targetType="profile" targetId={userId} author={profile} onBlocked={navigation.goBack} />
+    </>
   ) : null;
   const footer = hasActions ? (
     <ButtonRow>
@@ -49,6 +56,7 @@ export default function PublicProfileScreen({ navigation, route }) {
         {() => (
           <>
             <ProfileHero profile={profile} />
+            {canShortlist ? <ShortlistSection crew={profile} /> : null}
             <ProfileSections profile={profile} />
             <OpenJobsSection userId={userId} />
           </>

@@ -1,1 +1,4 @@
-export default {};
+import SavedScreen from './SavedScreen';
+import ShortlistScreen from './ShortlistScreen';
+
+export default { Saved: SavedScreen, Shortlist: ShortlistScreen };

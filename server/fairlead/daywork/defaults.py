@@ -10,7 +10,7 @@ from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationInput
 from fairlead.core.money import RateUnit
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.daywork.schemas import StartDay, UrgentJobDefaults
+from fairlead.daywork.schemas import StartDay, StartTimes, UrgentJobDefaults
 from fairlead.jobs.models import Job
 from fairlead.jobs.service import get_time_zone
 from fairlead.organizations.models import Organization
@@ -19,18 +19,18 @@ from fairlead.profiles.models import Profile
 
 DEFAULT_ROLE = "deckhand"
 DEFAULT_START_TIME = time(8)
+LAST_START_TIME = time(23, 30)
 SAME_DAY_CUTOFF = time(14)
 MIN_LEAD_TIME = timedelta(minutes=30)
 START_TIME_STEP_MINUTES = 30
 
 
-def suggest_start(local_now: datetime, usual_time: time) -> tuple[StartDay, time]:
-    """Before SAME_DAY_CUTOFF, return today at `usual_time` or at the first time that crew can reach."""
-    if local_now.time() >= SAME_DAY_CUTOFF:
-        return StartDay.TOMORROW, usual_time
-    earliest_start = local_now + MIN_LEAD_TIME
+def suggest_start_times(local_now: datetime, usual_time: time) -> StartTimes:
+    """Today's suggestion is `usual_time`, or else the first round time that leaves crew MIN_LEAD_TIME."""
+    earliest_start = local_now.replace(second=0, microsecond=0) + MIN_LEAD_TIME
     earliest_start += timedelta(minutes=-earliest_start.minute % START_TIME_STEP_MINUTES)
-    return StartDay.TODAY, max(usual_time, time(earliest_start.hour, earliest_start.minute))
+    earliest_time = earliest_start.time() if earliest_start.date() == local_now.date() else LAST_START_TIME
+    return StartTimes(today=max(usual_time, earliest_time), tomorrow=usual_time)
 
 
 async def find_last_job(uow: UnitOfWork, employer_id: UUID) -> Job | None:
@@ -58,14 +58,14 @@ async def get_defaults(uow: UnitOfWork, employer_id: UUID) -> UrgentJobDefaults:
     location = await uow.session.get_one(Location, job.location_id if job else profile.search_location_id)
     time_zone = await get_time_zone(uow, location=location, employer_id=employer_id)
     usual_time = job.start_time if job and job.start_time else DEFAULT_START_TIME
-    day, start_time = suggest_start(uow.now.astimezone(ZoneInfo(time_zone)), usual_time)
+    local_now = uow.now.astimezone(ZoneInfo(time_zone))
     return UrgentJobDefaults(
         role=job.role_tags[0] if job else DEFAULT_ROLE,
         # The licenses of a longer engagement would exclude most dayworkers.
         license_tags=job.license_tags if job and job.urgent else [],
         location=LocationInput.model_validate(location) if location.has_coordinates else None,
-        day=day,
-        start_time=start_time,
+        day=StartDay.TODAY if local_now.time() < SAME_DAY_CUTOFF else StartDay.TOMORROW,
+        start_times=suggest_start_times(local_now, usual_time),
         rate_minor=job.rate_minor if job and job.rate_unit is RateUnit.DAY else None,
         currency=job.currency if job else None,
         positions=job.positions if job else 1,

@@ -7,3 +7,7 @@ class UrgentJobLimitError(RateLimitedError):
 
 class CoordinatesRequiredError(InvalidInputError):
     code = "coordinates_required"
+
+
+class StartTimePassedError(InvalidInputError):
+    code = "start_time_passed"

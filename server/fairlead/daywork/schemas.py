@@ -38,13 +38,18 @@ class UrgentJobInput(AudienceInput):
     description: LongText = ""
 
 
+class StartTimes(ApiModel):
+    today: time
+    tomorrow: time
+
+
 class UrgentJobDefaults(ApiModel):
     role: str
     license_tags: list[str]
     # Null when the location has no coordinates.
     location: LocationInput | None
     day: StartDay
-    start_time: time
+    start_times: StartTimes
     # Null unless the last job had a day rate.
     rate_minor: int | None
     currency: Currency | None

@@ -1,7 +1,8 @@
 """An urgent job is a one-day job whose publication notifies nearby crew. A response is an application."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 
@@ -12,7 +13,7 @@ from fairlead.core.clock import get_local_date
 from fairlead.core.money import RateUnit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.daywork.audience import LIMIT_WINDOW, list_audience
-from fairlead.daywork.errors import CoordinatesRequiredError, UrgentJobLimitError
+from fairlead.daywork.errors import CoordinatesRequiredError, StartTimePassedError, UrgentJobLimitError
 from fairlead.daywork.models import DayworkInvitation
 from fairlead.daywork.schemas import AudienceInput, AudienceSize, FanOutSummary, StartDay, UrgentJobInput
 from fairlead.jobs.models import Job, JobState, JobType
@@ -22,6 +23,8 @@ from fairlead.jobs.service import create_job, get_own_job, get_time_zone
 from fairlead.notifications.models import NotificationSubject
 
 MAX_URGENT_JOBS_PER_EMPLOYER = 5
+# Work that should already have begun can still be urgent.
+START_TIME_TOLERANCE = timedelta(hours=1)
 
 
 async def resolve_location_and_date(
@@ -54,6 +57,11 @@ def build_job_input(details: UrgentJobInput, work_date: date) -> JobInput:
     )
 
 
+def require_upcoming_time(uow: UnitOfWork, start: datetime) -> None:
+    if start < uow.now - START_TIME_TOLERANCE:
+        raise StartTimePassedError(f"start={start} is over {START_TIME_TOLERANCE} ago", field="startTime")
+
+
 async def find_duplicate_id(
     uow: UnitOfWork, *, employer_id: UUID, job_input: JobInput, location: Location
 ) -> UUID | None:
@@ -84,6 +92,8 @@ async def publish_urgent_job(uow: UnitOfWork, *, employer_id: UUID, details: Urg
     # Fan-outs run one at a time, so that concurrent requests cannot exceed a limit.
     await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("daywork_fan_out"))))
     location, work_date = await resolve_location_and_date(uow, employer_id, details)
+    time_zone = await get_time_zone(uow, location=location, employer_id=employer_id)
+    require_upcoming_time(uow, datetime.combine(work_date, details.start_time, ZoneInfo(time_zone)))
     job_input = build_job_input(details, work_date)
     if job_id := await find_duplicate_id(
         uow, employer_id=employer_id, job_input=job_input, location=location

@@ -148,6 +148,12 @@ async def test_location_without_coordinates_is_refused(employer):
     assert get_refusal(response) == (422, "coordinates_required")
 
 
+async def test_start_time_long_past_is_refused(employer):
+    response = await employer.post("/daywork/jobs", json=build_urgent_body(startTime="08:00"))
+
+    assert get_refusal(response) == (422, "start_time_passed")
+
+
 async def test_summary_is_refused_to_other_users(employer, crew):
     fan_out = await publish_urgent_job(employer)
 

@@ -9,6 +9,7 @@ import { useOnlineAction } from '../../../utils/useOnlineAction';
 import ApplySheet from '../../applications/ApplySheet';
 import ContractButton from '../../applications/ContractButton';
 import { useWithdrawApplication } from '../../applications/queries';
+import AvailableButton from '../../daywork/AvailableButton';
 import { getJobStatus } from '../jobRules';
 
 /** @param {{job: import('../../../services/api/schema').JobDetail}} props */
@@ -45,6 +46,7 @@ export default function ApplicantActions({ job }) {
         />
       );
     }
+    if (job.urgent) return <AvailableButton jobId={job.id} />;
     return (
       <Button
         label={t(application ? 'applications.apply.again' : 'applications.apply.label')}

@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 
 /** @param {{job: import('../../../services/api/schema').JobDetail}} props */
-export default function EmployerActions({ job: { id, state, applicants } }) {
+export default function EmployerActions({ job: { id, state, urgent, applicants } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const editJob = () => navigation.navigate('PostJob', { jobId: id });
@@ -25,7 +25,7 @@ export default function EmployerActions({ job: { id, state, applicants } }) {
       <Button variant="secondary" {...secondaryAction} />
       <Button
         label={t('jobs.detail.seeApplicants', { count: applicants.total })}
-        onPress={() => navigation.navigate('Applicants', { jobId: id })}
+        onPress={() => navigation.navigate(urgent ? 'UrgentResponses' : 'Applicants', { jobId: id })}
       />
     </ButtonRow>
   );

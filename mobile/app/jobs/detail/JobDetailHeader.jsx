@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import Header from '../../../components/Header';
 import ModerationMenu from '../../moderation/ModerationMenu';
+import SaveJobButton from '../../saved/SaveJobButton';
 import { useOwnJobActions } from '../useOwnJobActions';
 
 /**
@@ -17,21 +18,25 @@ import { useOwnJobActions } from '../useOwnJobActions';
 export default function JobDetailHeader({ tone, job, isOwn, isCollapsed }) {
   const navigation = useNavigation();
   const ownActions = useOwnJobActions(job, navigation.goBack);
-  const menu = (
-    <ModerationMenu
-      targetType="job"
-      targetId={job.id}
-      author={job.employer}
-      onBlocked={navigation.goBack}
-      actions={isOwn ? ownActions : []}
-      buttonProps={isCollapsed ? null : { variant: 'floating', style: styles.floatingButton }}
-    />
+  const buttonProps = isCollapsed ? null : { variant: 'floating', style: styles.floatingButton };
+  const actions = (
+    <>
+      {isOwn ? null : <SaveJobButton jobId={job.id} {...buttonProps} />}
+      <ModerationMenu
+        targetType="job"
+        targetId={job.id}
+        author={job.employer}
+        onBlocked={navigation.goBack}
+        actions={isOwn ? ownActions : []}
+        buttonProps={buttonProps}
+      />
+    </>
   );
 
   return isCollapsed ? (
-    <Header title={job.title} actions={menu} />
+    <Header title={job.title} actions={actions} />
   ) : (
-    <Header tone={tone} statusBarStyle="dark" actions={menu} />
+    <Header tone={tone} statusBarStyle="dark" actions={actions} />
   );
 }
 

@@ -12,6 +12,7 @@ import { createStyles, useTheme } from '../../../context/ThemeContext';
 import { useIsOnline } from '../../../stores/connectivity';
 import ApplicationStatusCard from '../../applications/ApplicationStatusCard';
 import { useCurrentUser } from '../../auth/queries';
+import UrgentStrip from '../../daywork/UrgentStrip';
 import JobFacts from '../JobFacts';
 import { formatJobPoster } from '../jobRules';
 import AboutCard from './AboutCard';
@@ -57,6 +58,7 @@ export default function JobDetailView({ job, onRefresh }) {
         ) : (
           <Illustration name="vessel" contentPosition="bottom" style={heroStyle} />
         )}
+        <UrgentStrip job={job} />
         <View style={styles.summary}>
           <View>
             <Text role="heading" variant="titleLarge">

@@ -11,6 +11,7 @@ import {
 } from '../../../components/form';
 import ListRow from '../../../components/ListRow';
 import Switch from '../../../components/Switch';
+import Text from '../../../components/Text';
 import { useCatalog } from '../../catalog/queries';
 import { useManagedOrganizations } from '../../organizations/queries';
 import { MAX_POSITIONS } from './jobForm';
@@ -18,8 +19,8 @@ import PayoutLine from './PayoutLine';
 
 const RATE_UNITS = ['hour', 'day', 'month', 'fixed'];
 
-/** @param {{control: import('react-hook-form').Control}} props */
-export default function PayFields({ control }) {
+/** @param {{control: import('react-hook-form').Control, hasFixedUnit?: boolean}} props */
+export default function PayFields({ control, hasFixedUnit = false }) {
   const { t } = useTranslation();
   const { currencies } = useCatalog();
   const [rate, rateUnit, currency, organizationId] = useWatch({
@@ -31,7 +32,11 @@ export default function PayFields({ control }) {
   const isCommercial = organizations.some(({ id, commercial }) => id === organizationId && commercial);
   const employerCoversFee = isCommercial || feeField.value;
 
-  const unitSelect = (
+  const unitSelect = hasFixedUnit ? (
+    <Text variant="bodySmall" color="textSecondary">
+      {t(`common.rateUnit.${rateUnit}`)}
+    </Text>
+  ) : (
     <InlineSelect
       control={control}
       name="rateUnit"

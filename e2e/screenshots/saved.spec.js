@@ -1,0 +1,30 @@
+import { captureScreen, test } from '../support';
+
+test('saved-jobs', captureScreen({ user: 'maya', path: '/saved' }));
+
+test('saved-alerts', captureScreen({ user: 'maya', path: '/saved?tab=alerts' }));
+
+test(
+  'saved-empty-search',
+  captureScreen({ user: 'maya', path: '/jobs', steps: (page) => page.getByRole('searchbox').fill('purser') }),
+);
+
+test('shortlist', captureScreen({ user: 'tom', path: '/shortlist' }));
+
+test(
+  'shortlist-note',
+  captureScreen({
+    user: 'tom',
+    path: '/shortlist',
+    steps: (page) => page.getByRole('button', { name: /^Calm on the lines/ }).click(),
+  }),
+);
+
+test(
+  'shortlist-profile',
+  captureScreen({
+    user: 'tom',
+    path: async ({ api }) => `/public-profile?userId=${(await api.get('/me/shortlist')).items[1].id}`,
+    states: false,
+  }),
+);

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../components/Header';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import { useUrgentJobDefaults } from './queries';
+import UrgentJobEditor from './UrgentJobEditor';
+
+export default function UrgentDayworkScreen() {
+  const { t } = useTranslation();
+  const query = useUrgentJobDefaults();
+  const header = <Header leading="close" title={t('daywork.title')} />;
+  if (query.data) return <UrgentJobEditor header={header} defaults={query.data} />;
+
+  return (
+    <Screen scroll header={header}>
+      <QueryView query={query} />
+    </Screen>
+  );
+}

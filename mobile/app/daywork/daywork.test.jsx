@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse, renderScreen } from '../../test';
+import { createApplicant, createJob, createPage } from '../../test/jobFactories';
+import { publishPushNotice } from '../notifications/pushNotices';
+import InvitationBanner from './InvitationBanner';
+import socketHandlers from './socketHandlers';
+import UrgentDayworkScreen from './UrgentDayworkScreen';
+import UrgentResponsesScreen from './UrgentResponsesScreen';
+
+describe('Need crew now', () => {
+  async function renderForm(routes) {
+    await renderScreen(UrgentDayworkScreen, {
+      routes: {
+        'GET /daywork/defaults': {
+          role: 'deckhand',
+          licenseTags: [],
+          location: { portCode: 'antibes' },
+          day: 'today',
+          startTimes: { today: '10:30:00', tomorrow: '08:00:00' },
+          rateMinor: 18000,
+          currency: 'EUR',
+          positions: 1,
+          organizationId: null,
+          employerCoversFee: false,
+        },
+        'POST /daywork/audience': { count: 7, onlineCount: 2 },
+        'GET /me/organizations': createPage(),
+        'GET /job-quote': { payMinor: 18000, amountMinor: 18000, payoutMinor: 16200 },
+        ...routes,
+      },
+    });
+    await screen.findByText('2 online');
+  }
+
+  async function selectTomorrow() {
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Tomorrow' })));
+  }
+
+  it('suggests the start time of the selected day', async () => {
+    await renderForm();
+
+    await selectTomorrow();
+
+    expect(screen.getByLabelText('Start time')).toHaveDisplayValue('08:00');
+  });
+
+  it('keeps a typed start time when the day changes', async () => {
+    await renderForm();
+    fireEvent.changeText(screen.getByLabelText('Start time'), '1315');
+
+    await selectTomorrow();
+
+    expect(screen.getByLabelText('Start time')).toHaveDisplayValue('13:15');
+  });
+
+  it('explains the daily limit', async () => {
+    await renderForm({ 'POST /daywork/jobs': createErrorResponse('urgent_job_limit', { status: 429 }) });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Notify crew now' }));
+
+    expect(await screen.findByText(/You can send 5 urgent jobs in 24 hours/)).toBeOnTheScreen();
+  });
+});
+
+describe('Responses', () => {
+  const applicant = createApplicant({ viewedAt: '2027-03-01T13:00:00Z' });
+
+  function renderResponses(...applicants) {
+    return renderScreen(UrgentResponsesScreen, {
+      params: { jobId: 'job-1' },
+      socketHandlers,
+      routes: {
+        'GET /jobs/job-1': createJob({ urgent: true, endDate: '2099-03-10', startTime: '08:00:00' }),
+        'GET /daywork/jobs/job-1': { jobId: 'job-1', notifiedCount: 7 },
+        'GET /jobs/job-1/applications': createPage(...applicants),
+        'POST /offers': { id: 'contract-1' },
+      },
+    });
+  }
+
+  it('shows an answer when its event arrives', async () => {
+    const { api, socketServer } = await renderResponses();
+    await screen.findByText('Waiting for answers');
+    api.setRoutes({ 'GET /jobs/job-1/applications': createPage(applicant) });
+
+    await act(async () => socketServer.emitToClient('application:update', { jobId: 'job-1' }));
+
+    expect(await screen.findByText('Jonas Ekdahl')).toBeOnTheScreen();
+  });
+
+  it('sends the advertised terms in one tap', async () => {
+    const { api } = await renderResponses(applicant);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Offer €180' }));
+
+    await screen.findByText('Offer sent to Jonas.');
+    expect(api.getRequests('POST /offers')[0].body).toMatchObject({
+      recipientId: 'user-jonas',
+      jobId: 'job-1',
+      startDate: '2099-03-10',
+      endDate: '2099-03-10',
+      rateMinor: 18000,
+      terms: 'Start at 08:00 in Antibes.',
+    });
+  });
+});
+
+describe('Invitation banner', () => {
+  function publishInvitation(title, subjectId) {
+    act(() => publishPushNotice({ title, body: 'Antibes', data: { subject: 'urgent_job', subjectId } }));
+  }
+
+  it('answers the displayed job when a second one has arrived', async () => {
+    const route = 'POST /jobs/job-1/applications';
+    const { api } = await renderScreen(InvitationBanner, { routes: { [route]: createApplicant() } });
+    publishInvitation('First job', 'job-1');
+    publishInvitation('Second job', 'job-2');
+
+    fireEvent.press(screen.getByRole('button', { name: 'I’m available' }));
+
+    await waitFor(() => expect(screen.queryByText('First job')).toBeNull());
+    expect(api.getRequests(route)).toHaveLength(1);
+  });
+
+  it('says so when the job has filled', async () => {
+    await renderScreen(InvitationBanner, {
+      routes: { 'POST /jobs/job-1/applications': createErrorResponse('job_filled', { status: 409 }) },
+    });
+    publishInvitation('First job', 'job-1');
+
+    fireEvent.press(screen.getByRole('button', { name: 'I’m available' }));
+
+    expect(await screen.findByText(/has been filled/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,47 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  fetchAudienceSize,
+  fetchFanOutSummary,
+  fetchUrgentJobDefaults,
+  publishUrgentJob,
+} from '../../services/api/daywork';
+import { invalidateJobQueries } from '../jobs/queries';
+
+// These results depend on the time of day, so a cached one would be wrong.
+const UNCACHED_OPTIONS = { gcTime: 0, meta: { persist: false } };
+
+export function useUrgentJobDefaults() {
+  return useQuery({
+    queryKey: ['daywork', 'defaults'],
+    queryFn: fetchUrgentJobDefaults,
+    ...UNCACHED_OPTIONS,
+  });
+}
+
+/** @param {import('../../services/api/schema').AudienceInput} details */
+export function useAudienceSize(details) {
+  return useQuery({
+    queryKey: ['daywork', 'audience', details],
+    queryFn: () => fetchAudienceSize(details),
+    enabled: Boolean(details.location),
+    placeholderData: keepPreviousData,
+    ...UNCACHED_OPTIONS,
+  });
+}
+
+export function useFanOutSummary(jobId) {
+  return useQuery({ queryKey: ['daywork', 'fanOut', jobId], queryFn: () => fetchFanOutSummary(jobId) });
+}
+
+export function usePublishUrgentJob() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: publishUrgentJob,
+    onSuccess: (summary) => {
+      queryClient.setQueryData(['daywork', 'fanOut', summary.jobId], summary);
+      invalidateJobQueries(queryClient);
+    },
+    meta: { showErrorToast: false },
+  });
+}

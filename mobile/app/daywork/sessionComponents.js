@@ -1,0 +1,3 @@
+import InvitationBanner from './InvitationBanner';
+
+export default [InvitationBanner];

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../components/IconButton';
+import { useAddSavedJob, useIsJobSaved, useRemoveSavedJob } from './queries';
+
+/** @param {{jobId: string}} props Other props go to `IconButton`. */
+export default function SaveJobButton({ jobId, ...buttonProps }) {
+  const { t } = useTranslation();
+  const addJob = useAddSavedJob();
+  const removeJob = useRemoveSavedJob();
+  const isSaved = (useIsJobSaved(jobId) || addJob.isPending) && !removeJob.isPending;
+
+  return (
+    <IconButton
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      label={t(isSaved ? 'saved.jobs.remove' : 'saved.jobs.add')}
+      onPress={() => (isSaved ? removeJob : addJob).mutate(jobId)}
+      {...buttonProps}
+    />
+  );
+}
