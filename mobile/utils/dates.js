@@ -48,18 +48,18 @@ export function formatDate(value, { weekday = false, year } = {}) {
  *
  * @param {string} start
  * @param {string|null} [end]
- * @param {{weekday?: boolean}} [options]
+ * @param {{weekday?: boolean, year?: boolean}} [options] As for `formatDate`.
  */
-export function formatDateRange(start, end, { weekday = false } = {}) {
-  if (!end) return i18n.t('common.dates.from', { date: formatDate(start, { weekday }) });
-  if (start === end) return formatDate(start, { weekday });
+export function formatDateRange(start, end, { weekday = false, year } = {}) {
+  if (!end) return i18n.t('common.dates.from', { date: formatDate(start, { weekday, year }) });
+  if (start === end) return formatDate(start, { weekday, year });
 
   const startDate = parseDate(start);
   const endDate = parseDate(end);
   if (!isSameYear(startDate, endDate)) {
     return `${formatDate(start, { weekday, year: true })} – ${formatDate(end, { weekday, year: true })}`;
   }
-  const endText = formatDate(end, { weekday });
+  const endText = formatDate(end, { weekday, year });
   if (!isSameMonth(startDate, endDate)) return `${formatDate(start, { weekday, year: false })} – ${endText}`;
   return weekday ? `${format(startDate, 'EEE d')} – ${endText}` : `${format(startDate, 'd')}–${endText}`;
 }

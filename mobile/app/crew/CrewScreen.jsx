@@ -3,27 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
+import { useCurrentUser } from '../auth/queries';
+import CrewPicksTab from '../recommendations/CrewPicksTab';
+import PickTabs from '../recommendations/PickTabs';
 import { useResultCount, useSearchResults } from '../search/queries';
 import SearchBar from '../search/SearchBar';
 import SearchResults from '../search/SearchResults';
 import { useSearch } from '../search/useSearch';
-import CrewCard from './CrewCard';
-import CrewSkeletonRow from './CrewSkeletonRow';
+import CrewResults from './CrewResults';
 import OnlineFilterRow from './OnlineFilterRow';
-import { useCrewGrid } from './useCrewGrid';
 
 const PRESENCE_REFRESH_INTERVAL_MS = 60_000;
 
-export default function CrewScreen() {
+export default function CrewScreen({ route }) {
   const { t } = useTranslation();
   const search = useSearch('crew');
-  const { columnCount, cardWidth } = useCrewGrid();
+  const jobId = route.params?.jobId;
+  // A user in crew mode can still own a job, and arrive here from it.
+  const hasPicks = useCurrentUser().mode === 'employer' || Boolean(jobId);
+  const tab = hasPicks && route.params?.tab === 'picks' ? 'picks' : 'all';
   const queryOptions = { subscribed: useIsFocused(), refetchInterval: PRESENCE_REFRESH_INTERVAL_MS };
-  const query = useSearchResults('crew', search.params, queryOptions);
+  const query = useSearchResults('crew', search.params, { ...queryOptions, enabled: tab === 'all' });
   const onlineCountQuery = useResultCount('crew', { ...search.params, online: true }, queryOptions);
 
   const header = (
-    <Header leading="menu" title={t('crew.title')}>
+    <Header leading="menu" title={t('crew.title')} tabs={hasPicks ? <PickTabs tab={tab} /> : null}>
       <SearchBar search={search} />
       <OnlineFilterRow
         onlineCount={onlineCountQuery.data}
@@ -35,15 +39,11 @@ export default function CrewScreen() {
 
   return (
     <Screen header={header} offlineDetail={t('crew.offline')}>
-      {/* A FlatList cannot change its column count while mounted. */}
-      <SearchResults
-        key={columnCount}
-        search={search}
-        query={query}
-        numColumns={columnCount}
-        skeleton={<CrewSkeletonRow columnCount={columnCount} />}
-        renderItem={({ item }) => <CrewCard member={item} style={{ width: cardWidth }} />}
-      />
+      {tab === 'picks' ? (
+        <CrewPicksTab search={search} jobId={jobId} queryOptions={queryOptions} />
+      ) : (
+        <CrewResults search={search} query={query} />
+      )}
     </Screen>
   );
 }

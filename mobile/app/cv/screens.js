@@ -1,1 +1,3 @@
-export default {};
+import VerifiedCvScreen from './VerifiedCvScreen';
+
+export default { VerifiedCv: VerifiedCvScreen };

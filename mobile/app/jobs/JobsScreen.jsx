@@ -6,6 +6,9 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import TextButton from '../../components/TextButton';
 import { useCurrentUser } from '../auth/queries';
+import JobReasons from '../recommendations/JobReasons';
+import PickTabs from '../recommendations/PickTabs';
+import { useJobPicks } from '../recommendations/queries';
 import NeedCrewCard from '../daywork/NeedCrewCard';
 import JobAlertSwitch from '../saved/JobAlertSwitch';
 import { useOpenedAlertText } from '../saved/useOpenedAlertText';
@@ -15,11 +18,17 @@ import SearchResults from '../search/SearchResults';
 import { useSearch } from '../search/useSearch';
 import JobSummaryCard from './JobSummaryCard';
 
-export default function JobsScreen({ navigation }) {
+export default function JobsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isEmployer = useCurrentUser().mode === 'employer';
   const search = useSearch('jobs');
-  const query = useSearchResults('jobs', search.params, { subscribed: useIsFocused() });
+  const tab = route.params?.tab === 'picks' ? 'picks' : 'all';
+  const isFocused = useIsFocused();
+  const queries = {
+    all: useSearchResults('jobs', search.params, { subscribed: isFocused, enabled: tab === 'all' }),
+    picks: useJobPicks(search.params, { subscribed: isFocused, enabled: tab === 'picks' }),
+  };
+  const query = queries[tab];
   const isEmpty = query.isSuccess && query.items.length === 0;
   useOpenedAlertText(search.setText);
 
@@ -30,7 +39,7 @@ export default function JobsScreen({ navigation }) {
     />
   );
   const header = (
-    <Header leading="menu" title={t('jobs.title')} actions={ownListButton}>
+    <Header leading="menu" title={t('jobs.title')} actions={ownListButton} tabs={<PickTabs tab={tab} />}>
       <SearchBar search={search} />
     </Header>
   );
@@ -38,11 +47,16 @@ export default function JobsScreen({ navigation }) {
   return (
     <Screen header={header} offlineDetail={t('jobs.offline')}>
       <SearchResults
+        key={tab}
         search={search}
         query={query}
         header={isEmployer ? <NeedCrewCard /> : <JobAlertSwitch search={search} prominent={isEmpty} />}
         hasFloatingButton={isEmployer}
-        renderItem={({ item }) => <JobSummaryCard job={item} />}
+        renderItem={({ item }) => (
+          <JobSummaryCard job={item}>
+            {item.reasons?.length > 0 ? <JobReasons reasons={item.reasons} /> : null}
+          </JobSummaryCard>
+        )}
       />
       {isEmployer ? (
         <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />

@@ -16,7 +16,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
   function handlePress(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (route !== focusedRoute && !event.defaultPrevented) navigation.navigate(route.name);
+    if (route !== focusedRoute && !event.defaultPrevented) navigation.navigate(route.name, route.params);
   }
 
   return (

@@ -13,7 +13,6 @@ import network from '../network/screens';
 import notifications from '../notifications/screens';
 import organizations from '../organizations/screens';
 import profiles from '../profiles/screens';
-import recommendations from '../recommendations/screens';
 import reviews from '../reviews/screens';
 import rewards from '../rewards/screens';
 import saved from '../saved/screens';
@@ -42,7 +41,6 @@ export const signedInScreens = {
   ...notifications,
   ...organizations,
   ...profiles,
-  ...recommendations,
   ...reviews,
   ...rewards,
   ...saved,

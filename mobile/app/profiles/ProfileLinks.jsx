@@ -48,6 +48,13 @@ export default function ProfileLinks({ nextFreeRange }) {
       />
       <ListRow
         chevron
+        leading={<IconTile icon="document-text-outline" />}
+        title={t('cv.title')}
+        subtitle={t('cv.linkSubtitle')}
+        onPress={() => navigation.navigate('VerifiedCv')}
+      />
+      <ListRow
+        chevron
         leading={<IconTile icon="eye-outline" />}
         title={t('profiles.publicProfile')}
         subtitle={t('profiles.links.publicProfile')}

@@ -32,6 +32,7 @@ export function useUpdateAvailability() {
     onSuccess(availability) {
       queryClient.setQueryData(AVAILABILITY_KEY, availability);
       queryClient.invalidateQueries({ queryKey: PUBLIC_PROFILES_KEY });
+      queryClient.invalidateQueries({ queryKey: ['jobs', 'picks'] });
     },
   });
 }

@@ -7,14 +7,19 @@ const SEARCH_FUNCTIONS = { jobs: searchJobs, crew: searchCrew };
 // Each keystroke and each tap in the Filters sheet is a new query, which would fill the offline cache.
 const TRANSIENT_OPTIONS = { gcTime: 0, meta: { persist: false } };
 
-/** @param {'jobs' | 'crew'} kind */
-export function useSearchResults(kind, params, options) {
+/** Pages through `fetchList`, which takes the search `params` and a cursor. */
+export function useFilteredList(keyPrefix, fetchList, params, options) {
   return usePagedQuery({
-    queryKey: [kind, 'search', params],
-    fetchPage: (cursor) => SEARCH_FUNCTIONS[kind]({ ...params, cursor }),
+    queryKey: [...keyPrefix, params],
+    fetchPage: (cursor) => fetchList({ ...params, cursor }),
     ...(params.q && TRANSIENT_OPTIONS),
     ...options,
   });
+}
+
+/** @param {'jobs' | 'crew'} kind */
+export function useSearchResults(kind, params, options) {
+  return useFilteredList([kind, 'search'], SEARCH_FUNCTIONS[kind], params, options);
 }
 
 /** @param {'jobs' | 'crew'} kind */

@@ -27,6 +27,7 @@ RELATED_COLUMN_NAMES = [
     ("dispute.contract_id", "contract.id"),
     ("escrow_transaction.contract_id", "contract.id"),
     ("offer.contract_id", "contract.id"),
+    ("feature_snapshot.application_id", "application.id"),
     ("location.id", "job.location_id"),
     ("location.id", "profile.current_location_id"),
     ("location.id", "profile.home_location_id"),

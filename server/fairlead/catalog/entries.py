@@ -1,6 +1,7 @@
 """The roles, licenses and ports in data/, indexed by code."""
 
 from collections.abc import Iterable
+from functools import cache
 from pathlib import Path
 from typing import TypeVar
 
@@ -61,6 +62,7 @@ def expand_licenses(codes: Iterable[str]) -> set[str]:
     return expanded_codes
 
 
-def list_satisfying_licenses(required_code: str) -> list[str]:
+@cache
+def get_satisfying_licenses(required_code: str) -> frozenset[str]:
     """Return `required_code` and every higher license."""
-    return [code for code in LICENSES if required_code in expand_licenses([code])]
+    return frozenset(code for code in LICENSES if required_code in expand_licenses([code]))

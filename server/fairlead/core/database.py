@@ -1,9 +1,10 @@
+from collections.abc import Collection
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, MetaData, Text, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -60,3 +61,9 @@ def create_database_engine(
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+
+
+def is_among(column: Any, values: Collection[Any]) -> ColumnElement[bool]:
+    """Unlike IN, this binds one array, so the statement is the same for any number of `values`."""
+    condition: ColumnElement[bool] = column == any_(literal(list(values), ARRAY(column.type)))
+    return condition

@@ -8,9 +8,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from fairlead.catalog.entries import expand_licenses
+from fairlead.catalog.entries import get_satisfying_licenses
 from fairlead.contracts.models import Contract
 from fairlead.core.clock import get_local_date
+from fairlead.core.database import is_among
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.models import Credential, CredentialState
 from fairlead.credentials.queries import load_hidden_codes
@@ -45,21 +46,17 @@ class Candidate:
     today: date
 
 
-def check_license(code: str, candidate: Candidate, last_day: date) -> LicenseRequirement:
-    """Return the best state that any of the candidate's licenses gives the requirement `code`."""
-    credentials = [entry for entry in candidate.credentials if code in expand_licenses([entry.type])]
-    approved = max(
-        (entry for entry in credentials if entry.is_verified_on(candidate.today)),
-        key=lambda entry: entry.expiry or date.max,
-        default=None,
-    )
-    pending = next((entry for entry in credentials if entry.state == CredentialState.PENDING), None)
-    tag = next((tag for tag in candidate.profile.license_tags if code in expand_licenses([tag])), None)
-
+def check_credentials(
+    code: str, credentials: list[Credential], *, today: date, last_day: date
+) -> LicenseRequirement | None:
+    """Return None if none of `credentials`, which all satisfy `code`, is verified or pending."""
+    verified_credentials = [entry for entry in credentials if entry.is_verified_on(today)]
+    approved = max(verified_credentials, key=lambda entry: entry.expiry or date.max, default=None)
     if approved and approved.covers_date(last_day):
         return LicenseRequirement(
             code=code, state=RequirementState.VERIFIED, held_code=approved.type, expiry=approved.expiry
         )
+    pending = next((entry for entry in credentials if entry.state == CredentialState.PENDING), None)
     if pending and (approved is None or pending.covers_date(last_day)):
         return LicenseRequirement(code=code, state=RequirementState.PENDING, held_code=pending.type)
     if approved:
@@ -69,8 +66,20 @@ def check_license(code: str, candidate: Candidate, last_day: date) -> LicenseReq
             held_code=approved.type,
             expiry=approved.expiry,
         )
-    if tag:
-        return LicenseRequirement(code=code, state=RequirementState.SELF_DECLARED, held_code=tag)
+    return None
+
+
+def check_license(code: str, candidate: Candidate, last_day: date) -> LicenseRequirement:
+    """Return the best state that any of the candidate's licenses gives the requirement `code`."""
+    satisfying_codes = get_satisfying_licenses(code)
+    credentials = [entry for entry in candidate.credentials if entry.type in satisfying_codes]
+    if credentials and (
+        result := check_credentials(code, credentials, today=candidate.today, last_day=last_day)
+    ):
+        return result
+    for tag in candidate.profile.license_tags:
+        if tag in satisfying_codes:
+            return LicenseRequirement(code=code, state=RequirementState.SELF_DECLARED, held_code=tag)
     return LicenseRequirement(code=code, state=RequirementState.MISSING)
 
 
@@ -111,10 +120,17 @@ def build_checklist(candidate: Candidate, job: Job) -> Checklist:
     )
 
 
-async def load_candidates(uow: UnitOfWork, viewer_id: UUID, user_ids: Collection[UUID]) -> list[Candidate]:
+async def load_candidates(
+    uow: UnitOfWork, viewer_id: UUID, user_ids: Collection[UUID], jobs: Sequence[Job]
+) -> list[Candidate]:
+    """Each candidate has only the credentials that can satisfy a requirement of `jobs`."""
+    required_codes = {code for job in jobs for code in job.license_tags}
+    credential_types = {held for code in required_codes for held in get_satisfying_licenses(code)}
     credentials = defaultdict(list)
     for credential in await uow.session.scalars(
-        select(Credential).where(Credential.user_id.in_(user_ids)).order_by(Credential.expiry.desc())
+        select(Credential)
+        .where(is_among(Credential.user_id, user_ids), is_among(Credential.type, credential_types))
+        .order_by(Credential.expiry.desc())
     ):
         credentials[credential.user_id].append(credential)
     bookings = defaultdict(list)
@@ -130,7 +146,7 @@ async def load_candidates(uow: UnitOfWork, viewer_id: UUID, user_ids: Collection
             hidden_codes=hidden_codes[profile.user_id],
             today=get_local_date(uow.now, profile.time_zone),
         )
-        for profile in await uow.session.scalars(select(Profile).where(Profile.user_id.in_(user_ids)))
+        for profile in await uow.session.scalars(select(Profile).where(is_among(Profile.user_id, user_ids)))
     ]
 
 
@@ -143,6 +159,6 @@ async def build_checklists(
     """
     return {
         (candidate.profile.user_id, job.id): build_checklist(candidate, job)
-        for candidate in await load_candidates(uow, viewer_id, user_ids)
+        for candidate in await load_candidates(uow, viewer_id, user_ids, jobs)
         for job in jobs
     }

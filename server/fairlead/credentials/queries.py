@@ -8,6 +8,7 @@ from sqlalchemy import select
 from fairlead.applications.models import Application, ApplicationState
 from fairlead.catalog.entries import ID_CODES, VISA_CODES
 from fairlead.core.clock import get_local_date
+from fairlead.core.database import is_among
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.models import Credential
 from fairlead.jobs.models import Job
@@ -44,7 +45,7 @@ async def load_hidden_codes(
             .join(Job, Job.id == Application.job_id)
             .where(
                 Job.employer_id == viewer_id,
-                Application.crew_id.in_(user_ids),
+                is_among(Application.crew_id, user_ids),
                 Application.state != ApplicationState.WITHDRAWN,
             )
         )

@@ -6,6 +6,7 @@ from sqlalchemy import delete, select
 
 from fairlead.contracts.models import BOOKED_STATES, Contract
 from fairlead.core.clock import get_local_date
+from fairlead.core.database import is_among
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.profiles.models import AvailabilityRange, Profile
 from fairlead.profiles.schemas import Availability, BookedRange, DateRange
@@ -38,7 +39,7 @@ def list_free_ranges(availability: Availability, today: date) -> list[DateRange]
 async def list_bookings(uow: UnitOfWork, user_ids: Collection[UUID]) -> Sequence[Contract]:
     """Return the contracts that occupy dates of `user_ids`, by start date."""
     statement = select(Contract).where(
-        Contract.crew_id.in_(user_ids), Contract.state.in_(BOOKED_STATES), Contract.blocks_dates
+        is_among(Contract.crew_id, user_ids), Contract.state.in_(BOOKED_STATES), Contract.blocks_dates
     )
     return (await uow.session.scalars(statement.order_by(Contract.start_date, Contract.id))).all()
 

@@ -6,11 +6,12 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
+from fairlead.core.database import is_among
 from fairlead.core.pagination import PageRequest, encode_cursor
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.recommendations.cursors import PickCursor, RankKey, ScoreKey, decrypt_cursor, encrypt_cursor
 from fairlead.recommendations.features import extract_features
-from fairlead.recommendations.pairs import Pair, is_among
+from fairlead.recommendations.pairs import Pair
 from fairlead.recommendations.reasons import list_reasons
 from fairlead.recommendations.schemas import PickReason
 from fairlead.recommendations.scorer import calculate_score, load_weights

@@ -4,14 +4,15 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Double, any_, case, cast, func, literal, select, true
+from sqlalchemy import ColumnElement, Double, case, cast, func, select, true
 from sqlalchemy.orm import aliased
 
 from fairlead.catalog.models import Location
 from fairlead.contracts.models import Contract, ContractState
+from fairlead.core.database import is_among
 from fairlead.core.geo import build_distance_km
 from fairlead.core.money import RateUnit
 from fairlead.core.unit_of_work import UnitOfWork
@@ -53,12 +54,6 @@ class Pair:
     crew_rating: Rating
     employer_rating: Rating
     worked_together: bool
-
-
-def is_among(column: Any, values: Collection[Any]) -> ColumnElement[bool]:
-    """Unlike IN, this binds one array, so the statement is the same for any number of `values`."""
-    condition: ColumnElement[bool] = column == any_(literal(list(values), ARRAY(column.type)))
-    return condition
 
 
 def build_day_rate(model: type[Job | Contract]) -> ColumnElement[float]:
@@ -128,7 +123,7 @@ async def load_pairs(
         (job, extract_terms(job.title, job.description), day_rate, Rating(rating_tenths, rating_count))
         for job, day_rate, rating_tenths, rating_count in job_rows
     ]
-    candidates = await load_candidates(uow, viewer_id, crew_ids)
+    candidates = await load_candidates(uow, viewer_id, crew_ids, [job for job, *_ in jobs])
     available_ranges = await load_available_ranges(uow, crew_ids, today)
     past_day_rates, past_employer_ids = await load_work_history(uow, crew_ids)
     distances_km = await load_distances_km(

@@ -13,6 +13,7 @@ import { useIsOnline } from '../../../stores/connectivity';
 import ApplicationStatusCard from '../../applications/ApplicationStatusCard';
 import { useCurrentUser } from '../../auth/queries';
 import UrgentStrip from '../../daywork/UrgentStrip';
+import CrewPicksLink from '../../recommendations/CrewPicksLink';
 import JobFacts from '../JobFacts';
 import { formatJobPoster } from '../jobRules';
 import AboutCard from './AboutCard';
@@ -72,6 +73,7 @@ export default function JobDetailView({ job, onRefresh }) {
         </View>
         <View style={styles.cards}>
           {job.application ? <ApplicationStatusCard application={job.application} job={job} /> : null}
+          {isOwn && job.state === 'open' && !job.ended ? <CrewPicksLink jobId={job.id} /> : null}
           <PayCard job={job} isOwn={isOwn} />
           <RequirementsCard job={job} />
           <EmployerCard job={job} />

@@ -1,0 +1,3 @@
+import { captureScreen, test } from '../support';
+
+test('verified-cv', captureScreen({ user: 'maya', path: '/verified-cv' }));

@@ -1,0 +1,14 @@
+import { captureScreen, test } from '../support';
+
+test('job-picks', captureScreen({ user: 'maya', path: '/jobs?tab=picks' }));
+
+test('crew-picks', captureScreen({ user: 'tom', path: '/crew?tab=picks' }));
+
+test(
+  'crew-picks-job-sheet',
+  captureScreen({
+    user: 'tom',
+    path: '/crew?tab=picks',
+    steps: (page) => page.getByRole('button', { name: /Picks for/ }).click(),
+  }),
+);

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+
+/** @param {{jobId: string}} props An open job of the signed-in user. */
+export default function CrewPicksLink({ jobId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card divided>
+      <ListRow
+        chevron
+        leading={<IconTile icon="sparkles" />}
+        title={t('recommendations.findCrew.title')}
+        subtitle={t('recommendations.findCrew.subtitle')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Crew', params: { tab: 'picks', jobId } })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchMyJobs } from '../../services/api/jobs';
+import { fetchCrewPicks, fetchJobPicks } from '../../services/api/recommendations';
+import { useFilteredList } from '../search/queries';
+
+export function useJobPicks(params, options) {
+  return useFilteredList(['jobs', 'picks'], fetchJobPicks, params, options);
+}
+
+/** The key starts with `jobs`, so that editing the job refreshes its picks. */
+export function useCrewPicks(jobId, params, options) {
+  const fetchList = (pageParams) => fetchCrewPicks(jobId, pageParams);
+  return useFilteredList(['jobs', 'crewPicks', jobId], fetchList, params, options);
+}
+
+async function fetchAllOpenJobs(cursor) {
+  const { items, nextCursor } = await fetchMyJobs({ state: 'open', cursor });
+  return nextCursor ? [...items, ...(await fetchAllOpenJobs(nextCursor))] : items;
+}
+
+export function useAllOpenJobs() {
+  return useQuery({ queryKey: ['jobs', 'allOpen'], queryFn: () => fetchAllOpenJobs() });
+}
