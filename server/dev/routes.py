@@ -13,7 +13,7 @@ from fairlead.auth.service import create_staff
 from fairlead.core.dependencies import ClientAddressDep, UnitOfWorkDep
 from fairlead.core.errors import ForbiddenError, NotFoundError
 from fairlead.core.schemas import ApiModel
-from fairlead.scheduler import FREQUENT_TASKS, NIGHTLY_TASKS, run_tasks
+from fairlead.scheduler import FREQUENT_TASKS, NIGHTLY_TASKS, pause_tasks, run_tasks
 from tests.fakes.escrow import EscrowMode
 
 
@@ -73,7 +73,7 @@ async def configure_escrow(environment: EnvironmentDep, body: EscrowRequest) -> 
 
 @router.post("/reset")
 async def reset_environment(environment: EnvironmentDep, body: ResetRequest) -> None:
-    async with environment.runtime.task_lock:
+    async with pause_tasks(environment.runtime):
         await environment.reset_state()
         if body.seed:
             await seed_database(environment)

@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from fairlead import api
 from fairlead.admin.site import serve_admin_site
+from fairlead.auth.middleware import UploadAuthenticationMiddleware
 from fairlead.auth.sockets import register_socket_events
 from fairlead.chat import events as chat
 from fairlead.core.clock import Clock
@@ -17,7 +18,7 @@ from fairlead.core.runtime import Runtime
 from fairlead.core.settings import Settings
 from fairlead.profiles import events as profiles
 from fairlead.providers.protocols import Providers
-from fairlead.scheduler import create_scheduler
+from fairlead.scheduler import create_scheduler, stop_scheduler
 
 logger = structlog.get_logger()
 
@@ -32,8 +33,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler.start()
     logger.info("server started")
     yield
-    async with runtime.task_lock:
-        scheduler.shutdown()
+    await stop_scheduler(runtime, scheduler)
     await runtime.exit_stack.aclose()
     logger.info("server stopped")
 
@@ -50,6 +50,7 @@ def create_app(settings: Settings, providers: Providers, clock: Clock) -> FastAP
     )
     runtime = app.state.runtime = Runtime(settings, providers, clock)
 
+    app.add_middleware(UploadAuthenticationMiddleware, runtime=runtime)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     app.add_middleware(
         CORSMiddleware,

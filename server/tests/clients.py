@@ -12,17 +12,7 @@ from fairlead.profiles.models import Profile
 user_numbers = count(1)
 
 
-class ApiClient(AsyncClient):
-    """An in-process HTTP client whose paths are relative to /api."""
-
-    def __init__(self, app, *, token=None, user_id=None, email=None):
-        headers = {"Authorization": f"Bearer {token}"} if token else {}
-        super().__init__(transport=ASGITransport(app), base_url="http://localhost/api", headers=headers)
-        self.runtime = app.state.runtime
-        self.token = token
-        self.id = user_id
-        self.email = email
-
+class JsonClient(AsyncClient):
     async def request_json(self, method, path, **options):
         """Return the JSON body of a request that must succeed."""
         response = await self.request(method, path, **options)
@@ -37,6 +27,18 @@ class ApiClient(AsyncClient):
 
     async def put_json(self, path, body=None):
         return await self.request_json("PUT", path, json=body)
+
+
+class ApiClient(JsonClient):
+    """An in-process HTTP client whose paths are relative to /api."""
+
+    def __init__(self, app, *, token=None, user_id=None, email=None):
+        headers = {"Authorization": f"Bearer {token}"} if token else {}
+        super().__init__(transport=ASGITransport(app), base_url="http://localhost/api", headers=headers)
+        self.runtime = app.state.runtime
+        self.token = token
+        self.id = user_id
+        self.email = email
 
 
 def build_onboarding_body(**overrides):

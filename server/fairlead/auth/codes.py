@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 
 from passlib.hash import pbkdf2_sha256
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from fairlead.auth.errors import (
@@ -27,10 +27,12 @@ RESEND_DELAY = timedelta(seconds=45)
 RECIPIENT_RATE_LIMIT = RateLimit("codes per recipient", max_count=10, window_minutes=60)
 # A whole marina can share one address.
 CLIENT_RATE_LIMIT = RateLimit("codes per client address", max_count=300, window_minutes=60)
+# Each new code allows more attempts, so without this limit a recipient would have 1,200 a day.
+ATTEMPT_RATE_LIMIT = RateLimit("code attempts per recipient", max_count=30, window_minutes=24 * 60)
 
 
 async def send_code(uow: UnitOfWork, request: CodeRequest, *, client_address: str) -> CodeReceipt:
-    """Replace the recipient's code with a new one and deliver it."""
+    """Replace the recipient's code with a new one and deliver it. `uow` must not hold a connection."""
     recipient = normalize_recipient(request.channel, request.recipient)
     await uow.enforce_rate_limit(CLIENT_RATE_LIMIT, client_address)
     await uow.enforce_rate_limit(RECIPIENT_RATE_LIMIT, recipient)
@@ -61,29 +63,30 @@ async def deliver_code(runtime: Runtime, channel: Channel, recipient: str, code:
         raise ChannelUnavailableError("channel=phone needs SMS_GATEWAY_DOMAIN", field="channel")
 
 
-async def consume_code(uow: UnitOfWork, *, recipient: str, code: str) -> None:
-    """Delete the code of the normalized `recipient` if it equals `code`; raise otherwise."""
-    # The attempt is counted in its own transaction, because a refusal rolls `uow` back.
-    async with begin_unit_of_work(uow.runtime) as attempt_uow:
-        stored_code = await attempt_uow.session.scalar(
-            update(SignInCode)
-            .where(SignInCode.recipient == recipient, SignInCode.expires_at > uow.now)
-            .values(attempt_count=SignInCode.attempt_count + 1)
-            .returning(SignInCode)
-        )
-    if stored_code is None:
+async def verify_code(uow: UnitOfWork, *, recipient: str, code: str) -> None:
+    """Lock the code of the normalized `recipient`, and raise unless it equals `code`.
+
+    Call this before any other write: an incorrect code commits `uow`, so that the attempt stays counted.
+    """
+    stored_code = await uow.session.get(SignInCode, recipient, with_for_update=True)
+    if stored_code is None or stored_code.expires_at <= uow.now:
         raise CodeExpiredError("recipient has no unexpired code", field="code")
-    if stored_code.attempt_count > MAX_CODE_ATTEMPTS:
+    if stored_code.attempt_count >= MAX_CODE_ATTEMPTS:
         raise CodeAttemptsExceededError(
             f"code allows {MAX_CODE_ATTEMPTS} attempts", field="code", limit=MAX_CODE_ATTEMPTS
         )
+    await uow.enforce_rate_limit(ATTEMPT_RATE_LIMIT, recipient)
     if not await asyncio.to_thread(pbkdf2_sha256.verify, code, stored_code.code_hash):
+        stored_code.attempt_count += 1
+        await uow.session.commit()
         raise CodeIncorrectError("code does not match", field="code")
 
-    deleted_recipient = await uow.session.scalar(
-        delete(SignInCode)
-        .where(SignInCode.recipient == recipient, SignInCode.code_hash == stored_code.code_hash)
-        .returning(SignInCode.recipient)
-    )
-    if deleted_recipient is None:
-        raise CodeExpiredError("code was used or replaced by a concurrent request", field="code")
+
+async def delete_code(uow: UnitOfWork, recipient: str) -> None:
+    await uow.session.execute(delete(SignInCode).where(SignInCode.recipient == recipient))
+
+
+async def consume_code(uow: UnitOfWork, *, recipient: str, code: str) -> None:
+    """Call `verify_code`, whose precondition applies, and delete the code."""
+    await verify_code(uow, recipient=recipient, code=code)
+    await delete_code(uow, recipient)

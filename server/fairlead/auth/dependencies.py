@@ -8,7 +8,8 @@ from fairlead.auth.sessions import Viewer, authenticate_token
 from fairlead.core.dependencies import UnitOfWorkDep
 from fairlead.core.errors import UnauthenticatedError
 
-BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+read_bearer_token = HTTPBearer(auto_error=False)
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(read_bearer_token)]
 
 
 async def require_account(uow: UnitOfWorkDep, bearer: BearerDep) -> Viewer:

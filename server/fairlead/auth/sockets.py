@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 from typing import Annotated, Any, TypeVar
 
+import structlog
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import delete
@@ -13,10 +14,11 @@ from fairlead.auth.errors import OnboardingRequiredError
 from fairlead.auth.models import SessionSocket
 from fairlead.auth.sessions import Viewer, authenticate_session, authenticate_token
 from fairlead.core.error_handlers import convert_exception, convert_validation_errors
-from fairlead.core.realtime import get_user_room
 from fairlead.core.runtime import Runtime
 from fairlead.core.schemas import ApiModel, constrain_text
 from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
+
+logger = structlog.get_logger()
 
 PayloadT = TypeVar("PayloadT", bound=ApiModel)
 
@@ -39,23 +41,41 @@ def parse_payload(model: type[PayloadT], payload: Any) -> PayloadT:
         raise convert_validation_errors(error.errors(), skipped_part_count=0) from error
 
 
-async def handle_connect(runtime: Runtime, socket_id: str, environ: Any, auth: Any = None) -> None:
-    server = runtime.providers.realtime.server
+async def register_socket(runtime: Runtime, socket_id: str, token: str) -> None:
+    async with begin_unit_of_work(runtime) as uow:
+        viewer = await authenticate_token(uow, token)
+        if not viewer.has_profile:
+            raise OnboardingRequiredError(f"user_id={viewer.id} has no profile")
+        uow.session.add(SessionSocket(socket_id=socket_id, session_id=viewer.session_id))
+
+    realtime = runtime.providers.realtime
+    try:
+        await realtime.server.save_session(socket_id, {"session_id": viewer.session_id})
+        await realtime.add_socket(socket_id, viewer.id)
+    except Exception:
+        await unregister_socket(runtime, socket_id)
+        raise
+
+
+async def unregister_socket(runtime: Runtime, socket_id: str) -> None:
+    """Never raise: python-socketio would leave the socket in its rooms. A leftover row is harmless."""
+    runtime.providers.realtime.socket_ids.discard(socket_id)
     try:
         async with begin_unit_of_work(runtime) as uow:
-            viewer = await authenticate_token(uow, parse_payload(SocketAuth, auth).token)
-            if not viewer.has_profile:
-                raise OnboardingRequiredError(f"user_id={viewer.id} has no profile")
-            uow.session.add(SessionSocket(socket_id=socket_id, session_id=viewer.session_id))
+            await uow.session.execute(delete(SessionSocket).where(SessionSocket.socket_id == socket_id))
+    except Exception:
+        logger.exception("socket row not deleted")
+
+
+async def handle_connect(runtime: Runtime, socket_id: str, environ: Any, auth: Any = None) -> None:
+    try:
+        await register_socket(runtime, socket_id, parse_payload(SocketAuth, auth).token)
     except Exception as error:
         raise SocketRefusedError(convert_exception(error).code) from error
-    await server.save_session(socket_id, {"session_id": viewer.session_id})
-    await server.enter_room(socket_id, get_user_room(viewer.id))
 
 
 async def handle_disconnect(runtime: Runtime, socket_id: str, reason: str) -> None:
-    async with begin_unit_of_work(runtime) as uow:
-        await uow.session.execute(delete(SessionSocket).where(SessionSocket.socket_id == socket_id))
+    await unregister_socket(runtime, socket_id)
 
 
 async def handle_event(

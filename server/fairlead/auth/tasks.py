@@ -1,6 +1,6 @@
-from sqlalchemy import delete
+from sqlalchemy import ARRAY, Text, any_, delete, literal, select
 
-from fairlead.auth.models import AuthSession, SignInCode
+from fairlead.auth.models import AuthSession, SessionSocket, SignInCode
 from fairlead.auth.sessions import SESSION_IDLE_TIMEOUT
 from fairlead.core.runtime import Runtime
 from fairlead.core.scheduling import Task
@@ -15,4 +15,20 @@ async def delete_expired_codes_and_sessions(runtime: Runtime) -> None:
         )
 
 
+async def disconnect_revoked_sockets(runtime: Runtime) -> None:
+    """Complete the revocations of a process that stopped between its commit and the disconnection."""
+    realtime = runtime.providers.realtime
+    socket_ids = list(realtime.socket_ids)
+    if not socket_ids:
+        return
+    async with begin_unit_of_work(runtime) as uow:
+        valid_socket_ids = await uow.session.scalars(
+            select(SessionSocket.socket_id).where(
+                SessionSocket.socket_id == any_(literal(socket_ids, ARRAY(Text)))
+            )
+        )
+    await realtime.disconnect_sockets(set(socket_ids) - set(valid_socket_ids))
+
+
+FREQUENT_TASKS: list[Task] = [disconnect_revoked_sockets]
 NIGHTLY_TASKS: list[Task] = [delete_expired_codes_and_sessions]

@@ -76,7 +76,9 @@ async def store_photo(
 ) -> StoredFile:
     """Store a JPG or PNG. Unless `is_private`, every signed-in user can read it."""
     await enforce_upload_limits(uow, owner_id, content)
-    jpeg = await asyncio.to_thread(encode_image, content, max_edge_pixels=max_edge_pixels)
+    jpeg = await uow.runtime.upload_executor.run_function(
+        partial(encode_image, content, max_edge_pixels=max_edge_pixels)
+    )
     return await save_file(
         uow, owner_id=owner_id, content=jpeg, content_type="image/jpeg", is_private=is_private
     )
@@ -85,8 +87,8 @@ async def store_photo(
 async def store_document(uow: UnitOfWork, *, owner_id: UUID, content: bytes) -> StoredFile:
     """Store a PDF, JPG or PNG as a private file."""
     await enforce_upload_limits(uow, owner_id, content)
-    document, content_type = await asyncio.to_thread(
-        encode_document, content, max_edge_pixels=MAX_DOCUMENT_EDGE_PIXELS
+    document, content_type = await uow.runtime.upload_executor.run_function(
+        partial(encode_document, content, max_edge_pixels=MAX_DOCUMENT_EDGE_PIXELS)
     )
     return await save_file(
         uow, owner_id=owner_id, content=document, content_type=content_type, is_private=True

@@ -2,6 +2,11 @@ import asyncio
 
 import pytest
 import socketio
+from sqlalchemy import delete
+
+from fairlead.auth.models import AuthSession
+from fairlead.core.unit_of_work import begin_unit_of_work
+from tests.polling import wait_until_equal
 
 
 async def test_socket_receives_events_of_its_user(crew, connect_socket, providers):
@@ -41,3 +46,16 @@ async def test_sign_out_disconnects_socket(crew, connect_socket):
     await crew.delete("/auth/sessions/current")
 
     assert await asyncio.wait_for(disconnection, timeout=5) == "server disconnect"
+
+
+async def test_scheduler_disconnects_socket_whose_revocation_was_not_relayed(
+    crew, employer, connect_socket, runtime, run_scheduler
+):
+    crew_socket, employer_socket = await connect_socket(crew.token), await connect_socket(employer.token)
+    async with begin_unit_of_work(runtime) as uow:
+        await uow.session.execute(delete(AuthSession).filter_by(user_id=crew.id))
+
+    await run_scheduler()
+
+    await wait_until_equal(lambda: crew_socket.connected, False)
+    assert await employer_socket.call("presence:heartbeat") == {"data": None}
