@@ -3,8 +3,7 @@ import which from 'which';
 import { APP_PORT, APP_URL, SERVER_PORT, SERVER_URL, getDatabaseUrl } from './support/environment';
 
 export default defineConfig({
-  // The tests share one server, whose data and clock are reset for each file.
-  workers: 1,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -13,11 +12,23 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Hinting changes the width of text, and phones do not apply it.
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
-    { name: 'tests', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'screenshots', timeout: 300_000, use: { isSeeded: true } },
+    // The tests share one server, whose data and clock are reset for each file.
+    { name: 'tests', testIgnore: 'screenshots/**', workers: 1 },
+    { name: 'seed', testMatch: 'seed.setup.js', timeout: 300_000 },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      dependencies: ['seed'],
+      timeout: 300_000,
+      use: { resetsServer: false, screenshot: 'off' },
+    },
   ],
   webServer: [
     {

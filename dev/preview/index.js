@@ -3,6 +3,8 @@ import App from 'fairlead-mobile/app/App';
 import { setServerUrl } from 'fairlead-mobile/services/api/client';
 
 import fakes from './fakes';
+import { trackFontScale } from './fakes/fontScale';
 
 setServerUrl(process.env.EXPO_PUBLIC_API_URL || window.location.origin);
+trackFontScale();
 registerRootComponent(() => <App adapters={fakes} />);

@@ -18,7 +18,7 @@ test('a review updates the employer’s rating, and a second one is refused', as
   await expect(page.getByRole('button', { name: 'Write a review' })).toBeHidden();
 
   await secondDevicePage.getByRole('button', { name: 'Post review' }).click();
-  await expect(secondDevicePage.getByText("You've already reviewed this job")).toBeVisible();
+  await expect(secondDevicePage.getByText('You’ve already reviewed this job')).toBeVisible();
 
   const ratingPage = await openApp(crew, `/reviews?userId=${employer.id}`);
   await expect(ratingPage.getByText('4.0', { exact: true })).toBeVisible();

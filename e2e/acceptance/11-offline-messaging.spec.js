@@ -10,7 +10,7 @@ test('queues a message in airplane mode and delivers it after reconnecting', asy
   const recipientPage = await openApp(sipho, '/messages');
   await expect(senderPage.getByRole('heading', { name: 'Say hello' })).toBeVisible();
   await senderPage.context().setOffline(true);
-  await expect(senderPage.getByText("You're offline").last()).toBeVisible();
+  await expect(senderPage.getByText('You’re offline').last()).toBeVisible();
 
   await sendChatMessage(senderPage, MESSAGE);
 

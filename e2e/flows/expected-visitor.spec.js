@@ -38,7 +38,7 @@ test('hired crew go from a funded contract to an offline roll call', async ({ op
   await test.step('the owner takes a roll call offline', async () => {
     await ownerPage.context().setOffline(true);
     await ownerPage.getByRole('button', { name: 'Start roll call' }).click();
-    await expect(ownerPage.getByText("Anyone checked in since the last update isn't listed.")).toBeVisible();
+    await expect(ownerPage.getByText('Anyone checked in since the last update isn’t listed.')).toBeVisible();
     await expect(ownerPage.getByText(/^List updated \d+ \w{3}, \d\d:\d\d$/)).toBeVisible();
     await expect(ownerPage.getByText('1 to find')).toBeVisible();
     await ownerPage.getByRole('checkbox', { name: 'Maya Lindqvist Crew' }).click();

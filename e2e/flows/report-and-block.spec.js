@@ -51,7 +51,7 @@ test("a blocked user's jobs are hidden until the block is lifted", async ({ open
   await expect(page.getByText('Hugo Marchetti')).toBeVisible();
   await page.getByRole('button', { name: 'Unblock' }).click();
   await confirmAction(page, 'Unblock');
-  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Jobs' }).click();
 

@@ -1,5 +1,6 @@
-import { captureScreen, createUser, setEscrowMode, test } from '../support';
-import { createAcceptedContract, createSubmittedContract } from '../support/contracts';
+import { captureScreen, setEscrowMode, test } from '../support';
+import { createAcceptedContract, createPayoutAccount, createSubmittedContract } from '../support/contracts';
+import { createHiddenUser } from '../support/users';
 
 /** Returns a `path` function for the user's newest seeded contract in `state`. */
 function createPathResolver(state, buildPath = ({ id }) => `/contract-detail?contractId=${id}`) {
@@ -15,18 +16,27 @@ function captureContract(user, state, buttonName) {
   return captureScreen({ user, path: createPathResolver(state), steps });
 }
 
+function createEmployer() {
+  return createHiddenUser({ name: 'Anders Holm', role: 'captain', mode: 'employer' });
+}
+
+function createCrewMember() {
+  return createHiddenUser({ name: 'Noa Keller' });
+}
+
 function captureHold(escrowMode) {
   async function createHold(employer) {
-    const contract = await createAcceptedContract(employer, await createUser({ name: 'Noa Keller' }));
+    const contract = await createAcceptedContract(employer, await createCrewMember());
     await setEscrowMode(escrowMode);
     await employer.api.post(`/contracts/${contract.id}/fund`);
     return `/contract-detail?contractId=${contract.id}`;
   }
-  return captureScreen({ user: 'tom', path: createHold, states: false });
+  return captureScreen({ user: createEmployer, path: createHold, states: false });
 }
 
 async function createFailedRelease(crew) {
-  const employer = await createUser({ name: 'Anders Holm', role: 'captain', mode: 'employer' });
+  const employer = await createEmployer();
+  await createPayoutAccount(crew);
   await setEscrowMode('succeed');
   const contract = await createSubmittedContract(employer, crew);
   await setEscrowMode('fail');
@@ -73,4 +83,7 @@ test('admin-disputes', captureScreen({ user: 'rosa', admin: true, path: '/disput
 test('contract-hold-transfer', captureHold('pending'));
 test('contract-hold-timed-out', captureHold('timeout'));
 test('contract-hold-failed', captureHold('fail'));
-test('contract-release-failed', captureScreen({ user: 'maya', path: createFailedRelease, states: false }));
+test(
+  'contract-release-failed',
+  captureScreen({ user: createCrewMember, path: createFailedRelease, states: false }),
+);

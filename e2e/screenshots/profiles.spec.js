@@ -1,4 +1,4 @@
-import { captureScreen, createEmailAddress, signInThroughScreens, signInUser, test } from '../support';
+import { captureScreen, createEmailAddress, getSeededUser, signInThroughScreens, test } from '../support';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
@@ -11,10 +11,8 @@ async function fillOnboarding(page) {
   await page.getByRole('radio', { name: 'Antibes' }).click();
 }
 
-let sipho;
-async function getPublicProfilePath() {
-  sipho ??= await signInUser('sipho@example.com');
-  return `/public-profile?userId=${sipho.id}`;
+function getPublicProfilePath() {
+  return `/public-profile?userId=${getSeededUser('sipho').id}`;
 }
 
 test('welcome', captureScreen({ user: null, path: '/' }));

@@ -39,3 +39,4 @@ test('visitor-log', captureOperatorScreen('/visitor-log'));
 test('visitor-log-entry', captureOperatorScreen('/visitor-log', createClickStep('button', 'Anaïs Roche')));
 test('site-editor', captureScreen({ user: 'tom', path: '/edit-site', states: false }));
 test('site-operators', captureOperatorScreen('/site-operators'));
+test('new-site', captureScreen({ user: 'maya', path: '/new-site', states: false }));

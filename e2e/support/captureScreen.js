@@ -1,93 +1,123 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
-import { SCREENSHOT_VARIANTS } from './screenshotVariants';
-import { createUser, signInUser } from './users';
+import { auditPage } from './auditPage';
+import { emulatePhone, REGULAR_PHONE } from './emulatePhone';
+import { DATA_VARIANTS, DISPLAY_VARIANTS, selectVariants } from './screenshotVariants';
+import { getSeededUser } from './seededSessions';
+import { createHiddenUser } from './users';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots/output');
-const DEFAULT_IDLE_MS = 600;
-
-const seededUsers = new Map();
+const IDLE_MS = 400;
+const REQUEST_COUNT_CHANGES = { request: 1, requestfinished: -1, requestfailed: -1 };
 
 /**
+ * @typedef {import('./users').TestUser} TestUser
  * @typedef {object} Screen
- * @property {string | null} user The local part of a seeded address, such as `maya`; null is signed out.
- * @property {string | ((user: import('./users').TestUser) => Promise<string>)} path
- * @property {(page: import('@playwright/test').Page, user: import('./users').TestUser) => Promise<void>} [steps]
+ * @property {string | null | (() => Promise<TestUser>)} user A seeded user, such as `maya`; null is signed out.
+ * @property {string | ((user: TestUser) => Promise<string>)} path
+ * @property {(page: import('@playwright/test').Page, user: TestUser) => Promise<void>} [steps]
+ * @property {(page: import('@playwright/test').Page) => Promise<void>} [beforeLoad]
  * @property {boolean} [admin] Opens the admin app.
  * @property {boolean} [states] False skips the data states, for a screen that loads nothing.
  */
 
-async function getUser(screen, variant) {
+async function getUser(screen, { usesNewAccount }) {
   if (screen.user === null) return null;
-  if (!seededUsers.has(screen.user))
-    seededUsers.set(screen.user, await signInUser(`${screen.user}@example.com`));
-  const seededUser = seededUsers.get(screen.user);
-  if (!variant.usesNewAccount) return seededUser;
+  const user = typeof screen.user === 'function' ? await screen.user() : getSeededUser(screen.user);
+  if (!usesNewAccount) return user;
 
-  const { mode } = await seededUser.api.get('/me');
-  return createUser({ name: 'Noa Keller', mode });
+  const { mode } = await user.api.get('/me');
+  return createHiddenUser({ name: 'Noa Keller', mode });
 }
 
-/** Starts counting requests, and returns a function that waits until `page` has sent none for `idleMs`. */
-function trackRequests(page, { idleMs = DEFAULT_IDLE_MS, hasPendingRequests = false }) {
+function waitForRendering(page) {
+  return page.evaluate(async () => {
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    const transitions = document.getAnimations().filter((animation) => animation instanceof CSSTransition);
+    await Promise.allSettled(transitions.map((transition) => transition.finished));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+  });
+}
+
+/** Starts counting requests, and returns a function that waits until `page` stops sending them. */
+function trackRequests(page, { hasPendingRequests = false }) {
   let pendingCount = 0;
   let lastActivityTime = 0;
   const recordActivity = (countChange) => {
     pendingCount += countChange;
     lastActivityTime = Date.now();
   };
-  page.on('request', () => recordActivity(1));
-  page.on('requestfinished', () => recordActivity(-1));
-  page.on('requestfailed', () => recordActivity(-1));
+  for (const [eventName, countChange] of Object.entries(REQUEST_COUNT_CHANGES)) {
+    page.removeAllListeners(eventName);
+    page.on(eventName, () => recordActivity(countChange));
+  }
 
-  const isIdle = () => (hasPendingRequests || pendingCount === 0) && Date.now() - lastActivityTime > idleMs;
+  async function isIdle() {
+    await waitForRendering(page);
+    return (hasPendingRequests || pendingCount <= 0) && Date.now() - lastActivityTime > IDLE_MS;
+  }
   return () => {
     recordActivity(0);
     return expect.poll(isIdle, { message: 'the page stops sending requests', intervals: [100] }).toBe(true);
   };
 }
 
-async function captureVariant({ screen, variant, openScreen, fileName }) {
+/**
+ * Opens `screen`, runs its steps and returns the idle page.
+ *
+ * @param {Function} openScreen The `openScreen` or `openApp` fixture.
+ * @param {Screen} screen
+ * @param {object} [variant] A member of `DATA_VARIANTS`.
+ */
+export async function loadScreen(openScreen, screen, variant = {}) {
   const user = await getUser(screen, variant);
   const screenPath = typeof screen.path === 'function' ? await screen.path(user) : screen.path;
   let waitUntilIdle;
   const page = await openScreen(user, screenPath, {
-    ...variant.options,
-    beforeLoad: (newPage) => {
+    admin: screen.admin,
+    async beforeLoad(newPage) {
       waitUntilIdle = trackRequests(newPage, variant);
-      return variant.beforeLoad?.(newPage);
+      if (!screen.admin) await emulatePhone(newPage, REGULAR_PHONE);
+      await screen.beforeLoad?.(newPage);
+      await variant.beforeLoad?.(newPage);
     },
   });
   await page.locator('#root [role], #root button').first().waitFor({ state: 'attached' });
   await waitUntilIdle();
-
-  const runSteps = screen.steps ?? variant.afterLoad;
-  if (runSteps) {
-    await runSteps(page, user);
+  if (screen.steps) {
+    await screen.steps(page, user);
     await waitUntilIdle();
   }
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`), animations: 'disabled' });
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.close();
+  return page;
 }
 
-function getVariantNames() {
-  const selection = process.env.SCREENSHOT_VARIANTS ?? 'light';
-  return selection === 'all' ? Object.keys(SCREENSHOT_VARIANTS) : selection.split(',');
+async function capturePage(page, { screen, title, variant }) {
+  const fileName = variant.name === 'light' ? `${title}.png` : `${title}.${variant.name}.png`;
+  await waitForRendering(page);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+  const defects = await auditPage(page, screen.admin ? null : (variant.phone ?? REGULAR_PHONE));
+  const pageErrors = (await page.pageErrors()).map((error) => `uncaught exception: ${error.message}`);
+  expect.soft([...defects, ...pageErrors], `defects in ${fileName}`).toEqual([]);
 }
 
 /**
- * Returns a test body that writes `screenshots/output/<test title>[.<variant>].png` for each selected variant.
+ * Returns a test body that writes and audits `screenshots/output/<test title>[.<variant>].png` for each
+ * selected variant.
  *
  * @param {Screen} screen
  */
 export function captureScreen(screen) {
-  return async ({ openApp, openAdmin }, testInfo) => {
-    for (const variantName of getVariantNames()) {
-      const variant = SCREENSHOT_VARIANTS[variantName];
-      if (variant.appliesTo && !variant.appliesTo(screen)) continue;
-      const fileName = variantName === 'light' ? testInfo.title : `${testInfo.title}.${variantName}`;
-      await captureVariant({ screen, variant, fileName, openScreen: screen.admin ? openAdmin : openApp });
+  return async ({ openScreen }, { title }) => {
+    let page;
+    for (const variant of selectVariants(DISPLAY_VARIANTS, screen)) {
+      page ??= await loadScreen(openScreen, screen);
+      await variant.apply?.(page);
+      await capturePage(page, { screen, title, variant });
+      await variant.revert?.(page);
+    }
+    for (const variant of selectVariants(DATA_VARIANTS, screen)) {
+      page = await loadScreen(openScreen, screen, variant);
+      await capturePage(page, { screen, title, variant });
     }
   };
 }

@@ -10,5 +10,6 @@ export {
 } from './api';
 export { captureScreen } from './captureScreen';
 export { test } from './fixtures';
+export { getSeededUser } from './seededSessions';
 export { signInThroughScreens } from './signInThroughScreens';
 export { createEmailAddress, createStaff, createUser, registerStaff, signInUser } from './users';

@@ -1,3 +1,5 @@
+import { emulateFontScale, emulatePhone, REGULAR_PHONE, SMALL_PHONE } from './emulatePhone';
+
 // The app cannot show any screen without these responses, so no variant withholds them.
 const SESSION_PATHS = ['/api/me', '/api/config', '/api/catalog', '/api/health'];
 const LONG_TEXT_KEYS = ['name', 'title', 'headline'];
@@ -14,7 +16,7 @@ function isScreenPath(pathname) {
   return !SESSION_PATHS.includes(pathname);
 }
 
-function failRequest(route) {
+export function failRequest(route) {
   return route.fulfill({ status: 500, json: { code: 'internal_error', message: 'intercepted', fields: {} } });
 }
 
@@ -32,32 +34,68 @@ function hasDataStates(screen) {
   return screen.user !== null && !screen.steps && screen.states !== false;
 }
 
-export const SCREENSHOT_VARIANTS = {
-  light: {},
-  dark: { options: { colorScheme: 'dark' } },
-  small: { appliesTo: (screen) => !screen.admin, options: { viewport: { width: 320, height: 568 } } },
-  loading: {
+function isPhoneScreen(screen) {
+  return !screen.admin;
+}
+
+/** These variants share one loaded page, in this order. */
+export const DISPLAY_VARIANTS = [
+  { name: 'light' },
+  {
+    name: 'dark',
+    apply: (page) => page.emulateMedia({ colorScheme: 'dark' }),
+    revert: (page) => page.emulateMedia({ colorScheme: 'light' }),
+  },
+  {
+    name: 'small',
+    appliesTo: isPhoneScreen,
+    phone: SMALL_PHONE,
+    apply: (page) => emulatePhone(page, SMALL_PHONE),
+    revert: (page) => emulatePhone(page, REGULAR_PHONE),
+  },
+  {
+    name: 'large-text',
+    appliesTo: isPhoneScreen,
+    apply: (page) => emulateFontScale(page, 2),
+    revert: (page) => emulateFontScale(page, 1),
+  },
+  {
+    name: 'offline',
+    appliesTo: (screen) => isPhoneScreen(screen) && hasDataStates(screen),
+    apply: (page) => page.context().setOffline(true),
+  },
+];
+
+/** Each of these variants loads its own page. */
+export const DATA_VARIANTS = [
+  {
+    name: 'loading',
     appliesTo: hasDataStates,
     // A route that is neither fulfilled nor continued stays pending.
     beforeLoad: (page) => interceptReads(page, isScreenPath, () => {}),
     hasPendingRequests: true,
   },
-  failed: {
+  {
+    name: 'failed',
     appliesTo: hasDataStates,
     beforeLoad: (page) => interceptReads(page, isScreenPath, failRequest),
-    // Longer than the delay between query retries.
-    idleMs: 2500,
   },
-  offline: {
-    appliesTo: (screen) => hasDataStates(screen) && !screen.admin,
-    afterLoad: (page) => page.context().setOffline(true),
-  },
-  empty: {
-    appliesTo: (screen) => hasDataStates(screen) && !screen.admin && typeof screen.path === 'string',
+  {
+    name: 'empty',
+    appliesTo: (screen) => isPhoneScreen(screen) && hasDataStates(screen) && typeof screen.path === 'string',
     usesNewAccount: true,
   },
-  long: {
+  {
+    name: 'long',
     appliesTo: hasDataStates,
     beforeLoad: (page) => interceptReads(page, (pathname) => pathname !== '/api/catalog', lengthenNames),
   },
-};
+];
+
+/** Returns the members of `variants` that `SCREENSHOT_VARIANTS` names and that apply to `screen`. */
+export function selectVariants(variants, screen) {
+  const names = (process.env.SCREENSHOT_VARIANTS ?? 'light').split(',');
+  return variants
+    .filter(({ name }) => names.includes('all') || names.includes(name))
+    .filter(({ appliesTo }) => appliesTo?.(screen) ?? true);
+}

@@ -51,6 +51,13 @@ export async function createUser({ email, name = 'Maya Lindqvist', ...onboarding
   return { ...user, name, referralCode };
 }
 
+/** Like `createUser`, but the account appears in nobody's search results. */
+export async function createHiddenUser(options) {
+  const user = await createUser(options);
+  await user.api.patch('/me/profile', { hidden: true });
+  return user;
+}
+
 /** Creates a staff account that has not signed in, and returns its email address. */
 export async function registerStaff(email = createEmailAddress()) {
   await devClient.post('/staff', { email });

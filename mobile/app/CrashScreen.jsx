@@ -18,6 +18,7 @@ export default function CrashScreen({ onReturn }) {
   return (
     <StandaloneScreen>
       <EmptyState
+        art="empty-lifebuoy"
         title={t('app.crash.title')}
         message={t('app.crash.message')}
         action={{ label: t('app.crash.action'), onPress: handleReturn }}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../context/ThemeContext';
 import Button from './Button';
@@ -6,23 +6,37 @@ import IconTile from './IconTile';
 import Illustration from './Illustration';
 import Text from './Text';
 
+const MIN_HEIGHT_FOR_FULL_ART = 700;
+
 /**
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.message]
+ * @param {string} [props.art] The name of an `Illustration`.
  * @param {string} [props.icon] Replaces the illustration, for errors and small areas.
  * @param {string} [props.tone] The tone of `icon`.
  * @param {object} [props.action] Props of the primary `Button`.
  * @param {object} [props.secondaryAction] Props of the secondary `Button`.
  */
-export default function EmptyState({ title, message, icon, tone, action, secondaryAction, style }) {
+export default function EmptyState({
+  title,
+  message,
+  art = 'empty',
+  icon,
+  tone,
+  action,
+  secondaryAction,
+  style,
+}) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_ART;
   return (
     <View style={[styles.container, style]}>
       {icon ? (
         <IconTile icon={icon} tone={tone} size={72} style={styles.disc} />
       ) : (
-        <Illustration name="empty" style={styles.art} />
+        <Illustration name={art} style={isCompact ? styles.compactArt : styles.art} />
       )}
       <View style={styles.section}>
         <Text role="heading" aria-level={2} variant={icon ? 'title' : 'titleLarge'} align="center">
@@ -47,6 +61,7 @@ export default function EmptyState({ title, message, icon, tone, action, seconda
 const useStyles = createStyles(({ radii }) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: 24 },
   art: { width: 220, height: 200 },
+  compactArt: { width: 110, height: 100 },
   disc: { borderRadius: radii.round },
   section: { width: '100%', maxWidth: 280, gap: 8 },
   actions: { maxWidth: 310, marginTop: 4 },

@@ -25,6 +25,7 @@ export default function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fonts[weight] },
@@ -38,5 +39,6 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

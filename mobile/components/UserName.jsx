@@ -33,5 +33,5 @@ export default function UserName({ user, variant = 'headline', style, ...textPro
 
 const styles = StyleSheet.create({
   row: { maxWidth: '100%', flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 4 },
-  name: { minWidth: 0, flexShrink: 1 },
+  name: { flexShrink: 1 },
 });

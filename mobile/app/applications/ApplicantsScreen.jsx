@@ -55,6 +55,7 @@ export default function ApplicantsScreen({ navigation, route }) {
           ) : null
         }
         empty={{
+          art: 'empty-lighthouse',
           title: t('applications.applicants.emptyTitle'),
           message: t(
             isHiring ? 'applications.applicants.emptyMessage' : 'applications.applicants.emptyClosedMessage',

@@ -12,7 +12,6 @@ import {
 } from '../../components/form';
 import Sheet from '../../components/Sheet';
 import { MAX_LONG_TEXT_LENGTH } from '../../config/limits';
-import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/OverlayContext';
 import ChecklistSummary from '../credentials/ChecklistSummary';
 import JobHeadline from '../jobs/JobHeadline';
@@ -27,7 +26,6 @@ const applicationSchema = object({ note: longTextRule });
  */
 export default function ApplySheet({ job, onClose }) {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
   const showToast = useToast();
   const applyToJob = useApplyToJob(job.id);
   const form = useValidatedForm(applicationSchema, { note: job.application?.note ?? '' });
@@ -38,7 +36,6 @@ export default function ApplySheet({ job, onClose }) {
       await applyToJob.mutateAsync(details);
       clearDraft();
       onClose();
-      haptics.playSuccess();
       showToast(t('applications.apply.sent'), { tone: 'success' });
     } catch (error) {
       applyServerErrors(form, error);

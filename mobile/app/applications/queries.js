@@ -36,7 +36,7 @@ export function useApplyToJob(jobId) {
     onSettled: () => {
       invalidateJobQueries(queryClient);
     },
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }
 

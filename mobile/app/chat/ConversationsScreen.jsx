@@ -41,6 +41,7 @@ export default function ConversationsScreen({ navigation }) {
   function getEmptyState() {
     const key = query ? 'search' : filter;
     return {
+      art: 'empty-bottle',
       icon: query ? 'search-outline' : EMPTY_ICONS[filter],
       title: t(`chat.empty.${key}.title`),
       message: t(`chat.empty.${key}.message`),

@@ -20,6 +20,7 @@ export default function ContractsScreen({ navigation }) {
 
   const options = GROUPS.map((value) => ({ value, label: t(`contracts.list.${value}.tab`) }));
   const empty = {
+    art: 'empty-document',
     title: t(`contracts.list.${group}.emptyTitle`),
     message: t(`contracts.list.${group}.emptyMessage`),
     action: {

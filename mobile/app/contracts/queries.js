@@ -78,7 +78,7 @@ export function useProposeOffer() {
   return useMutation({
     mutationFn: proposeOffer,
     onSuccess: (contract) => invalidateContract(queryClient, contract.id),
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }
 
@@ -89,6 +89,6 @@ export function useContractAction(contractId, { showErrorToast = true } = {}) {
     mutationFn: ({ action, body }) => sendContractAction(contractId, action, body),
     onSuccess: (contract) => queryClient.setQueryData(getContractOptions(contractId).queryKey, contract),
     onSettled: () => invalidateContract(queryClient, contractId),
-    meta: { showErrorToast },
+    meta: { showErrorToast, playHaptic: true },
   });
 }

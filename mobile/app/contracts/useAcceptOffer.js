@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../context/AdaptersContext';
 import { useConfirm } from '../../context/OverlayContext';
 import { fetchQuote } from '../../services/api/contracts';
 import { formatMoney } from '../../utils/money';
@@ -18,7 +17,6 @@ import { formatOverlap, getLatestOffer } from './terms';
  */
 export function useAcceptOffer(contract) {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
@@ -52,7 +50,6 @@ export function useAcceptOffer(contract) {
   async function acceptOffer() {
     if (!(await confirmOverlap())) return;
     await contractAction.mutateAsync({ action: 'accept', body: { version: contract.version } });
-    haptics.playSuccess();
     if (contract.needsPayoutAccount) await promptForPayoutAccount();
   }
 

@@ -21,6 +21,7 @@ export default function CredentialList({ credentials }) {
   if (credentials.length === 0) {
     return (
       <EmptyState
+        art="empty-document"
         icon="shield-checkmark-outline"
         title={t('credentials.empty.title')}
         message={t('credentials.empty.message')}

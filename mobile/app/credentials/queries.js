@@ -30,7 +30,7 @@ function useCredentialMutation(mutationFn, meta) {
 }
 
 export function useUploadCredential() {
-  return useCredentialMutation(uploadCredential, { showErrorToast: false });
+  return useCredentialMutation(uploadCredential, { showErrorToast: false, playHaptic: true });
 }
 
 export function useDeleteCredential() {

@@ -72,7 +72,7 @@ export function useSaveJob(jobId) {
       queryClient.setQueryData(getJobKey(job.id), job);
       invalidateJobQueries(queryClient);
     },
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }
 

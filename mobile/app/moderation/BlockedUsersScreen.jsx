@@ -23,7 +23,7 @@ export default function BlockedUsersScreen() {
           ) : null
         }
         empty={{
-          icon: 'ban-outline',
+          art: 'empty-lifebuoy',
           title: t('moderation.blockedUsers.emptyTitle'),
           message: t('moderation.blockedUsers.emptyMessage'),
         }}

@@ -36,7 +36,7 @@ describe('ReportScreen', () => {
 
     await sendReport({});
 
-    expect(await screen.findByText("Choose what's wrong.")).toBeOnTheScreen();
+    expect(await screen.findByText('Choose what’s wrong.')).toBeOnTheScreen();
   });
 
   it('requires details for the reason "other"', async () => {
@@ -52,7 +52,7 @@ describe('ReportScreen', () => {
 
     await sendReport({ reason: 'Something else', details: 'Wrong vessel' });
 
-    await screen.findByText("You can't report your own content.");
+    await screen.findByText('You can’t report your own content.');
     expect(screen.getByLabelText('Details')).toHaveDisplayValue('Wrong vessel');
   });
 });

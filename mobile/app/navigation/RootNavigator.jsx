@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useUserId } from '../../stores/session';
 import { useCurrentUserQuery } from '../auth/queries';
@@ -19,9 +20,11 @@ const stackScreens = {
   ...Object.fromEntries(STACK_ROUTE_NAMES.map((name) => [name, signedInScreens[name]])),
 };
 
-function renderStack(screens) {
+/** @param {{screens: Record<string, React.ComponentType>}} props */
+function ScreenStack({ screens }) {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
@@ -36,12 +39,12 @@ function SignedInNavigator() {
 
   const pendingQuery = [userQuery, catalogQuery].find((query) => query.data === undefined);
   if (pendingQuery) return <SessionLoadingScreen query={pendingQuery} />;
-  if (userQuery.data.profile === null) return renderStack(onboardingScreens);
+  if (userQuery.data.profile === null) return <ScreenStack screens={onboardingScreens} />;
 
   return (
     <UnreadCountsProvider>
       <SideMenuLayout>
-        {renderStack(stackScreens)}
+        <ScreenStack screens={stackScreens} />
         <SessionServices />
       </SideMenuLayout>
     </UnreadCountsProvider>
@@ -49,5 +52,5 @@ function SignedInNavigator() {
 }
 
 export default function RootNavigator() {
-  return useUserId() === null ? renderStack(signedOutScreens) : <SignedInNavigator />;
+  return useUserId() === null ? <ScreenStack screens={signedOutScreens} /> : <SignedInNavigator />;
 }

@@ -52,7 +52,11 @@ export default function NotificationsScreen({ navigation }) {
         header={
           permission && permission !== 'granted' ? <PushPermissionNote permission={permission} /> : null
         }
-        empty={{ title: t('notifications.empty.title'), message: t('notifications.empty.message') }}
+        empty={{
+          art: 'empty-lighthouse',
+          title: t('notifications.empty.title'),
+          message: t('notifications.empty.message'),
+        }}
         renderItem={({ item }) => (
           <NotificationRow notification={item} onPress={() => openNotification(item)} />
         )}

@@ -11,7 +11,7 @@ export function useCreateProfile() {
   return useMutation({
     mutationFn: createProfile,
     onSuccess: (user) => queryClient.setQueryData(CURRENT_USER_KEY, user),
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }
 

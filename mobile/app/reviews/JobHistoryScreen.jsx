@@ -15,7 +15,11 @@ export default function JobHistoryScreen({ route }) {
       <QueryList
         variant="rows"
         query={query}
-        empty={{ title: t('reviews.history.emptyTitle'), message: t('reviews.history.emptyMessage') }}
+        empty={{
+          art: 'empty-document',
+          title: t('reviews.history.emptyTitle'),
+          message: t('reviews.history.emptyMessage'),
+        }}
         renderItem={({ item }) => <CompletedJobRow job={item} />}
       />
     </Screen>

@@ -19,7 +19,7 @@ export default function ReviewsScreen({ route }) {
       <QueryList
         query={query}
         header={breakdown?.user.ratingCount > 0 ? <RatingBreakdownCard breakdown={breakdown} /> : null}
-        empty={{ title: t('reviews.emptyTitle'), message: t('reviews.emptyMessage') }}
+        empty={{ art: 'empty-bottle', title: t('reviews.emptyTitle'), message: t('reviews.emptyMessage') }}
         renderItem={({ item }) => (
           <Card>
             <ReviewEntry review={item} />

@@ -56,7 +56,7 @@ export function useCreateReview(contractId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (review) => createReview(contractId, review),
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
     onSuccess: () => {
       // The subject's rating is part of profiles, cards, jobs and contracts.
       queryClient.invalidateQueries();

@@ -19,7 +19,11 @@ export default function XpHistoryScreen() {
       <QueryList
         variant="rows"
         query={query}
-        empty={{ title: t('rewards.history.emptyTitle'), message: t('rewards.history.emptyMessage') }}
+        empty={{
+          art: 'empty-chest',
+          title: t('rewards.history.emptyTitle'),
+          message: t('rewards.history.emptyMessage'),
+        }}
         renderItem={({ item }) => (
           <ListRow
             leading={<IconTile icon={XP_REASON_ICONS[item.reason]} />}

@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 
 import OverlayProvider from '../../components/overlay/OverlayProvider';
 import { useTheme } from '../../context/ThemeContext';
-import MutationErrorToasts from './MutationErrorToasts';
+import MutationFeedback from './MutationFeedback';
 
 function getNavigationTheme({ isDark, colors }) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -21,7 +21,7 @@ export default function SessionProviders({ queryClient, children, ...containerPr
     <QueryClientProvider client={queryClient}>
       <NavigationContainer theme={getNavigationTheme(theme)} {...containerProps}>
         <OverlayProvider>
-          <MutationErrorToasts />
+          <MutationFeedback />
           {children}
         </OverlayProvider>
       </NavigationContainer>

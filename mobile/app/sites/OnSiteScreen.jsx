@@ -77,6 +77,7 @@ export default function OnSiteScreen({ site, navigation }) {
           count > 0 ? <SectionHeader title={site.name} detail={t('sites.onSite.count', { count })} /> : null
         }
         empty={{
+          art: 'empty-lighthouse',
           title: t('sites.onSite.emptyTitle'),
           message: t('sites.onSite.emptyMessage', { site: site.name }),
           action: {

@@ -69,6 +69,7 @@ export default function RollCallScreen({ site, navigation }) {
         variant="rows"
         query={query}
         empty={{
+          art: 'empty-lifebuoy',
           title: t('sites.onSite.emptyTitle'),
           message: t('sites.onSite.emptyMessage', { site: site.name }),
         }}

@@ -41,7 +41,7 @@ it('asks before finishing with a person missing', async () => {
 
   fireEvent.press(screen.getByLabelText('Finish roll call'));
 
-  expect(screen.getByText("1 person isn't accounted for")).toBeOnTheScreen();
+  expect(screen.getByText('1 person isn’t accounted for')).toBeOnTheScreen();
 });
 
 it.each([

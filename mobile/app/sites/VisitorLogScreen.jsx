@@ -70,7 +70,7 @@ export default function VisitorLogScreen({ site }) {
         variant="rows"
         query={query}
         empty={{
-          icon: 'reader-outline',
+          art: 'empty-document',
           title: t('sites.log.emptyTitle'),
           message: t('sites.log.emptyMessage'),
         }}

@@ -67,24 +67,28 @@ export function useRegisterExpectedVisitor(siteId) {
   return useSiteMutation((contractId) => sitesApi.registerExpectedVisitor(siteId, contractId));
 }
 
-function useSuccessFeedback(messageKey) {
+function useSuccessToast(messageKey) {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
   const showToast = useToast();
   return (checkIn) => {
-    haptics.playSuccess();
     showToast(t(messageKey, { name: checkIn.visitorName }), { tone: 'success' });
   };
 }
 
 export function useCheckIn(siteId) {
-  const onSuccess = useSuccessFeedback('sites.checkIn.checkedIn');
-  return useSiteMutation((request) => sitesApi.checkInVisitor(siteId, request), { onSuccess });
+  const onSuccess = useSuccessToast('sites.checkIn.checkedIn');
+  return useSiteMutation((request) => sitesApi.checkInVisitor(siteId, request), {
+    onSuccess,
+    meta: { playHaptic: true },
+  });
 }
 
 export function useCheckOut(siteId) {
-  const onSuccess = useSuccessFeedback('sites.checkIn.checkedOut');
-  return useSiteMutation((checkInId) => sitesApi.checkOutVisitor(siteId, checkInId), { onSuccess });
+  const onSuccess = useSuccessToast('sites.checkIn.checkedOut');
+  return useSiteMutation((checkInId) => sitesApi.checkOutVisitor(siteId, checkInId), {
+    onSuccess,
+    meta: { playHaptic: true },
+  });
 }
 
 export function useExportLog(site) {

@@ -21,7 +21,7 @@ it('keeps a refused IBAN, in groups of four, beside its error', async () => {
 
   await submitIban('GB82WEST12345698765433');
 
-  expect(await screen.findByText(/That IBAN isn't valid/)).toBeOnTheScreen();
+  expect(await screen.findByText(/That IBAN isn’t valid/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('GB82 WEST 1234 5698 7654 33')).toBeOnTheScreen();
 });
 

@@ -36,7 +36,7 @@ export function useSavePayoutAccount() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: savePayoutAccount,
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
     onSuccess: (account) => {
       queryClient.setQueryData(PAYOUT_ACCOUNT_KEY, account);
       queryClient.invalidateQueries({ queryKey: ['wallet'] });

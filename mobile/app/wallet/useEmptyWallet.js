@@ -6,6 +6,7 @@ export function useEmptyWallet(mode) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return {
+    art: 'empty-chest',
     title: t(`wallet.${mode}.emptyTitle`),
     message: t(`wallet.${mode}.emptyMessage`),
     action: {

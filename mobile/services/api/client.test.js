@@ -47,7 +47,7 @@ it('explains a 413 that has no JSON body', async () => {
 
   const message = await apiClient.post('/files').catch(getErrorMessage);
 
-  expect(message).toBe("That's too large to send. Files can be up to 10 MB.");
+  expect(message).toBe('That’s too large to send. Files can be up to 10 MB.');
 });
 
 it('ends the session when the server rejects its token', async () => {

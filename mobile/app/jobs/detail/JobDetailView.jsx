@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Illustration from '../../../components/Illustration';
-import RemoteImage from '../../../components/RemoteImage';
+import OrganizationHero from '../../../components/OrganizationHero';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useRefreshControl } from '../../../components/useRefreshControl';
@@ -38,7 +37,6 @@ export default function JobDetailView({ job, onRefresh }) {
   const isHeaderCollapsed = !useIsOnline() || isHeroHidden;
   const isOwn = useCurrentUser().id === job.employer.id;
   const heroStyle = { height: HERO_HEIGHT + insets.top };
-  const photoUrl = job.organization?.photoUrl;
   const positions = t(job.filledPositions ? 'jobs.positionsFilled' : 'jobs.positions', {
     filled: job.filledPositions,
     count: job.positions,
@@ -54,11 +52,7 @@ export default function JobDetailView({ job, onRefresh }) {
       footer={isOwn ? <EmployerActions job={job} /> : <ApplicantActions job={job} />}
     >
       <ScrollView refreshControl={refreshControl} onScroll={handleScroll} scrollEventThrottle={16}>
-        {photoUrl ? (
-          <RemoteImage path={photoUrl} style={heroStyle} />
-        ) : (
-          <Illustration name="vessel" contentPosition="bottom" style={heroStyle} />
-        )}
+        <OrganizationHero organization={job.organization} fallbackId={job.employer.id} style={heroStyle} />
         <UrgentStrip job={job} />
         <View style={styles.summary}>
           <View>

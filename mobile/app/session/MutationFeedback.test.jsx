@@ -25,7 +25,7 @@ it("shows a failed mutation in the user's words", async () => {
 
   fireEvent.press(screen.getByText('Publish'));
 
-  expect(await screen.findByText("You don't have access to this.")).toBeOnTheScreen();
+  expect(await screen.findByText('You don’t have access to this.')).toBeOnTheScreen();
 });
 
 it('shows no toast for a mutation that opts out', async () => {
@@ -34,7 +34,7 @@ it('shows no toast for a mutation that opts out', async () => {
   fireEvent.press(screen.getByText('Publish'));
 
   await screen.findByText('error');
-  expect(screen.queryByText("You don't have access to this.")).toBeNull();
+  expect(screen.queryByText('You don’t have access to this.')).toBeNull();
 });
 
 it('does not send an offline mutation after reconnecting', async () => {
@@ -42,9 +42,33 @@ it('does not send an offline mutation after reconnecting', async () => {
   act(() => adapters.network.emitChange(false));
 
   fireEvent.press(screen.getByText('Publish'));
-  await screen.findByText("You're offline. Try again when you have a connection.");
+  await screen.findByText('You’re offline. Try again when you have a connection.');
   await act(async () => adapters.network.emitChange(true));
 
   expect(api.getRequests('GET /health')).toHaveLength(1);
   expect(api.getRequests('POST /posts')).toEqual([]);
+});
+
+it('plays the success haptic for a mutation that opts in', async () => {
+  const { adapters } = await renderScreen(PublishScreen, {
+    routes: { 'POST /posts': {} },
+    params: { playHaptic: true },
+  });
+
+  fireEvent.press(screen.getByText('Publish'));
+
+  await screen.findByText('success');
+  expect(adapters.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+it('plays no success haptic for a refused mutation', async () => {
+  const { adapters } = await renderScreen(PublishScreen, {
+    routes: REFUSING_ROUTES,
+    params: { playHaptic: true },
+  });
+
+  fireEvent.press(screen.getByText('Publish'));
+
+  await screen.findByText('error');
+  expect(adapters.haptics.playSuccess).not.toHaveBeenCalled();
 });
