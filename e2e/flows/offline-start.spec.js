@@ -41,7 +41,9 @@ test('screens that were loaded before open from the cache', async ({ openApp }) 
   const employer = await createUser({ name: 'Tom Hale', role: 'captain', mode: 'employer' });
   await createJob(employer, { title: 'Relief bosun' });
   const contract = await createFundedContract(employer, crew, { title: 'Yard period deckhand' });
+  await crew.api.post('/posts', { text: 'Back in Antibes' });
   const expectedTextByPath = Object.entries({
+    '/feed': 'Back in Antibes',
     '/jobs': 'Relief bosun',
     '/messages': 'Tom Hale',
     [`/public-profile?userId=${employer.id}`]: 'Tom Hale',

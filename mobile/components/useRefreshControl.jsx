@@ -8,8 +8,9 @@ import { useIsOnline } from '../stores/connectivity';
  * Returns a `refreshControl` element that spins for a pull only, never for a background refetch.
  *
  * @param {() => Promise<*>} [onRefresh]
+ * @param {object} [controlProps] Props of `RefreshControl`.
  */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, controlProps) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -33,6 +34,7 @@ export function useRefreshControl(onRefresh) {
       colors={[colors.primary]}
       tintColor={colors.primary}
       progressBackgroundColor={colors.surfaceRaised}
+      {...controlProps}
     />
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import MessageInput from '../../components/MessageInput';
 import Note from '../../components/Note';
-import TextInput from '../../components/TextInput';
 import { MAX_LONG_TEXT_LENGTH } from '../../config/limits';
-import { createStyles } from '../../context/ThemeContext';
 import { setChatDraft, useChatDraft } from '../../stores/chatDrafts';
 import { useIsOnline } from '../../stores/connectivity';
 import { enqueueMessage } from '../../stores/outbox';
@@ -17,7 +16,6 @@ import { useOnlineAction } from '../../utils/useOnlineAction';
 /** @param {{peerId: string}} props */
 export default function Composer({ peerId }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const draft = useChatDraft(peerId);
@@ -50,13 +48,10 @@ export default function Composer({ peerId }) {
           dimmed={!isOnline}
           onPress={openOfferComposer}
         />
-        <TextInput
-          multiline
-          aria-label={t('chat.composer.message')}
-          placeholder={t('chat.composer.message')}
+        <MessageInput
+          label={t('chat.composer.message')}
           value={draft}
           onChangeText={(text) => setChatDraft(peerId, text)}
-          style={styles.input}
         />
         <IconButton
           icon="arrow-up"
@@ -70,17 +65,6 @@ export default function Composer({ peerId }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  input: {
-    flex: 1,
-    fieldSizing: 'content',
-    minHeight: spacing.touchTarget,
-    maxHeight: 124,
-    paddingHorizontal: 16,
-    paddingTop: 12,
-    paddingBottom: 12,
-    borderRadius: spacing.touchTarget / 2,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));
+});

@@ -9,8 +9,8 @@ import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useCatalog } from '../catalog/queries';
 import { useRecipients } from './queries';
 
-/** @param {{onSelect: (userId: string) => void, onClose: () => void}} props */
-export default function RecipientSheet({ onSelect, onClose }) {
+/** @param {{title?: string, onSelect: (userId: string) => void, onClose: () => void}} props */
+export default function RecipientSheet({ title, onSelect, onClose }) {
   const { t } = useTranslation();
   const { getRoleLabel } = useCatalog();
   const [searchText, setSearchText] = useState('');
@@ -23,7 +23,7 @@ export default function RecipientSheet({ onSelect, onClose }) {
       visible
       fullHeight
       scroll={false}
-      title={t('chat.newMessage')}
+      title={title ?? t('chat.newMessage')}
       onClose={onClose}
       header={
         <SearchField

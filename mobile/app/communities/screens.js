@@ -1,1 +1,11 @@
-export default {};
+import CommunitiesScreen from './CommunitiesScreen';
+import CommunityMembersScreen from './CommunityMembersScreen';
+import CommunityScreen from './CommunityScreen';
+import NewCommunityScreen from './NewCommunityScreen';
+
+export default {
+  Communities: CommunitiesScreen,
+  Community: CommunityScreen,
+  CommunityMembers: CommunityMembersScreen,
+  NewCommunity: NewCommunityScreen,
+};

@@ -9,7 +9,7 @@ import { useBlockUser } from './queries';
  * Returns the Report and Block entries of an `ActionSheet`; there are none for the viewer's own content.
  *
  * @param {object} target
- * @param {'profile'|'organization'|'job'|'post'|'comment'|'review'|'message'} target.targetType
+ * @param {'profile'|'organization'|'community'|'job'|'post'|'comment'|'review'|'message'} target.targetType
  * @param {string} target.targetId For a profile, the user id.
  * @param {{id: string, name: string}} [target.author] Without it there is no Block entry.
  * @param {() => void} [target.onBlocked] Leaves a screen that shows only the blocked user's content.

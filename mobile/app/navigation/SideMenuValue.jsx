@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { useUnreadCounts } from '../../context/UnreadCountsContext';
 import { formatMoney } from '../../utils/money';
 import { useCurrentUser } from '../auth/queries';
+import { useNetworkCounts } from '../network/queries';
 import { useWallet } from '../wallet/queries';
 
 function UnreadMessages() {
@@ -34,7 +35,23 @@ function Streak() {
   return <Pill tone="warning" icon="flame" label={t('navigation.streak', { count })} style={styles.pill} />;
 }
 
-const VALUE_COMPONENTS = { Messages: UnreadMessages, Wallet: HeldMoney, Rewards: Streak };
+function ConnectionRequests() {
+  const { t } = useTranslation();
+  const count = useNetworkCounts().data?.receivedCount;
+  if (!count) return null;
+  return (
+    <Text variant="meta" color="textSecondary">
+      {t('network.requestCount', { count })}
+    </Text>
+  );
+}
+
+const VALUE_COMPONENTS = {
+  Messages: UnreadMessages,
+  Wallet: HeldMoney,
+  Rewards: Streak,
+  Network: ConnectionRequests,
+};
 
 /**
  * The value at the end of a side menu link, for the routes that have one.

@@ -1,1 +1,3 @@
-export default {};
+import NetworkScreen from './NetworkScreen';
+
+export default { Network: NetworkScreen };

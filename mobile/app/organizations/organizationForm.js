@@ -33,3 +33,13 @@ export const organizationSchema = object({
   }),
   flag: shortTextRule,
 });
+
+/** @param {import('../../services/api/schema').OrganizationDetail} organization */
+export function getOrganizationValues(organization) {
+  return Object.fromEntries(
+    Object.entries(DEFAULT_ORGANIZATION_VALUES).map(([name, defaultValue]) => [
+      name,
+      organization[name] ?? defaultValue,
+    ]),
+  );
+}

@@ -9,6 +9,7 @@ import { useUserId } from '../../stores/session';
 import { useOnlineAction } from '../../utils/useOnlineAction';
 import { useCurrentUser } from '../auth/queries';
 import ModerationMenu from '../moderation/ModerationMenu';
+import ConnectButton from '../network/ConnectButton';
 import ShortlistButton from '../saved/ShortlistButton';
 import ShortlistSection from '../saved/ShortlistSection';
 import OpenJobsSection from './OpenJobsSection';
@@ -29,6 +30,7 @@ export default function PublicProfileScreen({ navigation, route }) {
 
   const actions = hasActions ? (
     <>
+      <ConnectButton user={profile} />
       {canShortlist ? <ShortlistButton crew={profile} /> : null}
       <ModerationMenu targetType="profile" targetId={userId} author={profile} onBlocked={navigation.goBack} />
     </>

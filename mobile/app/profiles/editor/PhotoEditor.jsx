@@ -5,25 +5,16 @@ import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import TextButton from '../../../components/TextButton';
-import { useAdapters } from '../../../context/AdaptersContext';
-import { useToast } from '../../../context/OverlayContext';
+import { usePickPhoto } from '../../../utils/usePickPhoto';
 import { useCurrentUser } from '../../auth/queries';
 import { useSetProfilePhoto } from '../queries';
 
 /** The profile photo, which is saved as soon as it is chosen. */
 export default function PhotoEditor() {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const { photoPicker } = useAdapters();
   const { id, profile } = useCurrentUser();
   const setPhoto = useSetProfilePhoto();
-
-  function handleChoose() {
-    photoPicker.pickPhoto({ isSquare: true }).then(
-      (file) => file && setPhoto.mutate(file),
-      () => showToast(t('errors.unsupported_photo'), { tone: 'error' }),
-    );
-  }
+  const pickPhoto = usePickPhoto(setPhoto.mutate, { isSquare: true });
 
   return (
     <View style={styles.row}>
@@ -36,7 +27,7 @@ export default function PhotoEditor() {
             icon="camera-outline"
             label={t(profile.photoUrl ? 'profiles.photo.change' : 'profiles.photo.add')}
             loading={setPhoto.isPending}
-            onPress={handleChoose}
+            onPress={pickPhoto}
           />
           {profile.photoUrl ? (
             <TextButton

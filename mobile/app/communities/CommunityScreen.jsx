@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../components/EmptyState';
+import Header from '../../components/Header';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import CommunityHero from './CommunityHero';
+import CommunityMenu from './CommunityMenu';
+import CommunityPosts from './CommunityPosts';
+import { useCommunity, useSetMembership } from './queries';
+
+/** Route params: `{communityId}`. */
+export default function CommunityScreen({ route }) {
+  const { communityId } = route.params;
+  const { t } = useTranslation();
+  const query = useCommunity(communityId);
+  const setMembership = useSetMembership(communityId);
+  const community = query.data;
+  const header = (
+    <Header
+      title={t('communities.community')}
+      actions={community ? <CommunityMenu community={community} /> : null}
+    />
+  );
+
+  if (community?.joined) {
+    return (
+      <Screen header={header}>
+        <CommunityPosts community={community} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen scroll header={header} onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {() => (
+          <>
+            <CommunityHero community={community} />
+            <EmptyState
+              icon="lock-closed-outline"
+              title={t('communities.locked.title')}
+              message={t('communities.locked.message')}
+              action={{
+                label: t('communities.locked.join'),
+                loading: setMembership.isPending,
+                onPress: () => setMembership.mutate(true),
+              }}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Button from '../../../components/Button';
+import { Field } from '../../../components/form';
+import IconButton from '../../../components/IconButton';
+import { createStyles } from '../../../context/ThemeContext';
+import { usePickPhoto } from '../../../utils/usePickPhoto';
+
+/** @param {{control: import('react-hook-form').Control, disabled: boolean}} props Its `photo` is a picked file or null. */
+export default function PhotoField({ control, disabled }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name: 'photo' });
+  const pickPhoto = usePickPhoto(field.onChange);
+
+  return (
+    <Field optional label={t('feed.composer.photo')} error={fieldState.error?.message}>
+      {field.value ? (
+        <View>
+          <Image
+            source={{ uri: field.value.uri }}
+            accessibilityLabel={t('feed.composer.photo')}
+            contentFit="contain"
+            style={styles.preview}
+          />
+          <IconButton
+            variant="floating"
+            icon="close"
+            label={t('feed.composer.removePhoto')}
+            disabled={disabled}
+            onPress={() => field.onChange(null)}
+            style={styles.remove}
+          />
+        </View>
+      ) : (
+        <Button
+          variant="secondary"
+          icon="image-outline"
+          label={t('feed.composer.addPhoto')}
+          disabled={disabled}
+          onPress={pickPhoto}
+        />
+      )}
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  preview: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+  remove: { position: 'absolute', top: 8, right: 8 },
+}));

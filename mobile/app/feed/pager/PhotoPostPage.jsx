@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import RemoteImage from '../../../components/RemoteImage';
+import ExpandableText from '../ExpandableText';
+import PostActions from '../PostActions';
+import PageFrame from './PageFrame';
+import PostByline from './PostByline';
+
+/**
+ * A portrait photo fills the page. Any other is shown whole, over a blurred copy.
+ *
+ * @param {{post: import('../../../services/api/schema').PostDetail}} props Other props go to `PageFrame`.
+ */
+export default function PhotoPostPage({ post, ...frameProps }) {
+  const { t } = useTranslation();
+  const [isPortrait, setIsPortrait] = useState(true);
+
+  const background = (
+    <>
+      {isPortrait ? null : (
+        <RemoteImage path={post.photoUrl} blurRadius={30} style={[StyleSheet.absoluteFill, styles.blurred]} />
+      )}
+      <RemoteImage
+        path={post.photoUrl}
+        label={t('feed.photoBy', { name: post.author.name })}
+        contentFit={isPortrait ? 'cover' : 'contain'}
+        onLoad={({ source }) => setIsPortrait(source.height > source.width)}
+        style={styles.photo}
+      />
+    </>
+  );
+
+  return (
+    <PageFrame background={background} fadeHeight={96} {...frameProps}>
+      <PostByline post={post} />
+      {post.text ? <ExpandableText text={post.text} variant="bodyLarge" lineCount={3} /> : null}
+      <PostActions post={post} />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  blurred: { opacity: 0.5 },
+  // The byline and the actions cover the rest.
+  photo: { width: '100%', height: '86%' },
+});

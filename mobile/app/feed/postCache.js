@@ -1,0 +1,28 @@
+export const FEED_KEY = ['feed', 'items'];
+export const COMMUNITY_POSTS_KEY = ['feed', 'community'];
+
+export function getPostKey(postId) {
+  return ['feed', 'post', postId];
+}
+
+export function getCommentsKey(postId) {
+  return ['feed', 'comments', postId];
+}
+
+function updateLists(queryClient, updateItems) {
+  const updatePages = (data) =>
+    data && { ...data, pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })) };
+  queryClient.setQueryData(FEED_KEY, updatePages);
+  queryClient.setQueriesData({ queryKey: COMMUNITY_POSTS_KEY }, updatePages);
+}
+
+/** Merges `getChanges(post)` into every cached copy of the post. */
+export function updateCachedPost(queryClient, postId, getChanges) {
+  const updateItem = (item) => (item?.id === postId ? { ...item, ...getChanges(item) } : item);
+  queryClient.setQueryData(getPostKey(postId), updateItem);
+  updateLists(queryClient, (items) => items.map(updateItem));
+}
+
+export function removeCachedPost(queryClient, postId) {
+  updateLists(queryClient, (items) => items.filter((item) => item.id !== postId));
+}

@@ -1,0 +1,37 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { fetchComments, fetchCommunityPosts, fetchFeed, fetchPost } from '../../services/api/feed';
+import { usePagedQuery } from '../../services/usePagedQuery';
+import { COMMUNITY_POSTS_KEY, FEED_KEY, getCommentsKey, getPostKey } from './postCache';
+
+export function useFeed() {
+  return usePagedQuery({ queryKey: FEED_KEY, fetchPage: fetchFeed });
+}
+
+export function useCommunityPosts(communityId) {
+  return usePagedQuery({
+    queryKey: [...COMMUNITY_POSTS_KEY, communityId],
+    fetchPage: (cursor) => fetchCommunityPosts(communityId, cursor),
+  });
+}
+
+/** Starts from the feed's copy, so that the post opens at once and offline. */
+export function usePost(postId) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getPostKey(postId),
+    queryFn: () => fetchPost(postId),
+    initialData: () =>
+      queryClient
+        .getQueryData(FEED_KEY)
+        ?.pages.flatMap((page) => page.items)
+        .find((item) => item.kind === 'post' && item.id === postId),
+  });
+}
+
+export function useComments(postId) {
+  return usePagedQuery({
+    queryKey: getCommentsKey(postId),
+    fetchPage: (cursor) => fetchComments(postId, cursor),
+  });
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import {
+  applyServerErrors,
+  Field,
+  FormError,
+  useDiscardGuard,
+  useValidatedForm,
+} from '../../components/form';
+import Screen from '../../components/Screen';
+import { createStyles } from '../../context/ThemeContext';
+import { usePickPhoto } from '../../utils/usePickPhoto';
+import OrganizationCover from './OrganizationCover';
+import { getOrganizationValues, organizationSchema } from './organizationForm';
+import OrganizationFormFields from './OrganizationFormFields';
+import { useSetOrganizationPhoto, useUpdateOrganization } from './queries';
+
+/** @param {{organization: import('../../services/api/schema').OrganizationDetail, header: React.ReactElement}} props */
+export default function OrganizationEditor({ organization, header }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const updateOrganization = useUpdateOrganization(organization.id);
+  const setPhoto = useSetOrganizationPhoto(organization.id);
+  const pickPhoto = usePickPhoto(setPhoto.mutate);
+  const form = useValidatedForm(organizationSchema, getOrganizationValues(organization));
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+
+  const handleSave = form.handleSubmit(async (details) => {
+    try {
+      await updateOrganization.mutateAsync(details);
+      disableGuard();
+      navigation.goBack();
+    } catch (error) {
+      applyServerErrors(form, error);
+    }
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button label={t('common.save')} loading={form.formState.isSubmitting} onPress={handleSave} />
+    </>
+  );
+
+  return (
+    <Screen scroll background="surface" header={header} footer={footer}>
+      <Field label={t('organizations.edit.photo')} hint={t('organizations.edit.photoHint')}>
+        <OrganizationCover organization={organization} style={styles.cover} />
+        <ButtonRow>
+          <Button
+            size="small"
+            variant="secondary"
+            icon="image-outline"
+            label={t(organization.photoUrl ? 'profiles.photo.change' : 'profiles.photo.add')}
+            loading={setPhoto.isPending}
+            onPress={pickPhoto}
+          />
+          {organization.photoUrl ? (
+            <Button
+              size="small"
+              variant="destructive"
+              label={t('profiles.photo.remove')}
+              disabled={setPhoto.isPending}
+              onPress={() => setPhoto.mutate(null)}
+            />
+          ) : null}
+        </ButtonRow>
+      </Field>
+      <OrganizationFormFields control={form.control} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ radii }) => ({
+  cover: { marginBottom: 2, borderRadius: radii.card },
+}));
