@@ -33,9 +33,13 @@ export default function BadgePage({ announcement, ...frameProps }) {
             <BadgeEmblem badge={badge} size={emblemSize} />
           </View>
         </View>
-        <Pill tone="accent" label={t('feed.badge.new')} style={styles.pill} />
+        <Pill
+          tone="accent"
+          label={t('feed.badge.earned', { name: getFirstName(user.name) })}
+          style={styles.pill}
+        />
         <Text role="heading" aria-level={2} variant="display" align="center">
-          {t('feed.badge.title', { name: getFirstName(user.name), badge: badge.name })}
+          {badge.name}
         </Text>
         <Text color="textSecondary" align="center">
           {describeBadgeRule(badge)}

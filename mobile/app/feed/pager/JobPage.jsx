@@ -31,8 +31,8 @@ export default function JobPage({ job, ...frameProps }) {
 
   return (
     <PageFrame
-      hero={<JobPicture organization={organization} />}
-      fadeHeight={isCompact ? 32 : 64}
+      hero={<JobPicture organization={organization} fadeHeight={isCompact ? 32 : 170} />}
+      fadeHeight={isCompact ? 32 : 80}
       {...frameProps}
     >
       <View style={isCompact ? styles.compactSummary : styles.summary}>

@@ -9,7 +9,8 @@ import { formatMoney, formatRate } from '../../../utils/money';
 
 /** @param {{job: import('../../../services/api/schema').FeedJob, isCompact: boolean}} props */
 export default function JobTerms({ job, isCompact }) {
-  const { rateMinor, payoutMinor, currency, dayCount, distanceKm } = job;
+  const { rateMinor, payoutMinor, currency, distanceKm } = job;
+  const dayCount = job.startDate === job.endDate ? 1 : job.dayCount;
   const { t } = useTranslation();
   const styles = useStyles();
   const terms = [
