@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -13,7 +13,8 @@ import Text from '../../components/Text';
 import Waves from '../../components/Waves';
 import { useAdapters } from '../../context/AdaptersContext';
 import { Backdrop, createStyles } from '../../context/ThemeContext';
-import { addPushNoticeListener } from '../notifications/pushNotices';
+import { hideInvitation, useInvitationStore } from '../../stores/invitation';
+import { useMarkNotificationRead } from '../notifications/queries';
 import AvailableButton from './AvailableButton';
 
 const DURATION_MS = 30_000;
@@ -25,31 +26,30 @@ export default function InvitationBanner() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { haptics } = useAdapters();
-  const [notice, setNotice] = useState(null);
-  const hideBanner = () => setNotice(null);
+  const markRead = useMarkNotificationRead();
+  const invitation = useInvitationStore((state) => state.invitation);
 
-  useEffect(
-    () =>
-      addPushNoticeListener((newNotice) => {
-        // A second job must not replace the first one under the user's finger. It stays in the inbox.
-        if (newNotice.data.subject === 'urgent_job') setNotice((shownNotice) => shownNotice ?? newNotice);
-      }),
-    [],
-  );
+  // The banner unmounts at sign-out, and the next user must not see this one's invitation.
+  useEffect(() => hideInvitation, []);
 
   useEffect(() => {
-    if (!notice) return undefined;
+    if (!invitation) return undefined;
     haptics.playSuccess();
-    AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.body}`);
-    const timer = setTimeout(() => setNotice(null), DURATION_MS);
+    AccessibilityInfo.announceForAccessibility(`${invitation.title}. ${invitation.body}`);
+    const timer = setTimeout(hideInvitation, DURATION_MS);
     return () => clearTimeout(timer);
-  }, [haptics, notice]);
+  }, [haptics, invitation]);
 
-  if (!notice) return null;
-  const jobId = notice.data.subjectId;
+  if (!invitation) return null;
+  const { id, subjectId: jobId, title, body } = invitation;
+
+  function finishInvitation() {
+    markRead.mutate(id);
+    hideInvitation();
+  }
 
   function openJob() {
-    hideBanner();
+    finishInvitation();
     navigation.navigate('JobDetail', { jobId });
   }
 
@@ -58,14 +58,14 @@ export default function InvitationBanner() {
       <Animated.View role="alert" entering={FadeInUp} style={[styles.banner, { top: insets.top + 8 }]}>
         <Waves height={64} />
         <ListRow
-          title={<Text variant="headline">{notice.title}</Text>}
-          subtitle={notice.body}
-          action={<IconButton icon="close" label={t('daywork.answer.dismiss')} onPress={hideBanner} />}
+          title={<Text variant="headline">{title}</Text>}
+          subtitle={body}
+          action={<IconButton icon="close" label={t('daywork.answer.dismiss')} onPress={hideInvitation} />}
           style={styles.summary}
         />
         <ButtonRow>
           <Button size="small" variant="secondary" label={t('daywork.answer.details')} onPress={openJob} />
-          <AvailableButton size="small" jobId={jobId} onAnswered={hideBanner} />
+          <AvailableButton size="small" jobId={jobId} onAnswered={finishInvitation} />
         </ButtonRow>
       </Animated.View>
     </Backdrop>

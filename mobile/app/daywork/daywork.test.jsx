@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, renderScreen } from '../../test';
 import { createApplicant, createJob, createPage } from '../../test/jobFactories';
-import { publishPushNotice } from '../notifications/pushNotices';
 import InvitationBanner from './InvitationBanner';
 import socketHandlers from './socketHandlers';
 import UrgentDayworkScreen from './UrgentDayworkScreen';
@@ -107,27 +106,37 @@ describe('Responses', () => {
 });
 
 describe('Invitation banner', () => {
-  function publishInvitation(title, subjectId) {
-    act(() => publishPushNotice({ title, body: 'Antibes', data: { subject: 'urgent_job', subjectId } }));
+  const ANSWER_ROUTE = 'POST /jobs/job-1/applications';
+
+  async function renderInvitations(jobIds, answerResponse) {
+    const result = await renderScreen(InvitationBanner, {
+      socketHandlers,
+      routes: { [ANSWER_ROUTE]: answerResponse, 'POST /notifications/notice-job-1/read': {} },
+    });
+    for (const jobId of jobIds) {
+      const notification = {
+        id: `notice-${jobId}`,
+        subject: 'urgent_job',
+        subjectId: jobId,
+        title: jobId,
+        body: 'Antibes',
+      };
+      await act(async () => result.socketServer.emitToClient('notification:new', notification));
+    }
+    return result;
   }
 
   it('answers the displayed job when a second one has arrived', async () => {
-    const route = 'POST /jobs/job-1/applications';
-    const { api } = await renderScreen(InvitationBanner, { routes: { [route]: createApplicant() } });
-    publishInvitation('First job', 'job-1');
-    publishInvitation('Second job', 'job-2');
+    const { api } = await renderInvitations(['job-1', 'job-2'], createApplicant());
 
     fireEvent.press(screen.getByRole('button', { name: 'I’m available' }));
 
-    await waitFor(() => expect(screen.queryByText('First job')).toBeNull());
-    expect(api.getRequests(route)).toHaveLength(1);
+    await waitFor(() => expect(screen.queryByText('job-1')).toBeNull());
+    expect(api.getRequests(ANSWER_ROUTE)).toHaveLength(1);
   });
 
   it('says so when the job has filled', async () => {
-    await renderScreen(InvitationBanner, {
-      routes: { 'POST /jobs/job-1/applications': createErrorResponse('job_filled', { status: 409 }) },
-    });
-    publishInvitation('First job', 'job-1');
+    await renderInvitations(['job-1'], createErrorResponse('job_filled', { status: 409 }));
 
     fireEvent.press(screen.getByRole('button', { name: 'I’m available' }));
 

@@ -1,3 +1,8 @@
+import { showInvitation } from '../../stores/invitation';
 import { invalidateJobQueries } from '../jobs/queries';
 
-export default { 'application:update': invalidateJobQueries };
+function handleNewNotification(_queryClient, notification) {
+  if (notification.subject === 'urgent_job') showInvitation(notification);
+}
+
+export default { 'application:update': invalidateJobQueries, 'notification:new': handleNewNotification };

@@ -1,6 +1,6 @@
 """Matches one new job against all alerts.
 
-One query discards the alerts for other roles and regions, and groups the rest by equal filters.
+One query discards the alerts for other roles and regions, and groups the rest by their other filters.
 The conditions of job search then decide each distinct search, in batches.
 """
 
@@ -8,7 +8,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import Text, and_, func, or_, select
+from sqlalchemy.dialects.postgresql import JSONB, array
 
 from fairlead.catalog.models import Location
 from fairlead.core.unit_of_work import UnitOfWork
@@ -23,6 +24,9 @@ from fairlead.search.schemas import JobFilters
 
 # Bounds the size of one statement, and the time for which building it blocks the event loop.
 SEARCH_BATCH_SIZE = 25
+# The keys of JobAlert.filters that its indexed columns have already decided.
+INDEXED_FILTER_KEYS = ["roles", "portCode", "lat", "lng", "radiusKm"]
+NO_ORIGIN = Coordinates(lat=None, lng=None)
 
 
 @dataclass(frozen=True)
@@ -36,8 +40,11 @@ async def list_candidate_searches(uow: UnitOfWork, job: Job) -> list[SharedSearc
     distance_km = build_location_distance_km(Coordinates(location.lat, location.lng))
     # Materializing computes one distance per location instead of one per alert.
     origins = select(Location.id, distance_km.label("distance_km")).cte().prefix_with("MATERIALIZED")
+    other_filters = JobAlert.filters.op("-", return_type=JSONB)(array(INDEXED_FILTER_KEYS, type_=Text)).label(
+        "other_filters"
+    )
     rows = await uow.session.execute(
-        select(JobAlert.filters, func.array_agg(JobAlert.user_id))
+        select(other_filters, func.array_agg(JobAlert.user_id))
         .outerjoin(origins, origins.c.id == JobAlert.origin_id)
         .where(
             or_(JobAlert.roles == [], has_any_tag(JobAlert.roles, job.role_tags)),
@@ -46,16 +53,15 @@ async def list_candidate_searches(uow: UnitOfWork, job: Job) -> list[SharedSearc
             JobAlert.user_id != job.employer_id,
             is_visible_to(JobAlert.user_id, job.employer_id),
         )
-        .group_by(JobAlert.filters)
+        .group_by(other_filters)
     )
     return [SharedSearch(JobFilters.model_validate(filters), user_ids) for filters, user_ids in rows]
 
 
 def build_match_condition(uow: UnitOfWork, search: SharedSearch) -> Condition:
     # Every user of a candidate search may see the employer, so any of them can be the viewer.
-    origin = Coordinates(search.filters.lat, search.filters.lng)
     return and_(
-        *build_job_conditions(search.filters, viewer_id=search.user_ids[0], origin=origin, now=uow.now)
+        *build_job_conditions(search.filters, viewer_id=search.user_ids[0], origin=NO_ORIGIN, now=uow.now)
     )
 
 
