@@ -8,6 +8,7 @@ from datetime import UTC, datetime
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from fairlead.admin.dashboard import tasks as dashboard
 from fairlead.auth import tasks as auth
 from fairlead.contracts import tasks as contracts
 from fairlead.core.runtime import Runtime
@@ -28,6 +29,7 @@ FREQUENT_TASK_GROUPS = [
     [*auth.FREQUENT_TASKS, *contracts.FREQUENT_TASKS, *escrow.FREQUENT_TASKS],
     saved.FREQUENT_TASKS,
     notifications.FREQUENT_TASKS,
+    dashboard.FREQUENT_TASKS,
 ]
 FREQUENT_TASKS = [task for tasks in FREQUENT_TASK_GROUPS for task in tasks]
 NIGHTLY_TASKS = [

@@ -1,7 +1,6 @@
 from itertools import count
 
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import update
 
 from fairlead.auth.schemas import Channel
 from fairlead.auth.service import get_or_create_user
@@ -70,9 +69,9 @@ async def create_user_client(
         await client.post_json("/me/profile", build_onboarding_body(name=name, **onboarding_fields))
     if profile_values:
         async with begin_unit_of_work(runtime) as uow:
-            await uow.session.execute(
-                update(Profile).where(Profile.user_id == user.id).values(profile_values)
-            )
+            profile = await uow.session.get_one(Profile, user.id)
+            for column_name, value in profile_values.items():
+                setattr(profile, column_name, value)
     return client
 
 

@@ -13,7 +13,7 @@ import Text from '../../components/Text';
 import UserRow from '../../components/UserRow';
 import { formatDateRange } from '../../utils/dates';
 import { describeEntry } from './describeEntry';
-import TransactionList from './TransactionList';
+import EntryTransactions from './EntryTransactions';
 
 /**
  * A contract's amount and status. It opens a sheet with the contract's transactions.
@@ -85,7 +85,7 @@ export default function WalletEntryRow({ entry, mode }) {
             .join(' · ')}
         />
         <Divider />
-        <TransactionList transactions={entry.transactions} />
+        <EntryTransactions contractId={entry.id} />
       </Sheet>
     </>
   );

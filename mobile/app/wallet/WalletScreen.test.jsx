@@ -43,10 +43,7 @@ const ENTRY = {
   currency: 'EUR',
   amountMinor: 100000,
   payoutMinor: 90000,
-  transactions: [
-    createTransaction('hold', 'succeeded', 100000),
-    createTransaction('release', 'failed', 90000),
-  ],
+  latestTransaction: createTransaction('release', 'failed', 90000),
 };
 
 async function renderWallet(totals, routes) {
@@ -88,7 +85,8 @@ it('does not show a failed payout as paid', async () => {
 });
 
 it('opens the transactions of a job', async () => {
-  await renderWallet([createTotals()]);
+  const contract = { ...ENTRY, transactions: [createTransaction('hold', 'succeeded', 100000)] };
+  await renderWallet([createTotals()], { 'GET /contracts/contract-1': contract });
 
   fireEvent.press(screen.getByText('Charter deckhand'));
 

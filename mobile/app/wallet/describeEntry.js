@@ -12,9 +12,7 @@ const UNRESOLVED_COLORS = { pending: 'warning', failed: 'danger' };
  * @param {'crew'|'employer'} mode
  */
 export function describeEntry(entry, mode) {
-  const { kind, state, status, resolvedAt } = entry.transactions.findLast(
-    (transaction) => transaction.kind !== 'fee',
-  );
+  const { kind, state, status, resolvedAt } = entry.latestTransaction;
   const isCrew = mode === 'crew';
   const sign = isCrew && kind === 'release' && state === 'succeeded' ? '+' : '';
   const amount =

@@ -32,7 +32,7 @@ RELATED_COLUMN_NAMES = [
     ("location.id", "profile.current_location_id"),
     ("location.id", "profile.home_location_id"),
 ]
-INTERNAL_COLUMN_NAMES = {"idempotency_key", "instructions", "provider_ref", "search_text"}
+INTERNAL_COLUMN_NAMES = {"idempotency_key", "instructions", "provider_ref", "search_text", "tag_mask"}
 
 
 def build_row_conditions(user_id: UUID) -> dict[Table, list[ColumnElement[bool]]]:

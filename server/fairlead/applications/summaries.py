@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.moderation.visibility import is_visible_to
 
 
+@cache
 def select_application_summaries() -> Select[*tuple[Any, ...]]:
     """Select the fields of ApplicationSummary, with `job_id` and `crew_id`."""
     return select(

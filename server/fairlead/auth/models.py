@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fairlead.core.database import Base, PrimaryKey, UserReference
+from fairlead.core.database import Base, PrimaryKey, UserReference, build_trigram_index
 
 
 class Mode(StrEnum):
@@ -21,6 +21,8 @@ class User(Base):
             "id",
             postgresql_where=text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
         ),
+        build_trigram_index("email"),
+        build_trigram_index("phone"),
     )
 
     id: Mapped[PrimaryKey]

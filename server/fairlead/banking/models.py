@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fairlead.core.database import Base, PrimaryKey
+from fairlead.core.database import Base, PrimaryKey, build_trigram_index
 from fairlead.core.money import Currency
 from fairlead.providers.escrow import FailureReason, TransferState
 
@@ -37,7 +37,7 @@ class BankHold(Base):
     """A transfer that an employer was asked to send. `id` is the idempotency key."""
 
     __tablename__ = "bank_hold"
-    __table_args__ = (Index(None, "state", "created_at", "id"),)
+    __table_args__ = (Index(None, "state", "created_at", "id"), build_trigram_index("reference"))
 
     id: Mapped[PrimaryKey]
     reference: Mapped[str] = mapped_column(unique=True)

@@ -5,7 +5,7 @@ from functools import cache
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 
 from fairlead.core.schemas import ApiModel
 
@@ -17,13 +17,18 @@ class CatalogEntry(ApiModel):
     synonyms: list[str]
 
 
-class Role(CatalogEntry):
+class TagEntry(CatalogEntry):
+    # The entry's position in stored tag masks: unique across roles and licenses, and never reassigned.
+    bit: int = Field(exclude=True)
+
+
+class Role(TagEntry):
     label: str
     department: str
     seniority: int
 
 
-class License(CatalogEntry):
+class License(TagEntry):
     label: str
     group: str
     validity_months: int | None

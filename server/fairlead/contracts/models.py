@@ -193,6 +193,7 @@ class Dispute(Base):
     """A contract has at most one, since both resolutions are final."""
 
     __tablename__ = "dispute"
+    __table_args__ = (Index(None, "opened_at", "contract_id"),)
 
     contract_id: Mapped[UUID] = mapped_column(ForeignKey("contract.id"), primary_key=True)
     cause: Mapped[DisputeCause]

@@ -7,7 +7,8 @@ from fairlead.contracts.reminders import send_deadline_reminder, send_renewal_re
 from fairlead.contracts.service import apply_passed_deadline
 from fairlead.core.runtime import Runtime
 from fairlead.core.scheduling import Task, process_due_rows
-from fairlead.escrow.queries import has_pending_hold, list_pending_transaction_ids
+from fairlead.escrow.polling import claim_pending_transaction_ids
+from fairlead.escrow.queries import has_pending_hold
 
 logger = structlog.get_logger()
 
@@ -34,7 +35,7 @@ async def send_renewal_reminders(runtime: Runtime) -> None:
 
 async def reconcile_pending_transactions(runtime: Runtime) -> None:
     """Ask the provider again about every pending row, with the same idempotency key."""
-    for transaction_id in await list_pending_transaction_ids(runtime):
+    for transaction_id in await claim_pending_transaction_ids(runtime):
         try:
             await process_escrow_transaction(runtime, transaction_id)
         except Exception:

@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, MetaData, Text, any_, literal
+from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, Index, MetaData, Text, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -61,6 +61,11 @@ def create_database_engine(
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+
+
+def build_trigram_index(column_name: str) -> Index:
+    """Return an index that serves `LIKE '%text%'` on the column."""
+    return Index(None, column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"})
 
 
 def is_among(column: Any, values: Collection[Any]) -> ColumnElement[bool]:

@@ -10,10 +10,11 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, FiniteFloat, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Row, Select, literal, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fairlead.core.errors import InvalidInputError
+from fairlead.core.planner import configure_search_planner
 from fairlead.core.schemas import ApiModel
 
 DEFAULT_PAGE_SIZE = 20
@@ -75,17 +76,31 @@ async def fetch_page(
     *,
     sort_keys: Sequence[Any],
     descending: bool = True,
+    any_of: Sequence[ColumnElement[bool]] = (),
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of the rows of `statement`, and the cursor of the next page.
 
     `sort_keys` are typed, non-null expressions, the last of them unique. All sort in one direction;
     negate a number to reverse it. Read the rows by name (`row.Job`), since the keys are appended.
+
+    `any_of` is an OR of conditions on different tables. No index can serve that, so each condition selects
+    its own page of keys.
     """
     if page.cursor:
         values = decode_cursor(page.cursor, [key.type.python_type for key in sort_keys])
         boundary = tuple_(*(literal(value, key.type) for key, value in zip(sort_keys, values, strict=True)))
         row_key = tuple_(*sort_keys)
         statement = statement.where(row_key < boundary if descending else row_key > boundary)
+
+    if any_of:
+        await configure_search_planner(session)
+        page_keys = (
+            statement.with_only_columns(sort_keys[-1])
+            .order_by(*(key.desc() if descending else key for key in sort_keys))
+            .limit(page.limit + 1)
+            .correlate(None)
+        )
+        statement = statement.where(sort_keys[-1].in_(union_all(*map(page_keys.where, any_of))))
 
     key_columns = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
     ordering = [column.desc() if descending else column for column in key_columns]

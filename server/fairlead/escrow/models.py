@@ -60,6 +60,8 @@ class EscrowTransaction(Base):
     created_at: Mapped[datetime]
     # When a hold that is still pending is cancelled.
     expires_at: Mapped[datetime | None]
+    # When the scheduler last included the pending row in a batch.
+    polled_at: Mapped[datetime | None]
     # When the row succeeded or failed.
     resolved_at: Mapped[datetime | None]
     # When a failed settlement is repeated as a new row; null once that row exists.

@@ -1,13 +1,13 @@
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, select
 
 from fairlead.contracts.models import Contract
-from fairlead.core.runtime import Runtime
-from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
+from fairlead.core.database import is_among
+from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, PayoutAccount, TransactionKind
 from fairlead.escrow.schemas import TransactionStatus, TransactionSummary
 from fairlead.providers.escrow import TransferInstructions, TransferState
@@ -31,18 +31,6 @@ def is_awaiting_bank_details() -> ColumnElement[bool]:
     )
 
 
-async def list_pending_transaction_ids(runtime: Runtime) -> Sequence[UUID]:
-    """Return the rows for which the provider can be called, oldest first."""
-    async with begin_unit_of_work(runtime) as uow:
-        transaction_ids = await uow.session.scalars(
-            select(EscrowTransaction.id)
-            .join(Contract)
-            .where(EscrowTransaction.state == TransferState.PENDING, ~is_awaiting_bank_details())
-            .order_by(EscrowTransaction.id)
-        )
-        return transaction_ids.all()
-
-
 def get_status(transaction: EscrowTransaction, *, awaits_bank_details: bool) -> TransactionStatus:
     if awaits_bank_details:
         return TransactionStatus.AWAITING_BANK_DETAILS
@@ -60,7 +48,7 @@ async def load_transaction_summaries(
     rows = await uow.session.execute(
         select(EscrowTransaction, Contract.employer_id, is_awaiting_bank_details())
         .join(Contract)
-        .where(Contract.id.in_(set(contract_ids)))
+        .where(is_among(Contract.id, set(contract_ids)))
         .order_by(EscrowTransaction.id)
     )
     summaries = defaultdict(list)

@@ -1,11 +1,13 @@
 from datetime import date, datetime, time
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, or_, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, event, or_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fairlead.core.database import Base, PrimaryKey, UserReference
+from fairlead.catalog.tag_masks import TagMask, build_tag_mask
+from fairlead.core.database import Base, PrimaryKey, UserReference, build_trigram_index
 from fairlead.core.money import Currency, RateUnit
 
 
@@ -34,9 +36,10 @@ class Job(Base):
         Index(
             "ix_job_open_location",
             "location_id",
-            postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
+            postgresql_include=["id", "employer_id", "ends_at", "tag_mask", "role_tags", "license_tags"],
             postgresql_where=text("state = 'open'"),
         ),
+        build_trigram_index("search_text"),
         Index(
             "ix_job_open_tags",
             "role_tags",
@@ -71,10 +74,18 @@ class Job(Base):
     published_at: Mapped[datetime | None]
     # The end of `end_date` in the job's time zone; null without an end date.
     ends_at: Mapped[datetime | None]
+    # Derived from the roles and licenses by `set_tag_mask`, which a bulk statement bypasses.
+    tag_mask: Mapped[TagMask] = mapped_column(deferred=True)
     search_text: Mapped[str] = mapped_column(default="")
 
     def has_ended(self, now: datetime) -> bool:
         return self.ends_at is not None and self.ends_at <= now
+
+
+@event.listens_for(Job, "before_insert")
+@event.listens_for(Job, "before_update")
+def set_tag_mask(mapper: Any, connection: Any, job: Job) -> None:
+    job.tag_mask = build_tag_mask(job.role_tags, job.license_tags)
 
 
 def is_job_listed(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:

@@ -9,7 +9,6 @@ from fairlead.catalog.service import resolve_location
 from fairlead.core.clock import get_local_date
 from fairlead.core.errors import NotFoundError
 from fairlead.core.rate_limits import RateLimit
-from fairlead.core.text import normalize_text
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.errors import (
     JobClosedError,
@@ -22,6 +21,8 @@ from fairlead.jobs.errors import (
 from fairlead.jobs.models import Job, JobState
 from fairlead.jobs.notices import notify_remaining_applicants
 from fairlead.jobs.schemas import JobInput
+from fairlead.jobs.search_columns import build_search_text
+from fairlead.organizations.models import Organization
 from fairlead.organizations.service import get_managed_organization
 from fairlead.profiles.models import Profile
 from fairlead.saved.alert_queue import enqueue_for_alerts
@@ -70,18 +71,17 @@ def require_upcoming_start(uow: UnitOfWork, start_date: date, time_zone: str) ->
         )
 
 
-async def is_fee_covered(uow: UnitOfWork, *, employer_id: UUID, details: JobInput) -> bool:
-    """A commercial vessel always covers the fee. Raise if the employer does not manage the organization."""
+async def get_job_organization(
+    uow: UnitOfWork, *, employer_id: UUID, details: JobInput
+) -> Organization | None:
+    """Raise if the employer does not manage the organization."""
     if details.organization_id is None:
-        return details.employer_covers_fee
-    organization = await get_managed_organization(
-        uow, user_id=employer_id, organization_id=details.organization_id
-    )
-    return details.employer_covers_fee or organization.commercial
+        return None
+    return await get_managed_organization(uow, user_id=employer_id, organization_id=details.organization_id)
 
 
 async def apply_job_input(uow: UnitOfWork, job: Job, details: JobInput) -> None:
-    employer_covers_fee = await is_fee_covered(uow, employer_id=job.employer_id, details=details)
+    organization = await get_job_organization(uow, employer_id=job.employer_id, details=details)
     location = await resolve_location(uow, details.location)
     time_zone = await get_time_zone(uow, location=location, employer_id=job.employer_id)
     is_publishing = job.state is JobState.DRAFT and details.publish
@@ -91,9 +91,10 @@ async def apply_job_input(uow: UnitOfWork, job: Job, details: JobInput) -> None:
 
     for name, value in details.model_dump(by_alias=False, exclude={"location", "publish"}).items():
         setattr(job, name, value)
-    job.employer_covers_fee = employer_covers_fee
+    # A commercial vessel always covers the fee.
+    job.employer_covers_fee = details.employer_covers_fee or bool(organization and organization.commercial)
     job.location_id = location.id
-    job.search_text = normalize_text(details.title, location.name)
+    job.search_text = build_search_text(job, location, organization)
     job.ends_at = (
         datetime.combine(details.end_date + timedelta(days=1), time.min, ZoneInfo(time_zone))
         if details.end_date

@@ -5,6 +5,7 @@ from sqlalchemy import Row, Select, select
 
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationSummary
+from fairlead.core.database import is_among
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.jobs.schemas import JobSummary
@@ -48,5 +49,5 @@ async def load_job_summaries(
     """Load the summaries of `job_ids` in at most three queries. The caller has checked their visibility."""
     if not job_ids:
         return {}
-    result = await uow.session.execute(select_job_rows(origin).where(Job.id.in_(job_ids)))
+    result = await uow.session.execute(select_job_rows(origin).where(is_among(Job.id, job_ids)))
     return {summary.id: summary for summary in await build_job_summaries(uow, result.all())}

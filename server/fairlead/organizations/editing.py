@@ -8,6 +8,7 @@ from fairlead.core.errors import NotFoundError
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.service import delete_file, store_photo
+from fairlead.jobs.search_columns import refresh_job_search_texts
 from fairlead.moderation.visibility import require_visible_user
 from fairlead.notifications.models import NotificationSubject
 from fairlead.notifications.service import notify_user
@@ -38,6 +39,7 @@ async def update_organization(
     organization = await lock_organization(uow, organization_id)
     require_owner(organization, viewer_id)
     apply_organization_input(organization, details)
+    await refresh_job_search_texts(uow, organization)
 
 
 async def replace_organization_photo(

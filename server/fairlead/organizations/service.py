@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
+from fairlead.core.database import is_among
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.text import normalize_text
@@ -34,7 +35,9 @@ async def load_organization_summaries(
     distinct_ids = set(organization_ids) - {None}
     if not distinct_ids:
         return {}
-    organizations = await uow.session.scalars(select(Organization).where(Organization.id.in_(distinct_ids)))
+    organizations = await uow.session.scalars(
+        select(Organization).where(is_among(Organization.id, distinct_ids))
+    )
     return {organization.id: build_organization_summary(organization) for organization in organizations}
 
 

@@ -2,11 +2,12 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, event, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fairlead.core.database import Base, UserReference
+from fairlead.catalog.tag_masks import TagMask, build_tag_mask
+from fairlead.core.database import Base, UserReference, build_trigram_index
 
 
 class Profile(Base):
@@ -19,11 +20,19 @@ class Profile(Base):
             text("level DESC"),
             text("rating_tenths DESC"),
             "user_id",
-            postgresql_include=["roles", "search_licenses", "verified", "online", "experience_years"],
+            postgresql_include=[
+                "verified",
+                "online",
+                "experience_years",
+                "tag_mask",
+                "roles",
+                "search_licenses",
+                "search_text",
+            ],
             postgresql_where=text("NOT hidden"),
         ),
         Index("ix_profile_search_tags", "roles", "search_licenses", postgresql_using="gin"),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        build_trigram_index("search_text"),
     )
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
@@ -57,6 +66,8 @@ class Profile(Base):
     )
     # Self-declared and verified licenses, and every lower license that they satisfy.
     search_licenses: Mapped[list[str]] = mapped_column(default=list)
+    # Derived from the roles and licenses by `set_tag_mask`, which a bulk statement bypasses.
+    tag_mask: Mapped[TagMask] = mapped_column(deferred=True)
     search_text: Mapped[str]
 
     @property
@@ -74,6 +85,12 @@ class Profile(Base):
             "bio": bool(self.bio),
         }
         return [field for field, is_set in is_set_by_field.items() if not is_set]
+
+
+@event.listens_for(Profile, "before_insert")
+@event.listens_for(Profile, "before_update")
+def set_tag_mask(mapper: Any, connection: Any, profile: Profile) -> None:
+    profile.tag_mask = build_tag_mask(profile.roles, profile.search_licenses or [])
 
 
 class Presence(Base):

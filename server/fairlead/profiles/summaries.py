@@ -3,8 +3,9 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, exists, select
+from sqlalchemy import ColumnElement, Row, and_, any_, exists, select
 
+from fairlead.core.parameters import IDS, NOW
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.schemas import build_photo_url
 from fairlead.profiles.models import Presence, Profile
@@ -50,9 +51,10 @@ def build_user_summary(row: Row[*tuple[Any, ...]]) -> UserSummary:
     )
 
 
+SELECT_USER_SUMMARIES = select(*list_summary_columns(NOW)).where(Profile.user_id == any_(IDS))
+
+
 async def load_user_summaries(uow: UnitOfWork, user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
     """Load the summaries of `user_ids` in one query. The caller has checked their visibility."""
-    rows = await uow.session.execute(
-        select(*list_summary_columns(uow.now)).where(Profile.user_id.in_(set(user_ids)))
-    )
+    rows = await uow.session.execute(SELECT_USER_SUMMARIES, {"ids": list(user_ids), "now": uow.now})
     return {row.user_id: build_user_summary(row) for row in rows}

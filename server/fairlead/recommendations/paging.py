@@ -91,7 +91,9 @@ async def load_pick_page(uow: UnitOfWork, search: PickSearch, page: PageRequest)
         cursor.last_score_key = key
 
     if not has_next_page:
-        remainder = add_conditions(search.candidates, ~is_among(search.candidates.id_column, window_ids))
+        remainder = add_conditions(
+            search.candidates, ~is_among(search.candidates.source.id_column, window_ids)
+        )
         remainder_page = PageRequest(cursor.remainder_cursor, limit=page.limit - len(results))
         ranks = await load_ranks(uow, remainder, remainder_page)
         has_next_page = len(ranks) > remainder_page.limit

@@ -10,11 +10,15 @@ from fairlead.jobs.models import Job
 from fairlead.jobs.service import get_own_job, require_open_job
 from fairlead.jobs.summaries import load_job_summaries
 from fairlead.profiles.coordinates import Coordinates
-from fairlead.profiles.models import Profile
 from fairlead.recommendations.paging import PickSearch, load_pick_page
 from fairlead.recommendations.pairs import Pair, load_pairs
 from fairlead.recommendations.schemas import CrewPick, JobPick
-from fairlead.search.candidates import Candidates, Tag, build_crew_candidates, build_job_candidates
+from fairlead.search.candidates import (
+    CREW_SOURCE,
+    Candidates,
+    build_crew_candidates,
+    build_job_candidates,
+)
 from fairlead.search.schemas import CrewFilters, JobFilters
 from fairlead.search.service import load_crew_summaries, resolve_origin
 
@@ -38,8 +42,8 @@ async def list_job_picks(
 async def order_crew_for_job(uow: UnitOfWork, candidates: Candidates, job: Job) -> Candidates:
     """Return the same results in the search order for the job's own tags and port."""
     location = await uow.session.get_one(Location, job.location_id)
-    tags = [Tag(Profile.roles, [code]) for code in job.role_tags]
-    tags += [Tag(Profile.search_licenses, [code]) for code in job.license_tags if code not in PRIVATE_CODES]
+    tags = [CREW_SOURCE.build_role_tag(code) for code in job.role_tags]
+    tags += [CREW_SOURCE.build_license_tag([code]) for code in job.license_tags if code not in PRIVATE_CODES]
     origin = Coordinates(location.lat, location.lng) if location.has_coordinates else candidates.origin
     return replace(candidates, tags=tags, min_match_count=0, origin=origin)
 

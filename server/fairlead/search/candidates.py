@@ -1,10 +1,11 @@
 """Describes what each search ranks, in the terms that ranking.py needs."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from fairlead.catalog.entries import expand_licenses
+from fairlead.catalog.entries import LICENSES, ROLES, expand_licenses
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.profiles.coordinates import Coordinates
@@ -15,52 +16,84 @@ from fairlead.search.schemas import CrewFilters, JobFilters
 
 @dataclass(frozen=True)
 class Tag:
-    """A row matches the tag when its array `column` holds any of `codes`."""
+    """A row matches the tag when its array `column` holds any of `codes`, or its mask any of `bits`."""
 
     column: Any
     codes: list[str]
+    bits: list[int]
 
 
-@dataclass(frozen=True)
-class Candidates:
+@dataclass(frozen=True, eq=False)
+class Source:
+    """The table that a search ranks."""
+
     model: type[Job | Profile]
     id_column: Any
     location_id_column: Any
     # Refers to the profile whose level and rating rank the row.
     user_id_column: Any
+    roles_column: Any
+    licenses_column: Any
+    featured_boost_km: int
+
+    def build_role_tag(self, code: str) -> Tag:
+        return Tag(self.roles_column, [code], [ROLES[code].bit])
+
+    def build_license_tag(self, codes: Collection[str]) -> Tag:
+        return Tag(self.licenses_column, sorted(codes), [LICENSES[code].bit for code in codes])
+
+
+JOB_SOURCE = Source(
+    model=Job,
+    id_column=Job.id,
+    location_id_column=Job.location_id,
+    user_id_column=Job.employer_id,
+    roles_column=Job.role_tags,
+    licenses_column=Job.license_tags,
+    featured_boost_km=0,
+)
+CREW_SOURCE = Source(
+    model=Profile,
+    id_column=Profile.user_id,
+    location_id_column=Profile.search_location_id,
+    user_id_column=Profile.user_id,
+    roles_column=Profile.roles,
+    licenses_column=Profile.search_licenses,
+    featured_boost_km=10,
+)
+
+
+@dataclass(frozen=True)
+class Candidates:
+    source: Source
     conditions: list[Condition]
     tags: list[Tag]
     # The number of `tags` that `conditions` already require.
     min_match_count: int
     origin: Coordinates
-    boosts_featured: bool
 
 
 async def build_job_tags(uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters) -> list[Tag]:
     """Return the filtered tags, or the viewer's own roles and licenses when no tag is filtered."""
     if filters.roles or filters.licenses:
         role_codes = filters.roles
-        license_tags = [Tag(Job.license_tags, sorted(expand_licenses([code]))) for code in filters.licenses]
+        license_tags = [JOB_SOURCE.build_license_tag(expand_licenses([code])) for code in filters.licenses]
     else:
         viewer = await uow.session.get_one(Profile, viewer_id)
         role_codes = viewer.roles
-        license_tags = [Tag(Job.license_tags, [code]) for code in viewer.search_licenses]
-    return [Tag(Job.role_tags, [code]) for code in role_codes] + license_tags
+        license_tags = [JOB_SOURCE.build_license_tag([code]) for code in viewer.search_licenses]
+    return [*map(JOB_SOURCE.build_role_tag, role_codes), *license_tags]
 
 
 async def build_job_candidates(
     uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters, origin: Coordinates
 ) -> Candidates:
     return Candidates(
-        model=Job,
-        id_column=Job.id,
-        location_id_column=Job.location_id,
-        user_id_column=Job.employer_id,
+        source=JOB_SOURCE,
         conditions=build_job_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now),
         tags=await build_job_tags(uow, viewer_id=viewer_id, filters=filters),
         min_match_count=bool(filters.roles) + bool(filters.licenses),
         origin=origin,
-        boosts_featured=False,
     )
 
 
@@ -68,14 +101,10 @@ def build_crew_candidates(
     uow: UnitOfWork, *, viewer_id: UUID, filters: CrewFilters, origin: Coordinates
 ) -> Candidates:
     return Candidates(
-        model=Profile,
-        id_column=Profile.user_id,
-        location_id_column=Profile.search_location_id,
-        user_id_column=Profile.user_id,
+        source=CREW_SOURCE,
         conditions=build_crew_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now),
         # Every result holds all filtered licenses, so only the roles can change the order.
-        tags=[Tag(Profile.roles, [code]) for code in filters.roles],
+        tags=[CREW_SOURCE.build_role_tag(code) for code in filters.roles],
         min_match_count=1 if filters.roles else 0,
         origin=origin,
-        boosts_featured=True,
     )

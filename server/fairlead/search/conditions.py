@@ -15,7 +15,6 @@ from fairlead.core.geo import EARTH_RADIUS_KM
 from fairlead.core.text import match_search_text
 from fairlead.jobs.models import Job, is_job_listed
 from fairlead.moderation.visibility import is_visible_to
-from fairlead.organizations.models import Organization
 from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
 from fairlead.profiles.models import AvailabilityRange, Profile
 from fairlead.profiles.summaries import is_online
@@ -73,14 +72,12 @@ def is_booked(start_date: date, end_date: date) -> Condition:
 
 
 def match_job_term(term: SearchTerm) -> Condition:
-    organization_ids = select(Organization.id).where(match_search_text(Organization.search_text, term.phrase))
     location_ids = select(Location.id).where(Location.port_code.in_(term.port_codes))
     return or_(
         match_search_text(Job.search_text, term.phrase),
         has_any_tag(Job.role_tags, term.role_codes),
         has_any_tag(Job.license_tags, term.license_codes),
-        Job.location_id.in_(location_ids.correlate(None)) if term.port_codes else false(),
-        Job.organization_id.in_(organization_ids.correlate(None)),
+        is_any_of(Job.location_id, location_ids) if term.port_codes else false(),
     )
 
 

@@ -1,17 +1,23 @@
-"""Two statements that produce the search order: tag match, distance, level, rating, id."""
+"""Two statements that produce the search order: tag match, distance, level, rating, id.
 
+Building a statement costs more than running it, so the parts that no filter affects are built once,
+on the parameters that `build_parameters` supplies.
+"""
+
+from functools import cache
 from typing import Any, NamedTuple
-from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
+    ARRAY,
+    BigInteger,
+    Double,
     Integer,
     Select,
     Subquery,
-    any_,
+    Uuid,
+    bindparam,
     case,
-    cast,
-    desc,
+    column,
     func,
     literal,
     or_,
@@ -22,13 +28,13 @@ from sqlalchemy import (
 )
 
 from fairlead.catalog.models import Location
-from fairlead.core.pagination import PageRequest, decode_cursor
-from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
+from fairlead.core.parameters import IDS
+from fairlead.profiles.coordinates import ORIGIN_DISTANCE_KM, Coordinates
 from fairlead.profiles.models import Profile
 from fairlead.rewards.rules import FEATURED_LEVEL
-from fairlead.search.candidates import Candidates, Tag
+from fairlead.search.candidates import Candidates, Source
+from fairlead.search.sampling import build_match_count
 
-FEATURED_BOOST_KM = 10
 # Greater than any real distance, so that a location without coordinates sorts last.
 UNKNOWN_DISTANCE_KM = 100_000.0
 MAX_LEVEL = 2**31 - 1
@@ -45,8 +51,8 @@ class Rank(NamedTuple):
     rating_tenths: Any
     id: Any
 
-    def build_ascending_key(self) -> ColumnElement[Any]:
-        return tuple_(-self.match_count, self.distance_km, -self.level, -self.rating_tenths, self.id)
+    def build_ascending_key(self) -> tuple[Any, ...]:
+        return -self.match_count, self.distance_km, -self.level, -self.rating_tenths, self.id
 
 
 class LevelBand(NamedTuple):
@@ -55,112 +61,119 @@ class LevelBand(NamedTuple):
     boost_km: int
 
 
-BOOSTED_BANDS = [LevelBand(FEATURED_LEVEL, MAX_LEVEL, FEATURED_BOOST_KM), LevelBand(0, FEATURED_LEVEL - 1, 0)]
-UNBOOSTED_BANDS = [LevelBand(0, MAX_LEVEL, 0)]
+DISTANCE_KM = func.coalesce(ORIGIN_DISTANCE_KM, UNKNOWN_DISTANCE_KM).label("distance_km")
+MATCH_COUNT = bindparam("match_count", type_=Integer)
+BOUNDARY_KEY = Rank(
+    bindparam("boundary_match_count", type_=BigInteger),
+    bindparam("boundary_distance_km", type_=Double),
+    bindparam("boundary_level", type_=BigInteger),
+    bindparam("boundary_rating_tenths", type_=BigInteger),
+    bindparam("boundary_id", type_=Uuid),
+)
 
 
-def decode_boundary(page: PageRequest) -> Rank | None:
-    """Return the rank of the last result of the previous page."""
-    return Rank(*decode_cursor(page.cursor, (int, float, int, int, UUID))) if page.cursor else None
+def build_parameters(origin: Coordinates, boundary: Rank, *, row_limit: int) -> dict[str, Any]:
+    """Return the parameters of both statements. `boundary` is the last rank of the previous page."""
+    boundary_values = zip(BOUNDARY_KEY, boundary.build_ascending_key(), strict=True)
+    return {
+        **origin.build_parameters(),
+        **{parameter.key: value for parameter, value in boundary_values},
+        "row_limit": row_limit,
+    }
 
 
-def select_page(rank: Rank, page: PageRequest) -> RankSelect:
-    """Select the ranks that follow the cursor: one more than the page holds."""
+def select_first_ranks(rank: Rank) -> RankSelect:
     columns = Rank(*(expression.label(name) for name, expression in rank._asdict().items()))
-    statement = select(*columns).order_by(
-        columns.match_count.desc(),
-        columns.distance_km,
-        columns.level.desc(),
-        columns.rating_tenths.desc(),
-        columns.id,
-    )
-    if boundary := decode_boundary(page):
-        statement = statement.where(rank.build_ascending_key() > boundary.build_ascending_key())
-    return statement.limit(page.limit + 1)
-
-
-def build_match_count(tags: list[Tag]) -> ColumnElement[int]:
-    match_count: ColumnElement[int] = literal(0)
-    for tag in tags:
-        match_count += cast(or_(*(literal(code) == any_(tag.column) for code in tag.codes)), Integer)
-    return match_count
-
-
-def build_sort_distance_km(origin: Coordinates) -> ColumnElement[float]:
-    return func.coalesce(build_location_distance_km(origin), UNKNOWN_DISTANCE_KM).label("distance_km")
-
-
-def select_by_sorting(candidates: Candidates, page: PageRequest) -> RankSelect:
-    """Sort every candidate by tag match and distance, then read level and rating for the leading ones."""
-    # LIMIT 1 makes each lateral subquery an index look-up, whatever the planner estimates.
-    location = (
-        select(build_sort_distance_km(candidates.origin))
-        .where(Location.id == candidates.location_id_column)
-        .limit(1)
-        .lateral("candidate_location")
-    )
-    distance_km: ColumnElement[float] = location.c.distance_km
-    if candidates.boosts_featured:
-        distance_km -= case((Profile.level >= FEATURED_LEVEL, FEATURED_BOOST_KM), else_=0)
-    rows = (
-        select(
-            build_match_count(candidates.tags).label("match_count"),
-            distance_km.label("boosted_km"),
-            candidates.id_column.label("id"),
-            candidates.user_id_column.label("user_id"),
+    return (
+        select(*columns)
+        .order_by(
+            columns.match_count.desc(),
+            columns.distance_km,
+            columns.level.desc(),
+            columns.rating_tenths.desc(),
+            columns.id,
         )
-        .join_from(candidates.model, location, true())
-        .where(*candidates.conditions)
-        .order_by(desc("match_count"), "boosted_km")
-        .subquery("candidate")
+        .limit(bindparam("row_limit", type_=Integer))
     )
-    profile = (
-        select(Profile.level, Profile.rating_tenths)
-        .where(Profile.user_id == rows.c.user_id)
+
+
+def select_page(rank: Rank) -> RankSelect:
+    return select_first_ranks(rank).where(tuple_(*rank.build_ascending_key()) > tuple_(*BOUNDARY_KEY))
+
+
+@cache
+def select_by_sorting(source: Source) -> RankSelect:
+    """Sort the rows in the parameters `ids` and `match_counts`."""
+    sample = (
+        func.unnest(IDS, bindparam("match_counts", type_=ARRAY(Integer)))
+        .table_valued(column("id", Uuid), column("match_count", Integer))
+        .render_derived("sample")
+    )
+    # LIMIT 1 makes the lateral subquery an index look-up, whatever the planner estimates.
+    boost_km = case((Profile.level >= FEATURED_LEVEL, source.featured_boost_km), else_=0)
+    row = (
+        join_profile(
+            source, select((DISTANCE_KM - boost_km).label("boosted_km"), Profile.level, Profile.rating_tenths)
+        )
+        .join(Location, Location.id == source.location_id_column)
+        .where(source.id_column == sample.c.id)
         .limit(1)
-        .lateral("candidate_profile")
+        .lateral("candidate")
     )
-    rank = Rank(rows.c.match_count, rows.c.boosted_km, profile.c.level, profile.c.rating_tenths, rows.c.id)
-    return select_page(rank, page).join_from(rows, profile, true())
+    rank = Rank(sample.c.match_count, row.c.boosted_km, row.c.level, row.c.rating_tenths, sample.c.id)
+    return select_page(rank).join_from(sample, row, true())
 
 
-def select_location_groups(candidates: Candidates, *, min_distance_km: float | None) -> Subquery:
-    """Select each (location, level band) pair, ordered by its distance less the band's boost."""
+def join_profile(source: Source, statement: RankSelect) -> RankSelect:
+    """Select from the source's table and from the profile whose level and rating rank its rows."""
+    if source.model is Profile:
+        return statement.select_from(Profile)
+    return statement.join_from(source.model, Profile, Profile.user_id == source.user_id_column)
+
+
+@cache
+def select_location_groups(featured_boost_km: int) -> Subquery:
+    """Select each (location, level band) pair that can follow the boundary, nearest first."""
+    level_bands = (
+        [LevelBand(FEATURED_LEVEL, MAX_LEVEL, featured_boost_km), LevelBand(0, FEATURED_LEVEL - 1, 0)]
+        if featured_boost_km
+        else [LevelBand(0, MAX_LEVEL, 0)]
+    )
     bands = union_all(
         *(
             select(*(literal(value).label(name) for name, value in band._asdict().items()))
-            for band in (BOOSTED_BANDS if candidates.boosts_featured else UNBOOSTED_BANDS)
+            for band in level_bands
         )
     ).subquery("band")
-    boosted_km = (build_sort_distance_km(candidates.origin) - bands.c.boost_km).label("boosted_km")
-    statement = select(Location.id, bands.c.min_level, bands.c.max_level, boosted_km).join_from(
-        Location, bands, true()
+    # OFFSET 0 keeps PostgreSQL from inlining the distance, which would compute it at each use.
+    locations = select(Location.id, DISTANCE_KM).offset(0).subquery("location_distance")
+    boosted_km = (locations.c.distance_km - bands.c.boost_km).label("boosted_km")
+    return (
+        select(locations.c.id, bands.c.min_level, bands.c.max_level, boosted_km)
+        .join_from(locations, bands, true())
+        .where(or_(BOUNDARY_KEY.match_count < -MATCH_COUNT, boosted_km >= BOUNDARY_KEY.distance_km))
+        .order_by(boosted_km)
+        .subquery("location_group")
     )
-    if min_distance_km is not None:
-        statement = statement.where(boosted_km >= min_distance_km)
-    return statement.order_by(boosted_km).subquery("location_group")
 
 
-def select_by_location(candidates: Candidates, page: PageRequest, *, match_count: int) -> RankSelect:
-    """Read the best candidates of each location group, nearest first, and stop when the page is complete.
+def select_by_location(candidates: Candidates) -> RankSelect:
+    """Rank the candidates whose match count is the parameter `match_count`.
 
-    Every candidate must match exactly `match_count` tags.
+    It reads the best candidates of each location group, nearest first, and stops when the page is complete.
     """
-    boundary = decode_boundary(page)
-    min_distance_km = boundary.distance_km if boundary and boundary.match_count == match_count else None
-    groups = select_location_groups(candidates, min_distance_km=min_distance_km)
-    rank = Rank(
-        literal(match_count), groups.c.boosted_km, Profile.level, Profile.rating_tenths, candidates.id_column
-    )
-    best_select = select_page(rank, page).where(
-        candidates.location_id_column == groups.c.id,
-        Profile.level.between(groups.c.min_level, groups.c.max_level),
-        *candidates.conditions,
-    )
-    if candidates.model is not Profile:
-        best_select = best_select.join_from(
-            candidates.model, Profile, Profile.user_id == candidates.user_id_column
+    source = candidates.source
+    groups = select_location_groups(source.featured_boost_km)
+    rank = Rank(MATCH_COUNT, groups.c.boosted_km, Profile.level, Profile.rating_tenths, source.id_column)
+    best = (
+        join_profile(source, select_page(rank))
+        .where(
+            source.location_id_column == groups.c.id,
+            Profile.level.between(groups.c.min_level, groups.c.max_level),
+            build_match_count(candidates) == MATCH_COUNT,
+            *candidates.conditions,
         )
-    best = best_select.lateral("best_candidate")
+        .lateral("best_candidate")
+    )
     best_rank = rank._replace(level=best.c.level, rating_tenths=best.c.rating_tenths, id=best.c.id)
-    return select_page(best_rank, page).join_from(groups, best, true())
+    return select_first_ranks(best_rank).join_from(groups, best, true())

@@ -8,25 +8,30 @@ from fairlead.catalog.entries import PORTS
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationSummary
 from fairlead.core.pagination import Page, PageRequest
+from fairlead.core.planner import configure_search_planner
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.jobs.schemas import JobSummary
 from fairlead.jobs.summaries import load_job_summaries
 from fairlead.profiles.coordinates import (
+    ORIGIN_DISTANCE_KM,
     Coordinates,
-    build_location_distance_km,
     load_user_coordinates,
     round_distance_km,
 )
 from fairlead.profiles.models import Profile
-from fairlead.profiles.summaries import load_user_summaries
+from fairlead.profiles.summaries import SELECT_USER_SUMMARIES, build_user_summary
 from fairlead.rewards.rules import FEATURED_LEVEL
 from fairlead.search.candidates import build_crew_candidates, build_job_candidates
 from fairlead.search.conditions import build_crew_conditions, build_job_conditions
-from fairlead.search.ranking import configure_planner, rank_candidates
+from fairlead.search.ranking import rank_candidates
 from fairlead.search.schemas import CrewFilters, CrewSummary, JobFilters, ResultCount, SearchFilters
 
 MAX_RESULT_COUNT = 99
+
+SELECT_CREW_SUMMARIES = SELECT_USER_SUMMARIES.add_columns(
+    Location, ORIGIN_DISTANCE_KM.label("distance_km")
+).join(Location, Location.id == Profile.search_location_id)
 
 
 async def resolve_origin(uow: UnitOfWork, *, viewer_id: UUID, filters: SearchFilters) -> Coordinates:
@@ -41,21 +46,16 @@ async def resolve_origin(uow: UnitOfWork, *, viewer_id: UUID, filters: SearchFil
 async def load_crew_summaries(
     uow: UnitOfWork, user_ids: Sequence[UUID], *, origin: Coordinates
 ) -> dict[UUID, CrewSummary]:
-    """Load the summaries of `user_ids` in two queries. The caller has checked their visibility."""
-    users = await load_user_summaries(uow, user_ids)
-    rows = await uow.session.execute(
-        select(Profile.user_id, Location, build_location_distance_km(origin))
-        .join(Location, Location.id == Profile.search_location_id)
-        .where(Profile.user_id.in_(user_ids))
-    )
+    """Load the summaries of `user_ids` in one query. The caller has checked their visibility."""
+    parameters = {"ids": list(user_ids), "now": uow.now, **origin.build_parameters()}
     return {
-        user_id: CrewSummary(
-            **dict(users[user_id]),
-            featured=users[user_id].level >= FEATURED_LEVEL,
-            location=LocationSummary.model_validate(location),
-            distance_km=round_distance_km(distance_km),
+        row.user_id: CrewSummary(
+            **dict(build_user_summary(row)),
+            featured=row.level >= FEATURED_LEVEL,
+            location=LocationSummary.model_validate(row.Location),
+            distance_km=round_distance_km(row.distance_km),
         )
-        for user_id, location, distance_km in rows
+        for row in await uow.session.execute(SELECT_CREW_SUMMARIES, parameters)
     }
 
 
@@ -80,7 +80,7 @@ async def search_crew(
 
 
 async def count_results(uow: UnitOfWork, results: Select[Any]) -> ResultCount:
-    await configure_planner(uow)
+    await configure_search_planner(uow.session)
     statement = select(func.count()).select_from(results.limit(MAX_RESULT_COUNT + 1).subquery())
     row_count = (await uow.session.scalars(statement)).one()
     return ResultCount(count=min(row_count, MAX_RESULT_COUNT), capped=row_count > MAX_RESULT_COUNT)

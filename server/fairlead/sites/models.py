@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from fairlead.core.database import Base, PrimaryKey, UserReference
+from fairlead.core.database import Base, PrimaryKey, UserReference, build_trigram_index
 
 SiteReference = Annotated[UUID, mapped_column(ForeignKey("site.id"))]
 
@@ -51,7 +51,7 @@ class Visitor(Base):
         Index(None, "site_id", "sort_name", "id"),
         Index(None, "site_id", "company"),
         Index(None, "site_id", "service"),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        build_trigram_index("search_text"),
     )
 
     id: Mapped[PrimaryKey]

@@ -1,13 +1,14 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from fairlead.contracts.models import ContractState
 from fairlead.core.money import Currency
 from fairlead.core.schemas import ApiModel
 from fairlead.escrow.models import TransactionKind
-from fairlead.escrow.schemas import TransactionSummary
+from fairlead.escrow.schemas import TransactionStatus
 from fairlead.organizations.schemas import OrganizationSummary
 from fairlead.profiles.schemas import UserSummary
+from fairlead.providers.escrow import TransferState
 
 
 class MonthTotal(ApiModel):
@@ -36,6 +37,13 @@ class Wallet(ApiModel):
     totals: list[CurrencyTotals]
 
 
+class EntryTransaction(ApiModel):
+    kind: TransactionKind
+    state: TransferState
+    status: TransactionStatus
+    resolved_at: datetime | None
+
+
 class WalletEntry(ApiModel):
     # The contract's id.
     id: UUID
@@ -48,7 +56,8 @@ class WalletEntry(ApiModel):
     currency: Currency
     amount_minor: int
     payout_minor: int
-    transactions: list[TransactionSummary]
+    # The latest hold, release or refund. The contract's detail lists every transaction.
+    latest_transaction: EntryTransaction
 
 
 class StatementAmounts(ApiModel):

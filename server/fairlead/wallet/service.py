@@ -17,11 +17,12 @@ from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, TransactionKind
 from fairlead.escrow.queries import load_transaction_summaries
+from fairlead.escrow.schemas import TransactionSummary
 from fairlead.organizations.service import load_organization_summaries
 from fairlead.profiles.models import Profile
 from fairlead.profiles.summaries import load_user_summaries
 from fairlead.providers.escrow import TransferState
-from fairlead.wallet.schemas import CurrencyTotals, MonthTotal, Wallet, WalletEntry
+from fairlead.wallet.schemas import CurrencyTotals, EntryTransaction, MonthTotal, Wallet, WalletEntry
 
 CHART_MONTH_COUNT = 6
 
@@ -119,6 +120,11 @@ async def get_wallet(uow: UnitOfWork, *, user_id: UUID, mode: Mode) -> Wallet:
     )
 
 
+def build_entry_transaction(transactions: Sequence[TransactionSummary]) -> EntryTransaction:
+    *_, latest = (transaction for transaction in transactions if transaction.kind is not TransactionKind.FEE)
+    return EntryTransaction.model_validate(latest)
+
+
 async def list_wallet_entries(
     uow: UnitOfWork, *, user_id: UUID, mode: Mode, page: PageRequest
 ) -> Page[WalletEntry]:
@@ -153,7 +159,7 @@ async def list_wallet_entries(
             currency=contract.currency,
             amount_minor=contract.amount_minor,
             payout_minor=contract.payout_minor,
-            transactions=transactions[contract.id],
+            latest_transaction=build_entry_transaction(transactions[contract.id]),
         )
         for contract in contracts
     ]

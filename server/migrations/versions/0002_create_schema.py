@@ -62,7 +62,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_bank_hold_reference")),
     )
     op.create_index(
+        op.f("ix_bank_hold_reference"),
+        "bank_hold",
+        ["reference"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"reference": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_bank_hold_state_created_at_id"), "bank_hold", ["state", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "dashboard_snapshot",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("calculated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("figures", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dashboard_snapshot")),
     )
     op.create_table(
         "invariant_check",
@@ -127,11 +142,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("referral_code", name=op.f("uq_user_account_referral_code")),
     )
     op.create_index(
+        op.f("ix_user_account_email"),
+        "user_account",
+        ["email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
+    op.create_index(
         "ix_user_account_inactive",
         "user_account",
         ["id"],
         unique=False,
         postgresql_where=sa.text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_user_account_phone"),
+        "user_account",
+        ["phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_user_account_referred_by_id"), "user_account", ["referred_by_id"], unique=False)
     op.create_table(
@@ -670,6 +701,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("search_licenses", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tag_mask", postgresql.BIT(length=192), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["current_location_id"], ["location.id"], name=op.f("fk_profile_current_location_id")
@@ -692,7 +724,15 @@ def upgrade() -> None:
             "user_id",
         ],
         unique=False,
-        postgresql_include=["roles", "search_licenses", "verified", "online", "experience_years"],
+        postgresql_include=[
+            "verified",
+            "online",
+            "experience_years",
+            "tag_mask",
+            "roles",
+            "search_licenses",
+            "search_text",
+        ],
         postgresql_where=sa.text("NOT hidden"),
     )
     op.create_index(
@@ -886,6 +926,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tag_mask", postgresql.BIT(length=192), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.CheckConstraint(
             "filled_positions BETWEEN 0 AND positions", name=op.f("ck_job_filled_positions_range")
@@ -908,7 +949,7 @@ def upgrade() -> None:
         "job",
         ["location_id"],
         unique=False,
-        postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
+        postgresql_include=["id", "employer_id", "ends_at", "tag_mask", "role_tags", "license_tags"],
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_index(
@@ -924,6 +965,14 @@ def upgrade() -> None:
         "job",
         ["organization_id", "published_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_job_search_text"),
+        "job",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "organization_manager",
@@ -1335,6 +1384,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["contract_id"], ["contract.id"], name=op.f("fk_dispute_contract_id")),
         sa.PrimaryKeyConstraint("contract_id", name=op.f("pk_dispute")),
     )
+    op.create_index(
+        op.f("ix_dispute_opened_at_contract_id"), "dispute", ["opened_at", "contract_id"], unique=False
+    )
     op.create_table(
         "escrow_transaction",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1388,6 +1440,7 @@ def upgrade() -> None:
         sa.Column("attempt_number", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("polled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("amount_minor >= 0", name=op.f("ck_escrow_transaction_amount_not_negative")),
@@ -1610,6 +1663,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_escrow_transaction_contract_id"), table_name="escrow_transaction")
     op.drop_table("escrow_transaction")
+    op.drop_index(op.f("ix_dispute_opened_at_contract_id"), table_name="dispute")
     op.drop_table("dispute")
     op.drop_index(op.f("ix_conversation_second_user_id"), table_name="conversation")
     op.drop_table("conversation")
@@ -1661,6 +1715,12 @@ def downgrade() -> None:
     op.drop_table("post_like")
     op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
     op.drop_table("organization_manager")
+    op.drop_index(
+        op.f("ix_job_search_text"),
+        table_name="job",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_job_organization_id_published_at_id"), table_name="job")
     op.drop_index(
         "ix_job_open_tags",
@@ -1671,7 +1731,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_job_open_location",
         table_name="job",
-        postgresql_include=["id", "employer_id", "ends_at", "role_tags", "license_tags"],
+        postgresql_include=["id", "employer_id", "ends_at", "tag_mask", "role_tags", "license_tags"],
         postgresql_where=sa.text("state = 'open'"),
     )
     op.drop_index(op.f("ix_job_location_id_published_at_id"), table_name="job")
@@ -1700,7 +1760,15 @@ def downgrade() -> None:
     op.drop_index(
         "ix_profile_search_order",
         table_name="profile",
-        postgresql_include=["roles", "search_licenses", "verified", "online", "experience_years"],
+        postgresql_include=[
+            "verified",
+            "online",
+            "experience_years",
+            "tag_mask",
+            "roles",
+            "search_licenses",
+            "search_text",
+        ],
         postgresql_where=sa.text("NOT hidden"),
     )
     op.drop_index(op.f("ix_profile_photo_id"), table_name="profile")
@@ -1782,15 +1850,34 @@ def downgrade() -> None:
     op.drop_table("audit_entry")
     op.drop_index(op.f("ix_user_account_referred_by_id"), table_name="user_account")
     op.drop_index(
+        op.f("ix_user_account_phone"),
+        table_name="user_account",
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
+    )
+    op.drop_index(
         "ix_user_account_inactive",
         table_name="user_account",
         postgresql_where=sa.text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_user_account_email"),
+        table_name="user_account",
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
     )
     op.drop_table("user_account")
     op.drop_table("sign_in_code")
     op.drop_table("model_fit")
     op.drop_table("location")
     op.drop_table("invariant_check")
+    op.drop_table("dashboard_snapshot")
     op.drop_index(op.f("ix_bank_hold_state_created_at_id"), table_name="bank_hold")
+    op.drop_index(
+        op.f("ix_bank_hold_reference"),
+        table_name="bank_hold",
+        postgresql_using="gin",
+        postgresql_ops={"reference": "gin_trgm_ops"},
+    )
     op.drop_table("bank_hold")
     op.drop_table("bank_account")

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import delete
 
+from fairlead.admin.dashboard.tasks import update_dashboard_snapshot
 from fairlead.core.unit_of_work import begin_unit_of_work
 from fairlead.escrow.models import EscrowTransaction
 from fairlead.escrow.tasks import check_money_invariant
@@ -37,6 +38,28 @@ async def test_dashboard_sums_balance_and_fees_per_currency(staff, employer, cre
         ("EUR", 0, 10000),
         ("USD", 100000, 0),
     ]
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_job_count"), [(4, 0), (5, 1)])
+async def test_scheduler_replaces_a_snapshot_after_five_minutes(
+    staff, employer, runtime, clock, age_minutes, expected_job_count
+):
+    await update_dashboard_snapshot(runtime)
+    await create_job(employer)
+    clock.advance_time(minutes=age_minutes)
+
+    await update_dashboard_snapshot(runtime)
+
+    assert (await staff.get_json("/admin/dashboard"))["counts"]["openJobCount"] == expected_job_count
+
+
+async def test_refresh_replaces_a_recent_snapshot(staff, employer, runtime):
+    await update_dashboard_snapshot(runtime)
+    await create_job(employer)
+
+    await staff.post_json("/admin/dashboard/refresh")
+
+    assert (await staff.get_json("/admin/dashboard"))["counts"]["openJobCount"] == 1
 
 
 async def test_nightly_check_accepts_held_and_released_contracts(staff, employer, crew, runtime):

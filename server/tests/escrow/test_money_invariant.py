@@ -10,8 +10,8 @@ from hypothesis.strategies import integers, lists, sampled_from
 from dev.database import delete_all_rows
 from fairlead.contracts import tasks as contract_tasks
 from fairlead.escrow import tasks as escrow_tasks
+from fairlead.escrow.polling import claim_pending_transaction_ids
 from fairlead.escrow.provider_calls import call_provider
-from fairlead.escrow.queries import list_pending_transaction_ids
 from tests.clients import create_user_client
 from tests.contracts import factories
 from tests.escrow.factories import create_payout_account
@@ -92,7 +92,7 @@ class EscrowMachine(RuleBasedStateMachine):
     @rule(mode=sampled_from(EscrowMode))
     def crash_after_provider_calls(self, mode):
         self.provider.mode = mode
-        [transaction_ids] = self.run_coroutines(list_pending_transaction_ids(self.runtime))
+        [transaction_ids] = self.run_coroutines(claim_pending_transaction_ids(self.runtime))
         self.run_coroutines(
             *(call_provider(self.runtime, transaction_id) for transaction_id in transaction_ids)
         )

@@ -68,12 +68,16 @@ async def test_job_pages_equal_full_scan(data_set, viewer, monkeypatch, max_sort
     assert await fetch_all_ids(viewer, "/search/jobs", filters) == expected_ids
 
 
+@with_each_strategy
 @pytest.mark.parametrize("path", ["/search/jobs", "/search/crew"])
-async def test_summaries_take_no_query_per_row(data_set, viewer, executed_statements, path):
+async def test_query_count_is_independent_of_page_size(
+    data_set, viewer, executed_statements, monkeypatch, max_sorted_row_count, path
+):
+    monkeypatch.setattr("fairlead.search.ranking.MAX_SORTED_ROW_COUNT", max_sorted_row_count)
     statement_counts = []
-    for limit in (2, 50):
+    for limit in (1, 8):
         executed_statements.clear()
-        await viewer.get_json(path, limit=limit)
+        await viewer.get_json(path, limit=limit, roles=["deckhand", "bosun", "chef"])
         statement_counts.append(len(executed_statements))
 
     assert statement_counts[0] == statement_counts[1]

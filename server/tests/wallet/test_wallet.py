@@ -35,7 +35,20 @@ async def test_fee_is_rounded_down(employer, crew):
 
     [entry] = (await crew.get_json("/wallet/entries", mode="crew"))["items"]
 
-    assert list_transactions(entry)[1:] == [("release", "succeeded", 905), ("fee", "succeeded", 100)]
+    contract = await crew.get_json(f"/contracts/{entry['id']}")
+    assert list_transactions(contract)[1:] == [("release", "succeeded", 905), ("fee", "succeeded", 100)]
+
+
+async def test_entry_shows_the_release_and_not_the_later_fee(employer, crew):
+    await create_payout_account(crew)
+    await create_completed_contract(employer, crew)
+
+    [entry] = (await crew.get_json("/wallet/entries", mode="crew"))["items"]
+
+    assert (entry["latestTransaction"]["kind"], entry["latestTransaction"]["state"]) == (
+        "release",
+        "succeeded",
+    )
 
 
 async def test_employer_total_includes_the_fee(employer, crew):

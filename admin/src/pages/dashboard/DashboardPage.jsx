@@ -8,6 +8,7 @@ import InvariantBanner from './InvariantBanner';
 import LedgerTable from './LedgerTable';
 import MonthlyBarChart from './MonthlyBarChart';
 import QueueSizes from './QueueSizes';
+import RefreshControl from './RefreshControl';
 import RevenueCard from './RevenueCard';
 import StatCard from './StatCard';
 
@@ -17,7 +18,7 @@ export default function DashboardPage() {
   const query = useQuery({ queryKey: ['dashboard'], queryFn: fetchDashboard });
 
   return (
-    <Page title="Dashboard" subtitle="The marketplace and its money">
+    <Page title="Dashboard" subtitle="The marketplace and its money" actions={query.data && <RefreshControl calculatedAt={query.data.calculatedAt} />}>
       <QueryState query={query}>
         {({ counts, signUps, ledgers, invariantCheck }) => (
           <>

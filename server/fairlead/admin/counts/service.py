@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from fairlead.admin.counts.schemas import QueueCounts
 from fairlead.admin.payments.queries import count_open_payment_tasks
-from fairlead.contracts.models import Contract, ContractState
+from fairlead.contracts.models import Dispute
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.models import Credential, CredentialState
 from fairlead.moderation.models import Report, ReportState
@@ -18,7 +18,7 @@ async def get_queue_counts(uow: UnitOfWork) -> QueueCounts:
     is_pending = Credential.state == CredentialState.PENDING
     return QueueCounts(
         credentials=await count_rows(uow, is_pending),
-        disputes=await count_rows(uow, Contract.state == ContractState.DISPUTED),
+        disputes=await count_rows(uow, Dispute.resolved_at.is_(None)),
         reports=await count_rows(uow, Report.state == ReportState.OPEN),
         payments=await count_open_payment_tasks(uow),
         oldest_credential_at=await uow.session.scalar(

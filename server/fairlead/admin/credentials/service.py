@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from fairlead.admin.credentials.schemas import CredentialQueueItem
 from fairlead.admin.users.schemas import AccountSummary
@@ -51,13 +51,16 @@ async def list_credential_queue(
     if group:
         group_codes = [code for code, entry in LICENSES.items() if entry.group == group]
         statement = statement.where(Credential.type.in_(group_codes))
+    matches = []
     if query:
-        statement = statement.join(Profile, Profile.user_id == Credential.user_id).where(
-            or_(match_search_text(Profile.search_text, query), Credential.type.in_(find_license_codes(query)))
-        )
+        statement = statement.join(Profile, Profile.user_id == Credential.user_id)
+        matches = [
+            match_search_text(Profile.search_text, query),
+            Credential.type.in_(find_license_codes(query)),
+        ]
     sort_keys = [Credential.submitted_at, Credential.id]
     rows, next_cursor = await fetch_page(
-        uow.session, statement, page, sort_keys=sort_keys, descending=newest_first
+        uow.session, statement, page, sort_keys=sort_keys, descending=newest_first, any_of=matches
     )
     holders = await load_account_summaries(uow, (row.Credential.user_id for row in rows))
     items = [build_queue_item(row.Credential, row.StoredFile, holders) for row in rows]

@@ -10,3 +10,8 @@ router = APIRouter()
 @router.get("/dashboard")
 async def get_dashboard(uow: UnitOfWorkDep) -> Dashboard:
     return await service.get_dashboard(uow)
+
+
+@router.post("/dashboard/refresh")
+async def refresh_dashboard(uow: UnitOfWorkDep) -> Dashboard:
+    return await service.refresh_dashboard(uow)

@@ -42,9 +42,13 @@ class InvariantResult(ApiModel):
     violating_contract_ids: list[str]
 
 
-class Dashboard(ApiModel):
+class DashboardFigures(ApiModel):
     counts: MarketplaceCounts
     sign_ups: list[MonthlySignUps]
     ledgers: list[CurrencyLedger]
+
+
+class Dashboard(DashboardFigures):
+    calculated_at: datetime
     # Null before the first nightly run.
     invariant_check: InvariantResult | None

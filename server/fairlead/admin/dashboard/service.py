@@ -1,13 +1,15 @@
 from collections import Counter
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import Date, Label, Row, cast, func, select
+from sqlalchemy import Date, Label, Row, cast, delete, func, select
 
+from fairlead.admin.dashboard.models import DashboardSnapshot
 from fairlead.admin.dashboard.schemas import (
     CurrencyLedger,
     Dashboard,
+    DashboardFigures,
     InvariantResult,
     MarketplaceCounts,
     MonthlyRevenue,
@@ -25,6 +27,7 @@ from fairlead.profiles.models import Profile
 from fairlead.providers.escrow import TransferState
 
 CHART_MONTH_COUNT = 12
+SNAPSHOT_MAX_AGE = timedelta(minutes=5)
 
 
 def truncate_to_month(timestamp_column: Any) -> Label[date]:
@@ -90,12 +93,40 @@ async def list_ledgers(uow: UnitOfWork, months: Sequence[date]) -> list[Currency
     ]
 
 
-async def get_dashboard(uow: UnitOfWork) -> Dashboard:
+async def replace_snapshot(uow: UnitOfWork) -> DashboardSnapshot:
     months = list_recent_months(uow.now.date(), CHART_MONTH_COUNT)
-    check = await uow.session.scalar(select(InvariantCheck).order_by(InvariantCheck.id.desc()).limit(1))
-    return Dashboard(
+    figures = DashboardFigures(
         counts=await count_marketplace(uow),
         sign_ups=await list_sign_ups(uow, months),
         ledgers=await list_ledgers(uow, months),
+    )
+    await uow.session.execute(delete(DashboardSnapshot))
+    snapshot = DashboardSnapshot(calculated_at=uow.now, figures=figures.model_dump(mode="json"))
+    uow.session.add(snapshot)
+    return snapshot
+
+
+async def find_snapshot(uow: UnitOfWork) -> DashboardSnapshot | None:
+    """Concurrent replacements can each leave a row."""
+    return await uow.session.scalar(select(DashboardSnapshot).order_by(DashboardSnapshot.id.desc()).limit(1))
+
+
+async def replace_stale_snapshot(uow: UnitOfWork) -> None:
+    snapshot = await find_snapshot(uow)
+    if snapshot is None or uow.now - snapshot.calculated_at >= SNAPSHOT_MAX_AGE:
+        await replace_snapshot(uow)
+
+
+async def get_dashboard(uow: UnitOfWork) -> Dashboard:
+    snapshot = await find_snapshot(uow) or await replace_snapshot(uow)
+    check = await uow.session.scalar(select(InvariantCheck).order_by(InvariantCheck.id.desc()).limit(1))
+    return Dashboard(
+        **snapshot.figures,
+        calculated_at=snapshot.calculated_at,
         invariant_check=InvariantResult.model_validate(check) if check else None,
     )
+
+
+async def refresh_dashboard(uow: UnitOfWork) -> Dashboard:
+    await replace_snapshot(uow)
+    return await get_dashboard(uow)

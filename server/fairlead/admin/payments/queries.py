@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import aliased
 
 from fairlead.admin.payments.schemas import (
@@ -79,15 +79,15 @@ async def list_holds(
     )
     if state is not None:
         statement = statement.where(BankHold.state == state)
+    matches = []
     if query:
-        statement = statement.join(Profile, Profile.user_id == Contract.employer_id).where(
-            or_(
-                BankHold.reference.contains(remove_separators(query), autoescape=True),
-                match_search_text(Profile.search_text, query),
-            )
-        )
+        statement = statement.join(Profile, Profile.user_id == Contract.employer_id)
+        matches = [
+            BankHold.reference.contains(remove_separators(query), autoescape=True),
+            match_search_text(Profile.search_text, query),
+        ]
     rows, next_cursor = await fetch_page(
-        uow.session, statement, page, sort_keys=[BankHold.created_at, BankHold.id]
+        uow.session, statement, page, sort_keys=[BankHold.created_at, BankHold.id], any_of=matches
     )
     employers = await load_user_summaries(uow, (row.Contract.employer_id for row in rows))
     credits_by_hold = await load_credits(uow, (row.BankHold.id for row in rows))

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from fairlead.admin.users.schemas import AccountSummary
+from fairlead.admin.users.schemas import AccountLink, AccountSummary
 from fairlead.core.schemas import ApiModel, RequiredLongText
 from fairlead.moderation.models import ReportReason, ReportState, ReportTargetType
 
@@ -21,7 +21,7 @@ class ReportResolution(ApiModel):
 
 class ReportQueueItem(ApiModel):
     id: UUID
-    reporter: AccountSummary
+    reporter: AccountLink
     author: AccountSummary
     target_type: ReportTargetType
     reason: ReportReason

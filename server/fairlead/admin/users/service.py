@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement
 
 from fairlead.admin.counts.service import count_rows
 from fairlead.admin.users.schemas import AccountCredential, AccountDetail, AccountFilter, AccountSummary
@@ -29,15 +29,14 @@ async def list_accounts(
     uow: UnitOfWork, *, query: str, status: AccountFilter, page: PageRequest
 ) -> Page[AccountSummary]:
     statement = select_accounts().where(CONDITION_BY_FILTER[status])
-    if query:
-        statement = statement.where(
-            or_(
-                match_search_text(Profile.search_text, query),
-                User.email.contains(query.lower(), autoescape=True),
-                User.phone.contains(query.replace(" ", ""), autoescape=True),
-            )
-        )
-    rows, next_cursor = await fetch_page(uow.session, statement, page, sort_keys=[User.id])
+    matches = [
+        match_search_text(Profile.search_text, query),
+        User.email.contains(query.lower(), autoescape=True)
+        | User.phone.contains(query.replace(" ", ""), autoescape=True),
+    ]
+    rows, next_cursor = await fetch_page(
+        uow.session, statement, page, sort_keys=[User.id], any_of=matches if query else []
+    )
     return Page(items=[build_account_summary(row) for row in rows], next_cursor=next_cursor)
 
 
