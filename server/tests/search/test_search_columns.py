@@ -1,4 +1,5 @@
 from fairlead.catalog.entries import LICENSES, ROLES
+from fairlead.catalog.schemas import MAX_TAG_COUNT
 from tests.jobs.factories import create_job
 
 
@@ -26,13 +27,17 @@ async def test_added_role_raises_the_match_count(create_user, employer):
     assert await search_ids(employer, "crew", roles=["chef", "medic"]) == expected_ids
 
 
-async def test_profile_with_every_tag_and_the_longest_text_fits_the_search_index(employer, crew):
+async def test_profile_with_the_most_tags_and_the_longest_text_fits_the_search_index(employer, crew):
     emoji_headline = "".join(map(chr, range(0x1F400, 0x1F400 + 120)))
 
     await crew.request_json(
         "PATCH",
         "/me/profile",
-        json={"headline": emoji_headline, "roles": list(ROLES), "licenseTags": list(LICENSES)},
+        json={
+            "headline": emoji_headline,
+            "roles": list(ROLES),
+            "licenseTags": list(LICENSES)[:MAX_TAG_COUNT],
+        },
     )
 
     assert await search_ids(employer, "crew", roles=["medic"]) == [str(crew.id)]
