@@ -44,7 +44,7 @@ test('an employer opens the picks of one job and switches to another', async ({ 
   const cards = page.getByRole('button', { name: /Level 1/ });
 
   await page.getByRole('button', { name: /AI picks for this job/ }).click();
-  await expect(cards).toHaveText([/Maya.*Does this role.*Free your dates.*Near the job/, /Luca/]);
+  await expect(cards).toHaveText([/Maya.*Does this role.*Free those dates.*Near the job/, /Luca/]);
   await page.getByRole('button', { name: /Picks for Charter deckhand/ }).click();
   await page.getByRole('radio', { name: 'Relief chef' }).click();
 

@@ -32,6 +32,7 @@ export const CV_STYLES = buildHtml`<style>
   .verified { flex: none; display: flex; align-items: center; gap: 4pt; }
   .verified { color: ${success}; font-size: 9pt; font-weight: 600; }
   .verified svg { width: 9pt; height: 9pt; }
+  blockquote + blockquote { margin-top: 3pt; }
   .stars { margin-right: 3pt; color: ${star}; }
   footer { padding-top: 9pt; color: ${textSecondary}; font-size: 8pt; break-before: avoid; }
 
@@ -40,5 +41,5 @@ export const CV_STYLES = buildHtml`<style>
   h1, .headline, .bio, .licenses, .review { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; }
   h1, .headline { -webkit-line-clamp: 2; }
   .licenses, .review { -webkit-line-clamp: 4; }
-  .bio { -webkit-line-clamp: 10; }
+  .bio { -webkit-line-clamp: 10; white-space: pre-line; }
 </style>`;

@@ -9,8 +9,8 @@ const t = i18n.getFixedT(null, null, 'cv.document');
 
 // With the line limits in cvStyles.js, these keep any profile within two pages.
 const MAX_CERTIFICATE_COUNT = 18;
-const MAX_JOB_COUNT = 8;
-const MAX_VESSEL_COUNT = 6;
+const MAX_JOB_COUNT = 7;
+const MAX_VESSEL_COUNT = 5;
 const MAX_REVIEW_COUNT = 3;
 const MAX_STARS = 5;
 

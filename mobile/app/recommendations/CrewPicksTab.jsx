@@ -22,7 +22,7 @@ export default function CrewPicksTab(picksProps) {
     </ScrollView>
   );
   return (
-    <QueryView padded query={useAllOpenJobs()}>
+    <QueryView padded query={useAllOpenJobs(picksProps.queryOptions)}>
       {(jobs) => (jobs.length > 0 ? <CrewPicks jobs={jobs} {...picksProps} /> : emptyState)}
     </QueryView>
   );

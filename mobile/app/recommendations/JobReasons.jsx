@@ -25,5 +25,5 @@ export default function JobReasons({ reasons }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   icon: { paddingTop: 4 },
-  pills: { flex: 1 },
+  pills: { flex: 1, gap: 4 },
 });

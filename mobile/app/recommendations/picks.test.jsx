@@ -31,7 +31,7 @@ it('requests job picks with the filters of the All tab', async () => {
 
   fireEvent.press(screen.getByRole('tab', { name: 'AI picks' }));
 
-  await screen.findByText('Hired you before');
+  await screen.findByText('Past employer');
   expect(api.getRequests('GET /recommendations/jobs')[0].params).toEqual(
     api.getRequests('GET /search/jobs')[0].params,
   );

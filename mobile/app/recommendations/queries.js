@@ -19,6 +19,6 @@ async function fetchAllOpenJobs(cursor) {
   return nextCursor ? [...items, ...(await fetchAllOpenJobs(nextCursor))] : items;
 }
 
-export function useAllOpenJobs() {
-  return useQuery({ queryKey: ['jobs', 'allOpen'], queryFn: () => fetchAllOpenJobs() });
+export function useAllOpenJobs(options) {
+  return useQuery({ queryKey: ['jobs', 'allOpen'], queryFn: () => fetchAllOpenJobs(), ...options });
 }

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import select
@@ -37,9 +38,24 @@ STATE_SCORES = {
 NO_CONFLICT_SCORE = 1000
 
 
+class CheckedProfile(Protocol):
+    user_id: UUID
+    license_tags: list[str]
+    experience_years: int | None
+    time_zone: str
+
+
+class CheckedJob(Protocol):
+    id: UUID
+    license_tags: list[str]
+    min_experience: int
+    start_date: date
+    end_date: date | None
+
+
 @dataclass(frozen=True)
 class Candidate:
-    profile: Profile
+    profile: CheckedProfile
     credentials: list[Credential]
     bookings: list[Contract]
     hidden_codes: frozenset[str]
@@ -83,7 +99,7 @@ def check_license(code: str, candidate: Candidate, last_day: date) -> LicenseReq
     return LicenseRequirement(code=code, state=RequirementState.MISSING)
 
 
-def check_experience(profile: Profile, job: Job) -> ExperienceRequirement | None:
+def check_experience(profile: CheckedProfile, job: CheckedJob) -> ExperienceRequirement | None:
     if not job.min_experience:
         return None
     return ExperienceRequirement(
@@ -93,7 +109,7 @@ def check_experience(profile: Profile, job: Job) -> ExperienceRequirement | None
     )
 
 
-def build_checklist(candidate: Candidate, job: Job) -> Checklist:
+def build_checklist(candidate: Candidate, job: CheckedJob) -> Checklist:
     # A job with no end date needs each license on its first day, and overlaps every later booking.
     licenses = [
         check_license(code, candidate, job.end_date or job.start_date)
@@ -121,9 +137,10 @@ def build_checklist(candidate: Candidate, job: Job) -> Checklist:
 
 
 async def load_candidates(
-    uow: UnitOfWork, viewer_id: UUID, user_ids: Collection[UUID], jobs: Sequence[Job]
+    uow: UnitOfWork, viewer_id: UUID, profiles: Sequence[CheckedProfile], jobs: Sequence[CheckedJob]
 ) -> list[Candidate]:
-    """Each candidate has only the credentials that can satisfy a requirement of `jobs`."""
+    """Return one candidate per profile, with the credentials that can satisfy a requirement of `jobs`."""
+    user_ids = [profile.user_id for profile in profiles]
     required_codes = {code for job in jobs for code in job.license_tags}
     credential_types = {held for code in required_codes for held in get_satisfying_licenses(code)}
     credentials = defaultdict(list)
@@ -146,7 +163,7 @@ async def load_candidates(
             hidden_codes=hidden_codes[profile.user_id],
             today=get_local_date(uow.now, profile.time_zone),
         )
-        for profile in await uow.session.scalars(select(Profile).where(is_among(Profile.user_id, user_ids)))
+        for profile in profiles
     ]
 
 
@@ -157,8 +174,9 @@ async def build_checklists(
 
     A requirement for a credential type that is withheld from `viewer_id` is left out.
     """
+    profiles = await uow.session.scalars(select(Profile).where(is_among(Profile.user_id, user_ids)))
     return {
         (candidate.profile.user_id, job.id): build_checklist(candidate, job)
-        for candidate in await load_candidates(uow, viewer_id, user_ids, jobs)
+        for candidate in await load_candidates(uow, viewer_id, profiles.all(), jobs)
         for job in jobs
     }

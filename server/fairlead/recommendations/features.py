@@ -5,7 +5,8 @@ from typing import NamedTuple
 
 from fairlead.credentials.schemas import Checklist, RequirementState
 from fairlead.jobs.models import JobType
-from fairlead.recommendations.pairs import Pair, Rating
+from fairlead.recommendations.inputs import ScoredSide
+from fairlead.recommendations.pairs import Pair
 from fairlead.recommendations.roles import calculate_role_fit
 from fairlead.recommendations.text import calculate_similarity
 
@@ -103,13 +104,13 @@ def measure_travel_burden(pair: Pair) -> float:
 
 def measure_pay_difference(pair: Pair) -> float:
     """Return 0.1 for a job that pays 10% more than past contracts, and 0 if either rate is unknown."""
-    return pair.job_day_rate / pair.past_day_rate - 1 if pair.job_day_rate and pair.past_day_rate else 0.0
+    return pair.job.day_rate / pair.past_day_rate - 1 if pair.job.day_rate and pair.past_day_rate else 0.0
 
 
-def measure_rating(rating: Rating) -> float:
+def measure_rating(side: ScoredSide) -> float:
     """Shrink the rating toward NEUTRAL_RATING when it has few reviews."""
-    confidence = rating.review_count / (rating.review_count + PRIOR_REVIEW_COUNT)
-    return clamp_value((rating.tenths / 10 - NEUTRAL_RATING) * confidence, minimum=-1.0)
+    confidence = side.rating_count / (side.rating_count + PRIOR_REVIEW_COUNT)
+    return clamp_value((side.rating_tenths / 10 - NEUTRAL_RATING) * confidence, minimum=-1.0)
 
 
 def extract_features(pair: Pair) -> Features:
@@ -126,10 +127,10 @@ def extract_features(pair: Pair) -> Features:
         date_conflict=float(pair.checklist.has_date_conflict),
         proximity=0.0 if pair.distance_km is None else NEARBY_KM / (NEARBY_KM + pair.distance_km),
         travel_burden=measure_travel_burden(pair),
-        text_similarity=calculate_similarity(pair.crew_terms, pair.job_terms),
+        text_similarity=calculate_similarity(pair.crew.terms, pair.job.terms),
         pay_premium=clamp_value(pay_difference / MAX_PAY_PREMIUM),
         pay_shortfall=clamp_value(-pay_difference / MAX_PAY_SHORTFALL),
-        crew_rating=measure_rating(pair.crew_rating),
-        employer_rating=measure_rating(pair.employer_rating),
+        crew_rating=measure_rating(pair.crew),
+        employer_rating=measure_rating(pair.job),
         worked_together=float(pair.worked_together),
     )

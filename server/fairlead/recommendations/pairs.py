@@ -4,26 +4,26 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, case, cast, func, select, true
+from sqlalchemy import func, select, true
 from sqlalchemy.orm import aliased
 
 from fairlead.catalog.models import Location
 from fairlead.contracts.models import Contract, ContractState
 from fairlead.core.database import is_among
 from fairlead.core.geo import build_distance_km
-from fairlead.core.money import RateUnit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.checklist import build_checklist, load_candidates
 from fairlead.credentials.schemas import Checklist
-from fairlead.jobs.models import Job
-from fairlead.profiles.models import AvailabilityRange, Profile
-from fairlead.recommendations.text import extract_terms
-
-WORKING_HOURS_PER_DAY = 8
-WORKING_DAYS_PER_MONTH = 22
+from fairlead.profiles.models import AvailabilityRange
+from fairlead.recommendations.inputs import (
+    ScoredCrew,
+    ScoredJob,
+    build_day_rate,
+    load_scored_crew,
+    load_scored_jobs,
+)
 
 CrewLocation = aliased(Location)
 DISTANCES = select(
@@ -33,38 +33,17 @@ DISTANCES = select(
 ).join_from(CrewLocation, Location, true())
 
 
-class Rating(NamedTuple):
-    tenths: int
-    review_count: int
-
-
 @dataclass(slots=True)
 class Pair:
-    crew: Profile
-    job: Job
+    crew: ScoredCrew
+    job: ScoredJob
     today: date
     checklist: Checklist
     available_ranges: list[tuple[date, date]]
     distance_km: float | None
-    crew_terms: frozenset[int]
-    job_terms: frozenset[int]
-    # Both rates are in minor units of the job's currency.
-    job_day_rate: float | None
+    # In minor units of the job's currency.
     past_day_rate: float | None
-    crew_rating: Rating
-    employer_rating: Rating
     worked_together: bool
-
-
-def build_day_rate(model: type[Job | Contract]) -> ColumnElement[float]:
-    """Return the pay per day in minor units; null for a fixed price without an end date."""
-    rate = cast(model.rate_minor, Double)
-    return case(
-        (model.rate_unit == RateUnit.HOUR, rate * WORKING_HOURS_PER_DAY),
-        (model.rate_unit == RateUnit.MONTH, rate / WORKING_DAYS_PER_MONTH),
-        (model.rate_unit == RateUnit.FIXED, rate / cast(model.end_date - model.start_date + 1, Double)),
-        else_=rate,
-    )
 
 
 async def load_available_ranges(
@@ -114,44 +93,27 @@ async def load_pairs(
     uow: UnitOfWork, *, viewer_id: UUID, crew_ids: Collection[UUID], job_ids: Collection[UUID], today: date
 ) -> list[Pair]:
     """Return every combination of `crew_ids` and `job_ids`, with the checklists that `viewer_id` may see."""
-    job_rows = await uow.session.execute(
-        select(Job, build_day_rate(Job), Profile.rating_tenths, Profile.rating_count)
-        .join(Profile, Profile.user_id == Job.employer_id)
-        .where(is_among(Job.id, job_ids))
-    )
-    jobs = [
-        (job, extract_terms(job.title, job.description), day_rate, Rating(rating_tenths, rating_count))
-        for job, day_rate, rating_tenths, rating_count in job_rows
-    ]
-    candidates = await load_candidates(uow, viewer_id, crew_ids, [job for job, *_ in jobs])
+    members = await load_scored_crew(uow, crew_ids)
+    jobs = await load_scored_jobs(uow, job_ids)
+    candidates = await load_candidates(uow, viewer_id, members, jobs)
     available_ranges = await load_available_ranges(uow, crew_ids, today)
     past_day_rates, past_employer_ids = await load_work_history(uow, crew_ids)
     distances_km = await load_distances_km(
         uow,
-        crew_location_ids={candidate.profile.search_location_id for candidate in candidates},
-        job_location_ids={job.location_id for job, *_ in jobs},
+        crew_location_ids={crew.search_location_id for crew in members},
+        job_location_ids={job.location_id for job in jobs},
     )
-
-    pairs = []
-    for candidate in candidates:
-        crew = candidate.profile
-        crew_terms = extract_terms(crew.headline, crew.bio)
-        pairs += [
-            Pair(
-                crew=crew,
-                job=job,
-                today=today,
-                checklist=build_checklist(candidate, job),
-                available_ranges=available_ranges[crew.user_id],
-                distance_km=distances_km[crew.search_location_id, job.location_id],
-                crew_terms=crew_terms,
-                job_terms=job_terms,
-                job_day_rate=job_day_rate,
-                past_day_rate=past_day_rates.get((crew.user_id, job.currency)),
-                crew_rating=Rating(crew.rating_tenths, crew.rating_count),
-                employer_rating=employer_rating,
-                worked_together=job.employer_id in past_employer_ids[crew.user_id],
-            )
-            for job, job_terms, job_day_rate, employer_rating in jobs
-        ]
-    return pairs
+    return [
+        Pair(
+            crew=crew,
+            job=job,
+            today=today,
+            checklist=build_checklist(candidate, job),
+            available_ranges=available_ranges[crew.user_id],
+            distance_km=distances_km[crew.search_location_id, job.location_id],
+            past_day_rate=past_day_rates.get((crew.user_id, job.currency)),
+            worked_together=job.employer_id in past_employer_ids[crew.user_id],
+        )
+        for crew, candidate in zip(members, candidates, strict=True)
+        for job in jobs
+    ]

@@ -4,7 +4,8 @@ from uuid import UUID
 
 from fairlead.credentials.schemas import RequirementState
 from fairlead.recommendations.features import NEARBY_KM, Features, get_remaining_dates, measure_pay_difference
-from fairlead.recommendations.pairs import Pair, Rating
+from fairlead.recommendations.inputs import ScoredSide
+from fairlead.recommendations.pairs import Pair
 from fairlead.recommendations.roles import SAME_DEPARTMENT_FIT
 from fairlead.recommendations.schemas import PickReason
 from fairlead.recommendations.scorer import calculate_contributions
@@ -49,14 +50,14 @@ def explain_proximity(pair: Pair) -> PickReason | None:
     return PickReason.NEARBY if pair.distance_km is not None and pair.distance_km <= NEARBY_KM else None
 
 
-def explain_rating(rating: Rating) -> PickReason | None:
-    is_high = rating.tenths >= MIN_HIGH_RATING_TENTHS and rating.review_count >= MIN_REVIEW_COUNT
+def explain_rating(side: ScoredSide) -> PickReason | None:
+    is_high = side.rating_tenths >= MIN_HIGH_RATING_TENTHS and side.rating_count >= MIN_REVIEW_COUNT
     return PickReason.HIGHLY_RATED if is_high else None
 
 
 def explain_features(pair: Pair, features: Features, viewer_id: UUID) -> dict[str, PickReason | None]:
     experience = pair.checklist.experience
-    has_similar_skills = len(pair.crew_terms & pair.job_terms) >= MIN_SHARED_TERM_COUNT
+    has_similar_skills = len(pair.crew.terms & pair.job.terms) >= MIN_SHARED_TERM_COUNT
     reasons = {
         "role_fit": explain_role(features.role_fit),
         "licenses_held": explain_licenses(pair),
@@ -67,10 +68,10 @@ def explain_features(pair: Pair, features: Features, viewer_id: UUID) -> dict[st
         "worked_together": PickReason.WORKED_TOGETHER if pair.worked_together else None,
     }
     if viewer_id != pair.crew.user_id:
-        return reasons | {"crew_rating": explain_rating(pair.crew_rating)}
+        return reasons | {"crew_rating": explain_rating(pair.crew)}
     # Past pay is private, so only the crew member is given it as a reason.
     return reasons | {
-        "employer_rating": explain_rating(pair.employer_rating),
+        "employer_rating": explain_rating(pair.job),
         "pay_premium": PickReason.HIGHER_PAY if measure_pay_difference(pair) >= MIN_PAY_PREMIUM else None,
     }
 

@@ -17,8 +17,8 @@ TERM_INDEX_BY_WORD = {
 WORD_PATTERN = re.compile(r"[a-z]+")
 
 
-def extract_terms(*texts: str) -> frozenset[int]:
-    words = WORD_PATTERN.findall(" ".join(texts).lower())
+def extract_terms(text: str) -> frozenset[int]:
+    words = WORD_PATTERN.findall(text.lower())
     return frozenset(TERM_INDEX_BY_WORD[word] for word in TERM_INDEX_BY_WORD.keys() & words)
 
 
