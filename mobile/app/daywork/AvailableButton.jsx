@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/OverlayContext';
 import { getErrorMessage } from '../../services/errors';
 import { useApplyToJob } from '../applications/queries';
@@ -13,14 +12,12 @@ import OnlineButton from '../contracts/OnlineButton';
  */
 export default function AvailableButton({ jobId, onAnswered, ...buttonProps }) {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
   const showToast = useToast();
   const applyToJob = useApplyToJob(jobId);
 
   async function handlePress() {
     try {
       await applyToJob.mutateAsync({ note: '' });
-      haptics.playSuccess();
       showToast(t('daywork.answer.sent'), { tone: 'success' });
       onAnswered?.();
     } catch (error) {

@@ -37,7 +37,7 @@ export default function UrgentResponsesScreen({ navigation, route: { params } })
         query={query}
         header={isHiring && query.items.length > 0 ? orderHint : null}
         empty={{
-          icon: 'radio-outline',
+          art: 'empty-lighthouse',
           title: t(`${getEmptyKey()}.title`),
           message: t(`${getEmptyKey()}.message`),
           secondaryAction: {

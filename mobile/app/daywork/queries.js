@@ -42,6 +42,6 @@ export function usePublishUrgentJob() {
       queryClient.setQueryData(['daywork', 'fanOut', summary.jobId], summary);
       invalidateJobQueries(queryClient);
     },
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }

@@ -30,6 +30,7 @@ export default function SavedScreen({ navigation, route }) {
         key={tab}
         query={queries[tab]}
         empty={{
+          art: tab === 'jobs' ? 'empty-chest' : 'empty-lighthouse',
           title: t(`saved.${tab}.emptyTitle`),
           message: t(`saved.${tab}.emptyMessage`),
           action: {

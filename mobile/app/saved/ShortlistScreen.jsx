@@ -18,6 +18,7 @@ export default function ShortlistScreen({ navigation }) {
         query={query}
         header={query.items.length > 0 ? privacyHint : null}
         empty={{
+          art: 'empty-lifebuoy',
           title: t('saved.shortlist.emptyTitle'),
           message: t('saved.shortlist.emptyMessage'),
           action: {
