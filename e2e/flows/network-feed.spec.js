@@ -13,11 +13,12 @@ function createCaptain() {
 }
 
 async function publishEachKind(user) {
-  const file = new File([readFileSync(DOCUMENT_PATH)], 'photo.png', { type: 'image/png' });
+  const photoForm = new FormData();
+  photoForm.append('file', new File([readFileSync(DOCUMENT_PATH)], 'photo.png', { type: 'image/png' }));
   await user.api.patch('/me/profile', { headline: 'Captain', bio: 'Motor yachts', experienceYears: 20 });
-  await user.api.putForm('/me/photo', { file });
+  await user.api.put('/me/photo', photoForm);
   await createJob(user, { title: 'Relief bosun' });
-  await user.api.postForm('/photo-posts', { file });
+  await user.api.post('/photo-posts', photoForm);
   const community = await user.api.post('/communities', { name: 'Riviera Deck Crew' });
   await user.api.post('/posts', { text: 'Scrub across the grain. '.repeat(100), communityId: community.id });
 }
@@ -95,16 +96,16 @@ test('a draft survives a restart and opens the feed once posted', async ({ openA
 });
 
 test('an owner edits a vessel and adds a manager, who finds and follows it', async ({ openApp }) => {
-  const [crew, captain] = await Promise.all([createUser(), createCaptain()]);
+  const [crew, captain] = await Promise.all([createUser({ name: 'Noa Keller' }), createCaptain()]);
   const vessel = await captain.api.post('/organizations', { kind: 'vessel', name: 'M/Y Halcyon' });
   const captainPage = await openApp(captain, `/organization?organizationId=${vessel.id}`);
   await pressButton(captainPage, 'Edit');
   await captainPage.getByRole('textbox', { name: 'Length (m)' }).fill('52');
   await pressButton(captainPage, 'Save');
   await pressButton(captainPage, 'Add manager');
-  await captainPage.getByRole('searchbox').fill('maya');
-  await captainPage.getByRole('dialog').getByText('Maya Lindqvist').click();
-  await expect(captainPage.getByRole('button', { name: 'Remove Maya Lindqvist' })).toBeVisible();
+  await captainPage.getByRole('searchbox').fill('noa');
+  await captainPage.getByRole('dialog').getByText('Noa Keller').click();
+  await expect(captainPage.getByRole('button', { name: 'Remove Noa Keller' })).toBeVisible();
 
   const page = await openApp(crew, '/network?tab=following');
   await expect(page.getByText('52 m motor yacht')).toBeVisible();

@@ -1,11 +1,10 @@
 import { useTheme } from '../context/ThemeContext';
-import IconTile from './IconTile';
 import Illustration from './Illustration';
 import { getOrganizationArt } from './organizationArt';
 import RemoteImage from './RemoteImage';
 
 /**
- * Shows the organization's photo, or else a company icon or an illustration fixed by vessel type and name.
+ * Shows the organization's photo, or an illustration that is fixed by its type and name.
  *
  * @param {object} props
  * @param {import('../services/api/schema').OrganizationSummary|null} [props.organization]
@@ -16,6 +15,5 @@ export default function OrganizationThumbnail({ organization, fallbackId = '', s
   const { radii } = useTheme();
   const style = { width: size, height: size, borderRadius: radii.tile };
   if (organization?.photoUrl) return <RemoteImage path={organization.photoUrl} style={style} />;
-  if (organization?.kind === 'company') return <IconTile icon="business-outline" tone="navy" size={size} />;
   return <Illustration name={getOrganizationArt(organization, fallbackId).thumbnail} style={style} />;
 }

@@ -43,6 +43,7 @@ export default function CommunitiesScreen({ navigation }) {
       <QueryList
         query={communitiesQuery}
         empty={{
+          art: 'empty-lighthouse',
           icon: query ? 'search-outline' : undefined,
           title: t(`communities.empty.${emptyKey}.title`),
           message: t(`communities.empty.${emptyKey}.message`),

@@ -33,7 +33,7 @@ export function useMembers(communityId) {
   });
 }
 
-function useCommunityMutation(mutationFn, options) {
+function useCommunityMutation(mutationFn, meta) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
@@ -42,12 +42,12 @@ function useCommunityMutation(mutationFn, options) {
       queryClient.invalidateQueries({ queryKey: ['feed', 'items'] });
       return queryClient.invalidateQueries({ queryKey: ['communities', 'list'] });
     },
-    ...options,
+    meta: { playHaptic: true, ...meta },
   });
 }
 
 export function useCreateCommunity() {
-  return useCommunityMutation(createCommunity, { meta: { showErrorToast: false } });
+  return useCommunityMutation(createCommunity, { showErrorToast: false });
 }
 
 export function useSetMembership(communityId) {

@@ -19,7 +19,7 @@ export function useCreatePost(onProgress) {
       queryClient.resetQueries({ queryKey: FEED_KEY });
       queryClient.invalidateQueries({ queryKey: COMMUNITY_POSTS_KEY });
     },
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }
 

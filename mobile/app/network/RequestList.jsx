@@ -27,7 +27,7 @@ export default function RequestList() {
       variant="rows"
       query={query}
       empty={{
-        icon: 'person-add-outline',
+        art: 'empty-bottle',
         title: t('network.requests.emptyTitle'),
         message: t('network.requests.emptyMessage'),
       }}

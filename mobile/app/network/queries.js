@@ -63,5 +63,6 @@ export function useChangeConnection(userId) {
     onError: () => {
       refreshNetwork();
     },
+    meta: { playHaptic: true },
   });
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Card from '../../components/Card';
+import OrganizationHero from '../../components/OrganizationHero';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import Text from '../../components/Text';
@@ -9,7 +10,6 @@ import { createStyles } from '../../context/ThemeContext';
 import { joinDetails } from '../../utils/text';
 import FollowButton from './FollowButton';
 import { formatLengthAndType } from './formatOrganizationType';
-import OrganizationCover from './OrganizationCover';
 
 /** @param {{organization: import('../../services/api/schema').OrganizationDetail}} props */
 export default function OrganizationCard({ organization }) {
@@ -19,7 +19,7 @@ export default function OrganizationCard({ organization }) {
 
   return (
     <Card style={styles.card}>
-      <OrganizationCover organization={organization} style={styles.cover} />
+      <OrganizationHero organization={organization} style={styles.cover} />
       <View style={styles.content}>
         <View>
           <Text role="heading" variant="titleLarge">
@@ -49,6 +49,6 @@ export default function OrganizationCard({ organization }) {
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   card: { padding: 0 },
-  cover: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  cover: { width: '100%', aspectRatio: 2, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   content: { gap: 12, padding: spacing.gutter },
 }));

@@ -10,10 +10,10 @@ import {
   useDiscardGuard,
   useValidatedForm,
 } from '../../components/form';
+import OrganizationHero from '../../components/OrganizationHero';
 import Screen from '../../components/Screen';
 import { createStyles } from '../../context/ThemeContext';
 import { usePickPhoto } from '../../utils/usePickPhoto';
-import OrganizationCover from './OrganizationCover';
 import { getOrganizationValues, organizationSchema } from './organizationForm';
 import OrganizationFormFields from './OrganizationFormFields';
 import { useSetOrganizationPhoto, useUpdateOrganization } from './queries';
@@ -49,7 +49,7 @@ export default function OrganizationEditor({ organization, header }) {
   return (
     <Screen scroll background="surface" header={header} footer={footer}>
       <Field label={t('organizations.edit.photo')} hint={t('organizations.edit.photoHint')}>
-        <OrganizationCover organization={organization} style={styles.cover} />
+        <OrganizationHero organization={organization} style={styles.cover} />
         <ButtonRow>
           <Button
             size="small"
@@ -76,5 +76,5 @@ export default function OrganizationEditor({ organization, header }) {
 }
 
 const useStyles = createStyles(({ radii }) => ({
-  cover: { marginBottom: 2, borderRadius: radii.card },
+  cover: { width: '100%', aspectRatio: 2, marginBottom: 2, borderRadius: radii.card },
 }));
