@@ -54,7 +54,9 @@ function trackRequests(page, { hasPendingRequests = false }) {
 
   async function isIdle() {
     await waitForRendering(page);
-    return (hasPendingRequests || pendingCount <= 0) && Date.now() - lastActivityTime > IDLE_MS;
+    const isLoading =
+      pendingCount > 0 || (await page.getByRole('progressbar', { name: 'Loading' }).count()) > 0;
+    return (hasPendingRequests || !isLoading) && Date.now() - lastActivityTime > IDLE_MS;
   }
   return () => {
     recordActivity(0);

@@ -7,6 +7,7 @@ import Illustration from './Illustration';
 import Text from './Text';
 
 const MIN_HEIGHT_FOR_FULL_ART = 700;
+const TEXT_WIDTH = 280;
 
 /**
  * @param {object} props
@@ -38,7 +39,7 @@ export default function EmptyState({
       ) : (
         <Illustration name={art} style={isCompact ? styles.compactArt : styles.art} />
       )}
-      <View style={styles.section}>
+      <View style={[styles.section, { maxWidth: TEXT_WIDTH * fontScale }]}>
         <Text role="heading" aria-level={2} variant={icon ? 'title' : 'titleLarge'} align="center">
           {title}
         </Text>
@@ -63,6 +64,6 @@ const useStyles = createStyles(({ radii }) => ({
   art: { width: 220, height: 200 },
   compactArt: { width: 110, height: 100 },
   disc: { borderRadius: radii.round },
-  section: { width: '100%', maxWidth: 280, gap: 8 },
+  section: { width: '100%', gap: 8 },
   actions: { maxWidth: 310, marginTop: 4 },
 }));

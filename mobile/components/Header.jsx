@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { Backdrop, createStyles, useTheme } from '../context/ThemeContext';
 import { openSideMenu } from '../stores/sideMenu';
 import IconButton from './IconButton';
@@ -78,14 +79,14 @@ export default function Header({
               title
             )}
           </View>
-          {actions}
+          <MaxFontScaleContext value={1.2}>{actions}</MaxFontScaleContext>
           {bell ? <NotificationBell /> : null}
         </View>
         {children ? (
           <View
             style={[styles.content, tone === 'navy' && styles.navyContent, tabs && styles.contentAboveTabs]}
           >
-            {children}
+            <MaxFontScaleContext value={1.5}>{children}</MaxFontScaleContext>
           </View>
         ) : null}
         {tabs ? <View style={styles.tabs}>{tabs}</View> : null}

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
+import { useIsLargeText } from '../utils/useIsLargeText';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -9,7 +11,7 @@ function wrapText(content, textProps) {
 }
 
 /**
- * A row with no horizontal padding of its own.
+ * A row with no horizontal padding of its own. Under large text, `trailing` moves below the title.
  *
  * @param {object} props Other props, such as `role` and `aria-checked`, go to the pressable area.
  * @param {React.ReactNode} props.title
@@ -36,8 +38,14 @@ export default function ListRow({
   style,
   ...contentProps
 }) {
+  const isLargeText = useIsLargeText();
   const Content = contentProps.onPress ? Touchable : View;
   const titleProps = compact ? { variant: 'body', weight: 'medium' } : { variant: 'label' };
+  const trailingBlock = trailing ? (
+    <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
+      {wrapText(trailing, { variant: 'meta', color: 'textSecondary', align: isLargeText ? 'left' : 'right' })}
+    </View>
+  ) : null;
 
   return (
     <View style={[styles.row, style]}>
@@ -46,15 +54,12 @@ export default function ListRow({
         <View style={styles.text}>
           {wrapText(title, { ...titleProps, color: titleColor })}
           {subtitle ? wrapText(subtitle, { variant: 'meta', color: 'textSecondary' }) : null}
+          {isLargeText ? trailingBlock : null}
         </View>
-        {trailing ? (
-          <View style={styles.trailing}>
-            {wrapText(trailing, { variant: 'meta', color: 'textSecondary', align: 'right' })}
-          </View>
-        ) : null}
+        {isLargeText ? null : trailingBlock}
         {chevron ? <Icon name="chevron-forward" size={18} /> : null}
       </Content>
-      {action}
+      <MaxFontScaleContext value={1.3}>{action}</MaxFontScaleContext>
     </View>
   );
 }
@@ -71,5 +76,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: 46, paddingVertical: 6 },
   text: { flex: 1, gap: 1 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: 4 },
   trailing: { maxWidth: '50%', alignItems: 'flex-end' },
 });

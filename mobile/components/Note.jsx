@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { TONES } from '../config/theme';
 import { createStyles, useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../utils/useIsLargeText';
 import Icon from './Icon';
 import Text from './Text';
 import TextButton from './TextButton';
@@ -20,10 +21,14 @@ export default function Note({ tone = 'primary', icon, title, action, style, chi
   const styles = useStyles();
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const isStacked = useIsLargeText();
   return (
-    <View style={[styles.note, { backgroundColor: colors[background] }, style]} {...containerProps}>
-      {icon ? <Icon name={icon} size={16} color={foreground} /> : null}
-      <Text variant="meta" color={foreground} style={styles.text}>
+    <View
+      style={[styles.note, isStacked && styles.stacked, { backgroundColor: colors[background] }, style]}
+      {...containerProps}
+    >
+      {icon && !isStacked ? <Icon name={icon} size={16} color={foreground} /> : null}
+      <Text variant="meta" color={foreground} style={isStacked ? null : styles.text}>
         {title ? (
           <Text variant="meta" weight="semibold" color={foreground}>
             {`${title} `}
@@ -45,5 +50,6 @@ const useStyles = createStyles(({ radii }) => ({
     paddingVertical: 8,
     borderRadius: radii.note,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   text: { flex: 1 },
 }));

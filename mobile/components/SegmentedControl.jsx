@@ -34,7 +34,7 @@ export default function SegmentedControl({ options, value, onChange, label, styl
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon ? <Icon name={option.icon} size={18} color={color} /> : null}
-              <Text variant="label" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
+              <Text variant="label" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
                 {option.label}
               </Text>
             </View>

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../config/theme';
+import { MAX_HEADING_FONT_SCALES } from '../config/theme';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useTheme } from '../context/ThemeContext';
 
 /**
@@ -21,9 +23,10 @@ export default function Text({
   ...textProps
 }) {
   const { colors, fonts, typography } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_HEADING_FONT_SCALES[variant] ?? maxFontScale)}
       style={[
         styles.text,
         typography[variant],

@@ -95,6 +95,8 @@ export const TONES = {
 };
 
 export const MAX_FONT_SCALE = 2;
+// Headings grow less than body text, as they do in both systems’ own type scales.
+export const MAX_HEADING_FONT_SCALES = { display: 1.4, titleLarge: 1.5, title: 1.6, headline: 1.9 };
 
 const fonts = {
   regular: 'Inter_400Regular',

@@ -22,6 +22,7 @@ export default function MessageBubble({ row, isOwn, onSelect }) {
   return (
     <Touchable
       feedback="scale"
+      hitSlop={2}
       accessibilityHint={t('chat.actions.hint')}
       disabled={row.removed}
       onPress={appearance === 'failed' ? onSelect : undefined}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
+import CardHeadline from '../../components/CardHeadline';
 import MetaItem from '../../components/MetaItem';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
-import Text from '../../components/Text';
 import { formatDateRange } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import ContractStatePill from './ContractStatePill';
@@ -26,28 +26,16 @@ export default function ContractCard({ contract }) {
       style={styles.card}
       onPress={() => navigation.navigate('ContractDetail', { contractId: contract.id })}
     >
-      <View style={styles.header}>
-        <Avatar user={otherParty} showOnline={false} />
-        <View style={styles.heading}>
-          <Text variant="headline" numberOfLines={2}>
-            {contract.title}
-          </Text>
-          <Text variant="meta" color="textSecondary" numberOfLines={1}>
-            {otherParty.name}
-          </Text>
-        </View>
-        <View>
-          <Text variant="title" align="right">
-            {formatMoney(
-              viewerRole === 'crew' ? contract.payoutMinor : contract.amountMinor,
-              contract.currency,
-            )}
-          </Text>
-          <Text variant="caption" color="textSecondary" align="right">
-            {t(`contracts.list.amount.${viewerRole}`)}
-          </Text>
-        </View>
-      </View>
+      <CardHeadline
+        leading={<Avatar user={otherParty} showOnline={false} />}
+        title={contract.title}
+        subtitle={otherParty.name}
+        amount={formatMoney(
+          viewerRole === 'crew' ? contract.payoutMinor : contract.amountMinor,
+          contract.currency,
+        )}
+        amountCaption={t(`contracts.list.amount.${viewerRole}`)}
+      />
       <View style={styles.details}>
         <MetaItem
           icon="calendar-clear-outline"
@@ -72,7 +60,5 @@ export default function ContractCard({ contract }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  heading: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
 });

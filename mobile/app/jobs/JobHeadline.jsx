@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import CardHeadline from '../../components/CardHeadline';
 import OrganizationThumbnail from '../../components/OrganizationThumbnail';
-import Text from '../../components/Text';
 import { formatMoney } from '../../utils/money';
 import { formatJobPoster } from './jobRules';
 
@@ -14,30 +13,12 @@ import { formatJobPoster } from './jobRules';
 export default function JobHeadline({ job }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
-      <OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} />
-      <View style={styles.text}>
-        <Text variant="headline" numberOfLines={3}>
-          {job.title}
-        </Text>
-        <Text variant="meta" color="textSecondary" numberOfLines={1}>
-          {formatJobPoster(job)}
-        </Text>
-      </View>
-      <View style={styles.rate}>
-        <Text variant="title" maxFontSizeMultiplier={1.3}>
-          {formatMoney(job.rateMinor, job.currency)}
-        </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {t(`common.rateUnit.${job.rateUnit}`)}
-        </Text>
-      </View>
-    </View>
+    <CardHeadline
+      leading={<OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} />}
+      title={job.title}
+      subtitle={formatJobPoster(job)}
+      amount={formatMoney(job.rateMinor, job.currency)}
+      amountCaption={t(`common.rateUnit.${job.rateUnit}`)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
-  rate: { alignItems: 'flex-end' },
-});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Field } from '../../components/form';
 import OptionRow from '../../components/form/OptionRow';
+import IconTile from '../../components/IconTile';
 import { createStyles } from '../../context/ThemeContext';
 
 const ICON_BY_REASON = {
@@ -29,7 +30,7 @@ export default function ReasonField({ control }) {
           <OptionRow
             key={reason}
             option={{
-              icon,
+              leading: <IconTile icon={icon} tone={field.value === reason ? 'navy' : 'primary'} />,
               label: t(`moderation.report.reasons.${reason}.label`),
               description: t(`moderation.report.reasons.${reason}.description`),
             }}

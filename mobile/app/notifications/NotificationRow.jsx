@@ -13,12 +13,13 @@ import { getSubject } from './subjects';
 export default function NotificationRow({ notification, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { icon, tone } = getSubject(notification.subject);
   const isUnread = notification.readAt === null;
 
   return (
     <View>
       <Touchable onPress={onPress} style={styles.row}>
-        <IconTile icon={getSubject(notification.subject).icon} tone={isUnread ? 'primary' : 'neutral'} />
+        <IconTile icon={icon} tone={isUnread ? tone : 'neutral'} />
         <View style={styles.text}>
           <Text variant="label" weight={isUnread ? 'semibold' : 'medium'}>
             {notification.title}

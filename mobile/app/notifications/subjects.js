@@ -9,10 +9,10 @@ const SUBJECTS = {
     areas: ['applications', 'jobs'],
   },
   community: { icon: 'earth-outline', route: 'Community', idParam: 'communityId', areas: ['communities'] },
-  contract: { icon: 'document-text-outline', route: 'ContractDetail', idParam: 'contractId' },
+  contract: { icon: 'document-text-outline', tone: 'navy', route: 'ContractDetail', idParam: 'contractId' },
   conversation: { icon: 'chatbubbles-outline', route: 'Chat', idParam: 'conversationId' },
   credentials: {
-    icon: 'ribbon-outline',
+    icon: 'ribbon-outline', tone: 'success',
     route: 'EditProfile',
     params: { tab: 'credentials' },
     areas: ['credentials', 'profiles', 'me'],
@@ -31,19 +31,19 @@ const SUBJECTS = {
     idParam: 'organizationId',
     areas: ['organizations'],
   },
-  payout_account: { icon: 'wallet-outline', route: 'PayoutAccount', areas: ['wallet'] },
+  payout_account: { icon: 'wallet-outline', tone: 'success', route: 'PayoutAccount', areas: ['wallet'] },
   post: { icon: 'chatbox-ellipses-outline', route: 'Post', idParam: 'postId', areas: ['feed'] },
   profile: { icon: 'person-outline', route: 'PublicProfile', idParam: 'userId', areas: ['network', 'feed'] },
-  reviews: { icon: 'star-outline', route: 'Reviews', idParam: 'userId', areas: ['reviews', 'me'] },
-  rewards: { icon: 'trophy-outline', route: 'Rewards' },
+  reviews: { icon: 'star-outline', tone: 'warning', route: 'Reviews', idParam: 'userId', areas: ['reviews', 'me'] },
+  rewards: { icon: 'trophy-outline', tone: 'warning', route: 'Rewards' },
   site: { icon: 'log-in-outline', route: 'CheckIn', idParam: 'siteId', areas: ['sites'] },
-  urgent_job: { icon: 'flash-outline', route: 'JobDetail', idParam: 'jobId', areas: ['jobs'] },
-  urgent_responses: { icon: 'flash-outline', route: 'UrgentResponses', idParam: 'jobId' },
+  urgent_job: { icon: 'flash-outline', tone: 'warning', route: 'JobDetail', idParam: 'jobId', areas: ['jobs'] },
+  urgent_responses: { icon: 'flash-outline', tone: 'warning', route: 'UrgentResponses', idParam: 'jobId' },
 };
 
 /** A subject that a newer server introduced has no route. */
 export function getSubject(code) {
-  return { icon: 'notifications-outline', areas: [], ...SUBJECTS[code] };
+  return { icon: 'notifications-outline', tone: 'primary', areas: [], ...SUBJECTS[code] };
 }
 
 /** Opens what a notification is about. A profile or reviews subject without an id is the viewer's own. */

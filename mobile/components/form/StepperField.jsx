@@ -66,6 +66,6 @@ export default function StepperField({ control, name, min = 0, max = 9999, onCha
 }
 
 const useStyles = createStyles(({ fonts }) => ({
-  frame: { gap: 0, paddingHorizontal: 2 },
+  frame: { gap: 0, paddingHorizontal: 0 },
   input: { flex: 1, minHeight: 48, fontFamily: fonts.semibold, textAlign: 'center' },
 }));

@@ -3,6 +3,7 @@ from uuid import uuid4
 from dev.seed.chat import seed_message
 from dev.seed.context import SeedContext
 from dev.seed.contract_steps import DEFAULT_TERMS, SeedContract, seed_contract, set_local_time
+from dev.seed.past_contracts import PAST_CONTRACTS
 from fairlead.contracts.disputes import dispute_contract, reply_to_dispute
 from fairlead.contracts.models import ContractState as State
 from fairlead.contracts.offers import counter_offer, propose_offer
@@ -130,7 +131,7 @@ async def seed_counter_offer(context: SeedContext) -> None:
 
 
 async def seed_contracts(context: SeedContext) -> None:
-    for key, seed in CONTRACTS.items():
+    for key, seed in (PAST_CONTRACTS | CONTRACTS).items():
         context.contracts[key] = await seed_contract(context, seed)
     await seed_disputes(context)
     await seed_counter_offer(context)

@@ -41,7 +41,8 @@ def record_action(uow: UnitOfWork, staff_id: UUID, credential: Credential, verb:
 
 def describe_credential(credential: Credential) -> str:
     label = LICENSES[credential.type].label
-    return f"{label}, expires {credential.expiry}" if credential.expiry else f"{label}, no expiry"
+    expiry = credential.expiry
+    return f"{label}, expires {expiry.day} {expiry:%b %Y}" if expiry else f"{label}, no expiry"
 
 
 async def get_file_for_review(uow: UnitOfWork, *, staff_id: UUID, credential_id: UUID) -> StoredFile:

@@ -28,17 +28,18 @@ export default function ContractTimeline({ contract }) {
             <TimelineMarker marker={marker} />
             <View style={getLineStyle(index + 1)} />
           </View>
-          <Text
-            variant="bodySmall"
-            weight={marker === 'current' ? 'bold' : 'medium'}
-            color={marker === 'upcoming' ? 'textTertiary' : 'textPrimary'}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-          <Text variant="meta" color="textSecondary" align="right" style={styles.detail}>
-            {detail}
-          </Text>
+          <View style={styles.text}>
+            <Text
+              variant="bodySmall"
+              weight={marker === 'current' ? 'bold' : 'medium'}
+              color={marker === 'upcoming' ? 'textTertiary' : 'textPrimary'}
+            >
+              {label}
+            </Text>
+            <Text variant="meta" color="textSecondary">
+              {detail}
+            </Text>
+          </View>
         </View>
       ))}
     </Card>
@@ -52,6 +53,13 @@ const useStyles = createStyles(({ colors }) => ({
   line: { flex: 1, width: 2 },
   pastLine: { backgroundColor: colors.primary },
   upcomingLine: { backgroundColor: colors.border },
-  label: { flex: 1, paddingVertical: 4 },
-  detail: { maxWidth: '50%' },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    paddingVertical: 4,
+  },
 }));
