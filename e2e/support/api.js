@@ -36,7 +36,7 @@ export function advanceClock({ days = 0, hours = 0, minutes = 0, seconds = 0 }) 
 
 /** Runs every scheduled task once. */
 export function runScheduler() {
-  return devClient.post('/scheduler');
+  return devClient.post('/scheduler', {});
 }
 
 export function setEscrowMode(mode) {

@@ -7,9 +7,9 @@ from sqlalchemy import any_, exists, func, select
 
 from fairlead.communities.models import Community
 from fairlead.communities.schemas import CommunitySummary
+from fairlead.core.parameters import IDS, NOW, VIEWER_ID
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.feed.models import Comment, Post, PostLike
-from fairlead.feed.parameters import IDS, NOW, VIEWER_ID
 from fairlead.feed.schemas import FeedBadge, FeedJob, PostDetail
 from fairlead.jobs.detail import build_public_detail
 from fairlead.jobs.models import Job

@@ -24,8 +24,8 @@ from sqlalchemy import (
 from fairlead.catalog.models import Location
 from fairlead.communities.models import Membership
 from fairlead.core.geo import build_distance_km
+from fairlead.core.parameters import NOW, VIEWER_ID
 from fairlead.feed.models import Post
-from fairlead.feed.parameters import NOW, VIEWER_ID
 from fairlead.jobs.models import Job, is_job_listed
 from fairlead.moderation.visibility import is_visible_to
 from fairlead.network.models import Follow
