@@ -31,6 +31,11 @@ class ImageTooLargeError(InvalidInputError):
     code = "image_too_large"
 
 
+def scale_to_8_bits(image: Image.Image) -> Image.Image:
+    """Pillow's own conversion clips a 16-bit grayscale scan to white."""
+    return image.point(lambda value: value / 257).convert("L") if image.mode == "I;16" else image
+
+
 def encode_image(content: bytes, *, max_edge_pixels: int) -> bytes:
     """Return `content` as an upright JPEG with no metadata, at most `max_edge_pixels` on each side."""
     try:
@@ -39,8 +44,9 @@ def encode_image(content: bytes, *, max_edge_pixels: int) -> bytes:
                 raise ImageTooLargeError(
                     f"file exceeds {MAX_IMAGE_PIXELS} pixels", field="file", limit=MAX_IMAGE_PIXELS
                 )
-            source.thumbnail((max_edge_pixels, max_edge_pixels))
-            upright_image = ImageOps.exif_transpose(source).convert("RGBA")
+            image = scale_to_8_bits(source)
+            image.thumbnail((max_edge_pixels, max_edge_pixels))
+            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except (OSError, SyntaxError, ValueError) as error:
         raise UnsupportedPhotoError("file is not a readable JPG or PNG", field="file") from error
 
