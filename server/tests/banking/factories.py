@@ -48,9 +48,11 @@ async def resolve_queue(staff, result):
         )
 
 
-async def create_pending_hold(employer, crew):
+async def create_pending_hold(employer, crew, **overrides):
     """Return the contract and its hold's id."""
-    contract = await create_accepted_contract(employer, crew, **build_dates(employer, start_day=0))
+    contract = await create_accepted_contract(
+        employer, crew, **build_dates(employer, start_day=0) | overrides
+    )
     await perform_action(employer, contract, "fund")
     contract = await fetch_contract(employer, contract)
     return contract, contract["transactions"][0]["id"]
