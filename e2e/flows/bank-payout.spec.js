@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createStaff, createUser, expect, getServerDate, runScheduler, test } from '../support';
 import { createAcceptedContract } from '../support/contracts';
+import { recordBankTransfer } from '../support/payments';
 
 test('staff confirm a bank transfer and pay it out to the crew’s account', async ({ openApp, openAdmin }) => {
   const employer = await createUser({ name: 'Tom Hale', role: 'captain', mode: 'employer' });
@@ -15,12 +16,7 @@ test('staff confirm a bank transfer and pay it out to the crew’s account', asy
   await employer.api.post(`/contracts/${contract.id}/fund`);
 
   const adminPage = await openAdmin(await createStaff(), '/payments');
-  await adminPage.getByRole('button', { name: 'Record transfer' }).click();
-  await adminPage.getByLabel('Amount received').fill('1000');
-  await adminPage.getByLabel('Bank’s transaction ID').fill('FP-1042');
-  await adminPage.getByLabel('Sender’s name').fill('Halcyon Reach Ltd');
-  await adminPage.getByLabel('Sender’s IBAN or account number').fill('DE89 3704 0044 0532 0130 00');
-  await adminPage.getByRole('button', { name: 'Confirm payment' }).click();
+  await recordBankTransfer(adminPage, '1000');
   await expect(adminPage.getByText('No transfers expected')).toBeVisible();
 
   await crew.api.post(`/contracts/${contract.id}/submit`);

@@ -7,9 +7,9 @@ function throwRequestError({ config, response, message }) {
   throw new Error(`${config.method.toUpperCase()} ${config.url} failed: ${outcome}`);
 }
 
-function createClient(pathPrefix, headers) {
+function createClient(baseURL, headers) {
   const client = axios.create({
-    baseURL: `${SERVER_URL}${pathPrefix}`,
+    baseURL,
     headers,
     proxy: false,
     paramsSerializer: { indexes: null },
@@ -19,11 +19,11 @@ function createClient(pathPrefix, headers) {
 }
 
 /** Returns an axios client for `/api` whose methods resolve to the response body. */
-export function createApiClient(token) {
-  return createClient('/api', token ? { Authorization: `Bearer ${token}` } : {});
+export function createApiClient(token, serverUrl = SERVER_URL) {
+  return createClient(`${serverUrl}/api`, token ? { Authorization: `Bearer ${token}` } : {});
 }
 
-export const devClient = createClient('/dev');
+export const devClient = createClient(`${SERVER_URL}/dev`);
 
 /** Resets the data, the clock, the fake providers and the rate limits. */
 export function resetServer({ seed = false } = {}) {
@@ -47,6 +47,9 @@ export async function readSignInCode(recipient) {
   const { code } = await devClient.get('/codes', { params: { recipient } });
   return code;
 }
+
+/** The default `server` of the sign-in helpers. A `ProductionDeployment` has the same two members. */
+export const DEV_SERVER = { serverUrl: SERVER_URL, readSignInCode };
 
 /** Returns the date in `TIME_ZONE` that is `dayOffset` days after the server clock's, as `YYYY-MM-DD`. */
 export async function getServerDate(dayOffset = 0) {

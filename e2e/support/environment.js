@@ -9,8 +9,8 @@ export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
 export const TIME_ZONE = 'Europe/Paris';
 
 /** Returns `DATABASE_URL` (default: the local server) with a database name that only these tests use. */
-export function getDatabaseUrl() {
+export function getDatabaseUrl(serverPort = SERVER_PORT) {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
-  url.pathname = `/fairlead_e2e_${basePort}`;
+  url.pathname = `/fairlead_e2e_${serverPort}`;
   return url.href;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, devClient, readSignInCode } from './api';
+import { DEV_SERVER, createApiClient, devClient } from './api';
 import { TIME_ZONE } from './environment';
 
 /**
@@ -21,24 +21,24 @@ export function createEmailAddress() {
  *
  * @returns {Promise<TestUser>}
  */
-export async function signInUser(email = createEmailAddress()) {
+export async function signInUser(email = createEmailAddress(), server = DEV_SERVER) {
   const address = { channel: 'email', recipient: email };
-  const anonymousApi = createApiClient();
+  const anonymousApi = createApiClient(null, server.serverUrl);
   await anonymousApi.post('/auth/codes', address);
-  const code = await readSignInCode(email);
+  const code = await server.readSignInCode(email);
   const { token } = await anonymousApi.post('/auth/sessions', { ...address, code, deviceName: 'Chromium' });
-  const api = createApiClient(token);
+  const api = createApiClient(token, server.serverUrl);
   const { id, referralCode, profile } = await api.get('/me');
   return { id, email, name: profile?.name, referralCode, token, api };
 }
 
 /**
- * Creates an onboarded account. Options other than `email` override the body of `POST /me/profile`.
+ * Creates an onboarded account. Options other than `email` and `server` override the body of `POST /me/profile`.
  *
  * @returns {Promise<TestUser>}
  */
-export async function createUser({ email, name = 'Maya Lindqvist', ...onboarding } = {}) {
-  const user = await signInUser(email);
+export async function createUser({ email, server, name = 'Maya Lindqvist', ...onboarding } = {}) {
+  const user = await signInUser(email, server);
   const { referralCode } = await user.api.post('/me/profile', {
     name,
     role: 'deckhand',
