@@ -59,6 +59,8 @@ def create_database_engine(
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Reusing the latest connection keeps its prepared statements cached.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
 

@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -49,8 +51,11 @@ def run_server(configuration: Configuration) -> None:
     """Serve until SIGTERM or SIGINT, then finish the running requests and tasks."""
     configure_logging()
     settings = configuration.settings
+    app = create_production_app(configuration)
+    # A full collection that scans the start-up objects pauses requests for over 100 ms.
+    gc.freeze()
     uvicorn.run(
-        RequestLogMiddleware(create_production_app(configuration)),
+        RequestLogMiddleware(app),
         host=settings.host,
         port=settings.port,
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],

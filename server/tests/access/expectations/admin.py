@@ -41,6 +41,7 @@ EXPECTATIONS = [
     StaffOnly("update_suspension", body=NOTE | {"suspended": True}),
     # overviews
     StaffOnly("get_dashboard"),
+    StaffOnly("refresh_dashboard"),
     StaffOnly("list_audit_entries"),
     StaffOnly("get_queue_counts"),
 ]

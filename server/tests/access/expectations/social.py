@@ -34,7 +34,7 @@ EXPECTATIONS = [
     Expectation("create_community", 201, body={"name": "Palma Engineers"}),
     Expectation("get_community", 200),
     Expectation("list_members", 403),
-    Expectation("join_community", 200),
+    Expectation("join_community", 200, changed_tables=("community",)),
     Expectation("leave_community", 200, actor="crew"),
     # feed
     Expectation("list_feed", 200),
