@@ -7,6 +7,12 @@ from fairlead.core.runtime import Runtime
 from fairlead.core.unit_of_work import begin_unit_of_work
 
 
+def has_form_body(request: Request) -> bool:
+    """Match multipart and URL-encoded forms. axios also gives a POST without a body the second type."""
+    headers = request.headers
+    return "form" in headers.get("Content-Type", "").lower() and headers.get("Content-Length") != "0"
+
+
 class UploadAuthenticationMiddleware:
     """Refuses an unauthenticated form unread. FastAPI buffers a body before it runs any dependency."""
 
@@ -15,9 +21,7 @@ class UploadAuthenticationMiddleware:
         self.runtime = runtime
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        request = Request(scope) if scope["type"] == "http" else None
-        # This matches multipart/form-data and application/x-www-form-urlencoded.
-        if request is not None and "form" in request.headers.get("Content-Type", "").lower():
+        if scope["type"] == "http" and has_form_body(request := Request(scope)):
             try:
                 async with begin_unit_of_work(self.runtime) as uow:
                     await require_account(uow, await read_bearer_token(request))

@@ -30,6 +30,12 @@ async def test_unauthenticated_upload_is_refused_before_its_body_is_read(app, to
     assert (get_refusal(response), sent_chunks) == ((401, "invalid_token"), [])
 
 
+async def test_empty_body_with_form_content_type_needs_no_token(anonymous_client):
+    headers = {"Content-Type": "application/x-www-form-urlencoded", "Content-Length": "0"}
+
+    assert (await anonymous_client.get("/config", headers=headers)).status_code == 200
+
+
 async def test_one_upload_is_decoded_at_a_time_and_the_ninth_is_refused(crew, monkeypatch):
     decoding_thread_ids = set()
     may_finish = threading.Event()
