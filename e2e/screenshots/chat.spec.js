@@ -26,4 +26,13 @@ test(
 );
 test('chat-offer', captureScreen({ user: 'maya', path: getChatPath('Tom Averill') }));
 test('chat-offline', captureScreen({ user: 'maya', path: getChatPath('Sipho'), steps: queueMessageOffline }));
-test('chat-first', captureScreen({ user: 'maya', path: getChatPath('Dana'), states: false }));
+test('chat-completed', captureScreen({ user: 'maya', path: getChatPath('Dana'), states: false }));
+test('chat-first', captureScreen({ user: 'ben', path: getChatPath('Dana'), states: false }));
+test(
+  'chat-menu',
+  captureScreen({
+    user: 'maya',
+    path: getChatPath('Dana'),
+    steps: (page) => page.getByRole('button', { name: 'More actions' }).click(),
+  }),
+);

@@ -7,8 +7,8 @@ function createPathResolver(listPath, query, screenPath) {
   };
 }
 
-const getHalcyonPath = (route) => createPathResolver('/organizations', 'halcyon', `/${route}?organizationId`);
-const getCommunityPath = (query, route) => createPathResolver('/communities', query, `/${route}?communityId`);
+const getHalcyonPath = (route) => createPathResolver('/organizations', 'halcyon', `${route}?organizationId`);
+const getCommunityPath = (query, route) => createPathResolver('/communities', query, `${route}?communityId`);
 
 test('network', captureScreen({ user: 'maya', path: '/network' }));
 test('network-requests', captureScreen({ user: 'maya', path: '/network?tab=requests' }));
@@ -21,13 +21,13 @@ test(
   }),
 );
 test('organizations', captureScreen({ user: 'maya', path: '/organizations' }));
-test('organization', captureScreen({ user: 'tom', path: getHalcyonPath('organization') }));
-test('edit-organization', captureScreen({ user: 'tom', path: getHalcyonPath('edit-organization') }));
+test('organization', captureScreen({ user: 'tom', path: getHalcyonPath('/organization') }));
+test('edit-organization', captureScreen({ user: 'tom', path: getHalcyonPath('/edit-organization') }));
 test('communities', captureScreen({ user: 'maya', path: '/communities' }));
-test('community', captureScreen({ user: 'maya', path: getCommunityPath('riviera', 'community') }));
-test('community-locked', captureScreen({ user: 'maya', path: getCommunityPath('galley', 'community') }));
+test('community', captureScreen({ user: 'maya', path: getCommunityPath('riviera', '/community') }));
+test('community-locked', captureScreen({ user: 'maya', path: getCommunityPath('galley', '/community') }));
 test(
   'community-members',
-  captureScreen({ user: 'maya', path: getCommunityPath('riviera', 'community-members') }),
+  captureScreen({ user: 'maya', path: getCommunityPath('riviera', '/community-members') }),
 );
 test('new-community', captureScreen({ user: 'maya', path: '/new-community', states: false }));

@@ -29,6 +29,14 @@ test(
   'settings-address-code',
   captureScreen({ user: 'maya', path: '/sign-in-address?channel=phone', steps: requestPhoneCode }),
 );
+test(
+  'sign-out-dialog',
+  captureScreen({
+    user: 'maya',
+    path: '/settings',
+    steps: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
+  }),
+);
 test('settings-devices', captureScreen({ user: 'maya', path: '/devices' }));
 test(
   'settings-help',

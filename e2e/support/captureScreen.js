@@ -67,11 +67,11 @@ function trackRequests(page, { hasPendingRequests = false }) {
 /**
  * Opens `screen`, runs its steps and returns the idle page.
  *
- * @param {Function} openScreen The `openScreen` or `openApp` fixture.
+ * @param {Function} openScreen The `openScreen` fixture.
  * @param {Screen} screen
  * @param {object} [variant] A member of `DATA_VARIANTS`.
  */
-export async function loadScreen(openScreen, screen, variant = {}) {
+async function loadScreen(openScreen, screen, variant = {}) {
   const user = await getUser(screen, variant);
   const screenPath = typeof screen.path === 'function' ? await screen.path(user) : screen.path;
   let waitUntilIdle;

@@ -57,7 +57,7 @@ export default function Header({
 
   return (
     <Backdrop color={tone === 'surface' ? 'surface' : 'navy'}>
-      <View style={[styles[tone], { paddingTop: insets.top }]}>
+      <View style={[styles[tone], !title && styles.borderless, { paddingTop: insets.top }]}>
         {isFocused ? <StatusBar style={statusBarStyle ?? toneStatusBarStyle} /> : null}
         {tone === 'navy' && children ? <Waves height={84} /> : null}
         <View style={[styles.titleRow, !leading && styles.titleRowWithoutButton]}>
@@ -99,6 +99,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   surface: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
   navy: { backgroundColor: colors.navy },
   overlay: { pointerEvents: 'box-none' },
+  borderless: { borderBottomWidth: 0 },
   titleRow: {
     minHeight: spacing.headerHeight,
     flexDirection: 'row',

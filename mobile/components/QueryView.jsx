@@ -1,12 +1,12 @@
 import { createStyles } from '../context/ThemeContext';
 import { getVisibleData } from './getVisibleData';
 import QueryPlaceholder from './QueryPlaceholder';
-import SkeletonCard from './SkeletonCard';
+import SkeletonSection from './SkeletonSection';
 
 const DEFAULT_SKELETON = (
   <>
-    <SkeletonCard />
-    <SkeletonCard />
+    <SkeletonSection />
+    <SkeletonSection />
   </>
 );
 

@@ -22,7 +22,7 @@ export default function Button({
       type="button"
       disabled={disabled || isLoading}
       className={clsx(
-        'inline-flex h-11 items-center justify-center gap-1.5 rounded-xl px-3.5 font-semibold whitespace-nowrap enabled:hover:brightness-95 enabled:active:scale-98',
+        'inline-flex h-11 items-center justify-center gap-1.5 rounded-xl px-3.5 font-semibold whitespace-nowrap enabled:hover:brightness-95 enabled:active:brightness-90 motion-safe:enabled:active:scale-98',
         disabled ? 'bg-surface-muted text-tertiary' : CLASSES_BY_VARIANT[variant],
         className,
       )}

@@ -6,6 +6,7 @@ import ListRow from '../../components/ListRow';
 import OrganizationThumbnail from '../../components/OrganizationThumbnail';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import Text from '../../components/Text';
 import { formatDateRange } from '../../utils/dates';
 import { useJob } from '../jobs/queries';
@@ -47,6 +48,7 @@ export default function ApplicantsScreen({ navigation, route }) {
     <Screen header={header}>
       <QueryList
         query={query}
+        skeleton={<SkeletonUserCard hasButton />}
         header={
           query.items.length > 1 ? (
             <Text variant="meta" color="textSecondary">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import QueryList from '../../components/QueryList';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import PostCard from '../feed/PostCard';
 import { useCommunityPosts } from '../feed/queries';
 import CommunityHero from './CommunityHero';
@@ -12,6 +13,7 @@ export default function CommunityPosts({ community }) {
   return (
     <QueryList
       query={query}
+      skeleton={<SkeletonUserCard />}
       header={<CommunityHero community={community} />}
       empty={{
         icon: 'chatbox-ellipses-outline',

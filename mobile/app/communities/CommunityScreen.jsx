@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import SkeletonPage from '../../components/SkeletonPage';
 import CommunityHero from './CommunityHero';
 import CommunityMenu from './CommunityMenu';
 import CommunityPosts from './CommunityPosts';
@@ -33,7 +34,7 @@ export default function CommunityScreen({ route }) {
 
   return (
     <Screen scroll header={header} onRefresh={query.refetch}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage />}>
         {() => (
           <>
             <CommunityHero community={community} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import SkeletonForm from '../../components/SkeletonForm';
 import { useUrgentJobDefaults } from './queries';
 import UrgentJobEditor from './UrgentJobEditor';
 
@@ -14,7 +15,7 @@ export default function UrgentDayworkScreen() {
 
   return (
     <Screen scroll header={header}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

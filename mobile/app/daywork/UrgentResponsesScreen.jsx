@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import Text from '../../components/Text';
 import ApplicantCard from '../applications/ApplicantCard';
 import { useApplicants, useMarkApplicantsViewed } from '../applications/queries';
@@ -35,6 +36,7 @@ export default function UrgentResponsesScreen({ navigation, route: { params } })
     <Screen header={<ResponsesHeader job={job} notifiedCount={notifiedCount} />}>
       <QueryList
         query={query}
+        skeleton={<SkeletonUserCard hasButton />}
         header={isHiring && query.items.length > 0 ? orderHint : null}
         empty={{
           art: 'empty-lighthouse',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonRow from '../../components/SkeletonRow';
 import TextButton from '../../components/TextButton';
 import { useUnreadCounts } from '../../context/UnreadCountsContext';
 import NotificationRow from './NotificationRow';
@@ -48,6 +49,7 @@ export default function NotificationsScreen({ navigation }) {
     >
       <QueryList
         variant="rows"
+        skeleton={<SkeletonRow tile />}
         query={query}
         header={
           permission && permission !== 'granted' ? <PushPermissionNote permission={permission} /> : null

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import SkeletonForm from '../../components/SkeletonForm';
 import OrganizationEditor from './OrganizationEditor';
 import { useOrganization } from './queries';
 
@@ -15,7 +16,7 @@ export default function EditOrganizationScreen({ route }) {
 
   return (
     <Screen scroll header={header}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

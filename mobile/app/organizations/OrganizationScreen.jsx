@@ -6,6 +6,7 @@ import QueryList from '../../components/QueryList';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
+import SkeletonPage from '../../components/SkeletonPage';
 import TextButton from '../../components/TextButton';
 import { useUserId } from '../../stores/session';
 import JobSummaryCard from '../jobs/JobSummaryCard';
@@ -28,7 +29,7 @@ export default function OrganizationScreen({ navigation, route }) {
   if (!organization) {
     return (
       <Screen scroll header={<Header />}>
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<SkeletonPage />} />
       </Screen>
     );
   }

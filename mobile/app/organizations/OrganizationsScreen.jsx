@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
+import SkeletonRow from '../../components/SkeletonRow';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import FollowButton from './FollowButton';
 import NewOrganizationSheet from './NewOrganizationSheet';
@@ -36,6 +37,7 @@ export default function OrganizationsScreen({ navigation }) {
     <Screen background="surface" header={header}>
       <QueryList
         variant="rows"
+        skeleton={<SkeletonRow tile />}
         query={query}
         empty={{
           icon: 'boat-outline',

@@ -5,6 +5,7 @@ import ButtonRow from '../../components/ButtonRow';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import SkeletonPage from '../../components/SkeletonPage';
 import { useUserId } from '../../stores/session';
 import { useOnlineAction } from '../../utils/useOnlineAction';
 import { useCurrentUser } from '../auth/queries';
@@ -54,7 +55,7 @@ export default function PublicProfileScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={footer}
     >
-      <QueryView query={{ ...query, data: profile }}>
+      <QueryView query={{ ...query, data: profile }} skeleton={<SkeletonPage />}>
         {() => (
           <>
             <ProfileHero profile={profile} />

@@ -15,7 +15,12 @@ export default function JobReasons({ reasons }) {
       </View>
       <PillRow style={styles.pills}>
         {reasons.map((reason) => (
-          <Pill key={reason} tone="outline" label={t(`recommendations.reasons.jobs.${reason}`)} />
+          <Pill
+            key={reason}
+            tone="outline"
+            label={t(`recommendations.reasons.jobs.${reason}`)}
+            style={styles.pill}
+          />
         ))}
       </PillRow>
     </View>
@@ -25,5 +30,7 @@ export default function JobReasons({ reasons }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   icon: { paddingTop: 4 },
+  // Three short reasons fit on one line.
+  pill: { paddingHorizontal: 7 },
   pills: { flex: 1, gap: 4 },
 });

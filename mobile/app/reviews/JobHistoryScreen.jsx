@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonRow from '../../components/SkeletonRow';
 import CompletedJobRow from './CompletedJobRow';
 import { useJobHistory } from './queries';
 
@@ -14,6 +15,7 @@ export default function JobHistoryScreen({ route }) {
     <Screen background="surface" header={<Header title={t('reviews.history.title')} />}>
       <QueryList
         variant="rows"
+        skeleton={<SkeletonRow tile />}
         query={query}
         empty={{
           art: 'empty-document',

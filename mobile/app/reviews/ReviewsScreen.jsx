@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import { useRatingBreakdown, useReviews } from './queries';
 import RatingBreakdownCard from './RatingBreakdownCard';
 import ReviewEntry from './ReviewEntry';
@@ -18,6 +19,7 @@ export default function ReviewsScreen({ route }) {
     <Screen header={<Header title={t('reviews.title')} />}>
       <QueryList
         query={query}
+        skeleton={<SkeletonUserCard />}
         header={breakdown?.user.ratingCount > 0 ? <RatingBreakdownCard breakdown={breakdown} /> : null}
         empty={{ art: 'empty-bottle', title: t('reviews.emptyTitle'), message: t('reviews.emptyMessage') }}
         renderItem={({ item }) => (

@@ -5,6 +5,7 @@ import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonRow from '../../components/SkeletonRow';
 import Text from '../../components/Text';
 import { formatDayLabel } from '../../utils/dates';
 import { useXpEvents } from './queries';
@@ -18,6 +19,7 @@ export default function XpHistoryScreen() {
     <Screen background="surface" header={<Header title={t('rewards.history.title')} />}>
       <QueryList
         variant="rows"
+        skeleton={<SkeletonRow tile />}
         query={query}
         empty={{
           art: 'empty-chest',

@@ -4,6 +4,7 @@ import Header from '../../components/Header';
 import MetaItem from '../../components/MetaItem';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import { useShortlist } from './queries';
 import ShortlistCard from './ShortlistCard';
 
@@ -16,6 +17,7 @@ export default function ShortlistScreen({ navigation }) {
     <Screen header={<Header title={t('saved.shortlist.title')} />}>
       <QueryList
         query={query}
+        skeleton={<SkeletonUserCard hasButton />}
         header={query.items.length > 0 ? privacyHint : null}
         empty={{
           art: 'empty-lifebuoy',

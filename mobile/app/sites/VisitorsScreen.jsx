@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import ExpectedVisitors from './ExpectedVisitors';
 import OnSiteSummary from './OnSiteSummary';
@@ -70,6 +71,7 @@ export default function VisitorsScreen({ site }) {
     <Screen header={header} offlineDetail={t('sites.offlineDetail')}>
       <QueryList
         query={visitorsQuery}
+        skeleton={<SkeletonUserCard hasButton />}
         header={listHeader}
         empty={emptyState}
         renderItem={({ item: visitor }) => (

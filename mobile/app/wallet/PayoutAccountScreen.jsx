@@ -9,6 +9,7 @@ import Header from '../../components/Header';
 import Note from '../../components/Note';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import SkeletonForm from '../../components/SkeletonForm';
 import Text from '../../components/Text';
 import { useToast } from '../../context/OverlayContext';
 import { useCurrentUser } from '../auth/queries';
@@ -75,7 +76,7 @@ export default function PayoutAccountScreen({ navigation }) {
       header={<Header title={t('wallet.account.title')} />}
       footer={accountQuery.data === undefined ? null : footer}
     >
-      <QueryView query={accountQuery}>
+      <QueryView query={accountQuery} skeleton={<SkeletonForm />}>
         {(account) => (
           <>
             {account ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonRow from '../../components/SkeletonRow';
 import { useCurrentUser } from '../auth/queries';
 import { useWalletEntries } from './queries';
 import { useEmptyWallet } from './useEmptyWallet';
@@ -18,6 +19,7 @@ export default function WalletEntriesScreen() {
     <Screen background="surface" header={<Header title={t(`wallet.${mode}.entriesTitle`)} />}>
       <QueryList
         variant="rows"
+        skeleton={<SkeletonRow tile />}
         query={query}
         empty={emptyWallet}
         renderItem={({ item }) => <WalletEntryRow entry={item} mode={mode} />}

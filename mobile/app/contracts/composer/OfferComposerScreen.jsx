@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../../components/Header';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
+import SkeletonForm from '../../../components/SkeletonForm';
 import { useContract, useOfferOptions } from '../queries';
 import OfferForm from './OfferForm';
 
@@ -40,7 +41,7 @@ export default function OfferComposerScreen({ route }) {
   }
   return (
     <Screen scroll header={header}>
-      <QueryView query={contractId ? contractQuery : optionsQuery} />
+      <QueryView query={contractId ? contractQuery : optionsQuery} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

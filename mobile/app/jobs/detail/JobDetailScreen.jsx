@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../../components/Header';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
+import SkeletonPage from '../../../components/SkeletonPage';
 import { useJob } from '../queries';
 import JobDetailView from './JobDetailView';
 
@@ -15,7 +16,7 @@ export default function JobDetailScreen({ route }) {
 
   return (
     <Screen scroll header={<Header title={t('jobs.detail.title')} />}>
-      <QueryView query={{ ...query, data: undefined }} />
+      <QueryView query={{ ...query, data: undefined }} skeleton={<SkeletonPage />} />
     </Screen>
   );
 }

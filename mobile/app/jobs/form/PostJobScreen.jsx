@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../../components/Header';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
+import SkeletonForm from '../../../components/SkeletonForm';
 import { useViewerPort } from '../../search/useSearch';
 import { useJob } from '../queries';
 import JobEditor from './JobEditor';
@@ -23,7 +24,7 @@ export default function PostJobScreen({ route }) {
   if (!source) {
     return (
       <Screen scroll header={header}>
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<SkeletonForm />} />
       </Screen>
     );
   }

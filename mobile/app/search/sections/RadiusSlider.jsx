@@ -26,6 +26,7 @@ export default function RadiusSlider({ value, formatValue, onChange }) {
         onValueChange={(index) => onChange(STOPS_KM[index])}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.borderStrong}
+        thumbSize={26}
         thumbTintColor={colors.primary}
         style={styles.slider}
       />
