@@ -8,7 +8,6 @@ import CrewPicksTab from '../recommendations/CrewPicksTab';
 import PickTabs from '../recommendations/PickTabs';
 import { useResultCount, useSearchResults } from '../search/queries';
 import SearchBar from '../search/SearchBar';
-import SearchResults from '../search/SearchResults';
 import { useSearch } from '../search/useSearch';
 import CrewResults from './CrewResults';
 import OnlineFilterRow from './OnlineFilterRow';
