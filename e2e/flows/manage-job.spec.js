@@ -26,6 +26,23 @@ test('an employer drafts a job with a new vessel, publishes it and closes it', a
   await expect(page.getByRole('button', { name: /Relief chef.*M\/Y Vesper Blue.*Closed/ })).toBeVisible();
 });
 
+test('an employer saves a draft that has only a title, and publishes it after a restart', async ({ openApp }) => {
+  const page = await openApp(await createUser(EMPLOYER), '/post-job');
+  await page.getByRole('textbox', { name: 'Job title' }).fill('Relief chef');
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page).toHaveURL(/my-jobs/);
+  await page.reload();
+
+  await page.getByRole('button', { name: /Relief chef.*Unfinished/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Job title' })).toHaveValue('Relief chef');
+  await fillJobForm(page, { title: 'Relief chef', role: 'Chef', rate: '180' });
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Relief chef' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('No drafts')).toBeVisible();
+});
+
 test('crew apply, withdraw, apply again and learn that they were declined', async ({ openApp }) => {
   const employer = await createUser(EMPLOYER);
   const job = await createJob(employer);

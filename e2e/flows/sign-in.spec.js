@@ -19,7 +19,7 @@ test('a new user signs up with a referral code and fills in the profile', async 
   await page.getByRole('searchbox', { name: 'Search roles' }).fill('boatswain');
   await page.getByRole('radio', { name: 'Bosun' }).click();
   await page.getByRole('searchbox', { name: 'Search ports' }).fill('gocek');
-  await page.getByRole('radio', { name: 'Göcek' }).click();
+  await expect(page.getByRole('radio', { name: 'Göcek' })).toBeChecked();
   await page.getByRole('textbox', { name: 'Referral code' }).fill('NOBODY-2222');
   await page.getByRole('checkbox', { name: /accept the terms/ }).click();
   await page.getByRole('button', { name: 'Continue' }).click();

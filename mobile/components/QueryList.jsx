@@ -23,7 +23,7 @@ const FLOATING_BUTTON_CLEARANCE = 72;
  *
  * @param {object} props Other props, such as `renderItem` and `numColumns`, go to `FlatList`.
  * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
- * @param {object} props.empty Props of `EmptyState`.
+ * @param {object|null} props.empty Props of `EmptyState`; null when `header` has items of its own.
  * @param {'cards'|'rows'} [props.variant] Cards are 12 points apart; rows have dividers.
  * @param {React.ReactNode} [props.header] Scrolls with the list and shows in every state.
  * @param {React.ReactNode} [props.footer] Shows after the last page of a non-empty list.
@@ -75,7 +75,7 @@ export default function QueryList({
   }
 
   function renderEmpty() {
-    if (data) return <EmptyState {...empty} />;
+    if (data) return empty ? <EmptyState {...empty} /> : null;
     const skeletons = SKELETON_KEYS.map((key) => <Fragment key={key}>{skeleton}</Fragment>);
     return <QueryPlaceholder query={query} skeleton={skeletons} skeletonStyle={styles[variant]} />;
   }

@@ -1,8 +1,11 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { isConnectionError } from './api/client';
 
 const MAX_CONNECTION_RETRIES = 2;
+
+// With the default, a timer, the second tap of a double tap can arrive before `isPending` disables its button.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Each session has its own client, so a late response for one user never reaches the next. */
 export function createQueryClient() {

@@ -1,9 +1,11 @@
-/** Splits `name` into words, without a leading title such as "Capt.". */
+/** Splits `name` into words, without emoji or a leading title such as "Capt.". */
 function splitName(name) {
-  return name
+  const words = name
     .trim()
     .replace(/^\S{2,}\.\s+/, '')
     .split(/\s+/);
+  const letterWords = words.flatMap((word) => word.match(/\p{L}.*/u) ?? []);
+  return letterWords.length > 0 ? letterWords : words;
 }
 
 export function getFirstName(name) {

@@ -19,7 +19,7 @@ function rankTerm(term, normalizedQuery) {
   if (normalizedTerm === normalizedQuery) return 0;
   if (normalizedTerm.startsWith(normalizedQuery)) return 1;
   if (normalizedQuery.split(' ').every((word) => ` ${normalizedTerm}`.includes(` ${word}`))) return 2;
-  return normalizedTerm.includes(normalizedQuery) ? 3 : NO_MATCH;
+  return normalizedTerm.replaceAll(' ', '').includes(normalizedQuery.replaceAll(' ', '')) ? 3 : NO_MATCH;
 }
 
 /**

@@ -7,6 +7,7 @@ const ENTRIES = [
   ['Göcek'],
   ['Tromsø'],
   ['Golfe-Juan'],
+  ['Powerboat 2', 'PB2'],
   ['Yachtmaster Offshore'],
 ];
 
@@ -21,6 +22,7 @@ describe('searchEntries', () => {
     ['a letter without a decomposition', 'tromso', 'Tromsø'],
     ['either apostrophe', "seaman's", 'Seaman’s book'],
     ['a hyphen as a space', 'golfe juan', 'Golfe-Juan'],
+    ['despite an extra space', 'pb 2', 'Powerboat 2'],
     ['the prefixes of several words', 'yacht off', 'Yachtmaster Offshore'],
   ])('matches %s', (_description, query, expectedName) => {
     expect(searchNames(query)).toEqual([expectedName]);

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, createPickedFile, renderScreen } from '../../test';
 import UploadCredentialScreen from './UploadCredentialScreen';
@@ -57,4 +57,21 @@ it('keeps the form when the server refuses the file', async () => {
 
   expect(await screen.findByText(/PDF is damaged or has a password/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Document type: STCW')).toBeOnTheScreen();
+});
+
+it('shows the progress of an unfinished upload', async () => {
+  function stallUpload({ onUploadProgress }) {
+    onUploadProgress({ progress: 0.4 });
+    return new Promise(() => {});
+  }
+  await renderScreen(UploadCredentialScreen, {
+    params: { type: 'stcw' },
+    routes: { 'POST /credentials': stallUpload },
+  });
+  await fireEventAsync.press(screen.getByText('Choose a file'));
+  await screen.findByText('document.pdf');
+
+  fireEvent.press(screen.getByText('Send for review'));
+
+  expect(await screen.findByText(/40%/)).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import TabStrip from '../../components/TabStrip';
+import { useLocalJobDrafts } from '../../stores/localJobDrafts';
+import LocalDraftsCard from './LocalDraftsCard';
 import OwnJobCard from './OwnJobCard';
 import { useMyJobs } from './queries';
 
@@ -15,7 +17,14 @@ export default function MyJobsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const state = STATES.includes(route.params?.state) ? route.params.state : 'open';
   const query = useMyJobs({ state });
+  const localDrafts = useLocalJobDrafts();
+  const hasLocalDrafts = state === 'draft' && localDrafts.length > 0;
   const postAction = { label: t('jobs.post'), icon: 'add', onPress: () => navigation.navigate('PostJob') };
+  const empty = {
+    title: t(`jobs.mine.${state}.emptyTitle`),
+    message: t(`jobs.mine.${state}.emptyMessage`),
+    action: postAction,
+  };
 
   const tabs = (
     <TabStrip
@@ -31,14 +40,11 @@ export default function MyJobsScreen({ navigation, route }) {
         key={state}
         hasFloatingButton
         query={query}
-        empty={{
-          title: t(`jobs.mine.${state}.emptyTitle`),
-          message: t(`jobs.mine.${state}.emptyMessage`),
-          action: postAction,
-        }}
+        header={hasLocalDrafts ? <LocalDraftsCard drafts={localDrafts} /> : null}
+        empty={hasLocalDrafts ? null : empty}
         renderItem={({ item }) => <OwnJobCard job={item} />}
       />
-      {query.items.length > 0 ? <FloatingButton {...postAction} /> : null}
+      {hasLocalDrafts || query.items.length > 0 ? <FloatingButton {...postAction} /> : null}
     </Screen>
   );
 }

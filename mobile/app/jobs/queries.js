@@ -1,4 +1,6 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import {
   closeJob,
@@ -66,8 +68,10 @@ export function useJobQuote(terms) {
 /** Updates `jobId`, or creates a job without one. */
 export function useSaveJob(jobId) {
   const queryClient = useQueryClient();
+  // One id per form, so that a retry after a lost response creates one job.
+  const [clientId] = useState(() => randomUUID());
   return useMutation({
-    mutationFn: (details) => (jobId ? updateJob(jobId, details) : createJob(details)),
+    mutationFn: (details) => (jobId ? updateJob(jobId, details) : createJob({ ...details, clientId })),
     onSuccess: (job) => {
       queryClient.setQueryData(getJobKey(job.id), job);
       invalidateJobQueries(queryClient);

@@ -7,12 +7,14 @@ import { Field, isFreeTextLocation } from '../../components/form';
 import DeviceLocationNote from '../../components/form/DeviceLocationNote';
 import InputFrame from '../../components/form/InputFrame';
 import LocationOptions from '../../components/form/LocationOptions';
+import { findPortsByName } from '../../components/form/locations';
 import { useDeviceLocation } from '../../components/form/useDeviceLocation';
 import Icon from '../../components/Icon';
 import TextButton from '../../components/TextButton';
 import TextInput from '../../components/TextInput';
 import { MAX_SHORT_TEXT_LENGTH } from '../../config/limits';
 import { createStyles } from '../../context/ThemeContext';
+import { useCatalog } from '../catalog/queries';
 
 const VISIBLE_PORT_COUNT = 3;
 
@@ -25,7 +27,14 @@ export default function HomePortField({ control, name, label }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
+  const { ports } = useCatalog();
   const [query, setQuery] = useState('');
+
+  function handleChangeQuery(text) {
+    setQuery(text);
+    const namedPorts = findPortsByName(ports, text);
+    if (text !== '') field.onChange(namedPorts.length === 1 ? { portCode: namedPorts[0].code } : null);
+  }
 
   function handleChange(location) {
     field.onChange(location);
@@ -50,7 +59,7 @@ export default function HomePortField({ control, name, label }) {
             autoCorrect={false}
             maxLength={MAX_SHORT_TEXT_LENGTH}
             value={query}
-            onChangeText={setQuery}
+            onChangeText={handleChangeQuery}
             style={styles.input}
           />
           {query === '' ? (

@@ -16,7 +16,7 @@ import OrganizationField from '../organizations/OrganizationField';
 import { useSaveSite } from './mutations';
 import RolesField from './RolesField';
 import RulesField from './RulesField';
-import { siteSchema } from './schemas';
+import { siteSchema, splitRules } from './schemas';
 import TimeZoneField from './TimeZoneField';
 import { setLastSiteId } from './useSelectedSite';
 
@@ -34,7 +34,7 @@ function getFormValues(site, defaultRoles) {
 function getSiteInput({ rules, roles, newRole, ...values }) {
   return {
     ...values,
-    rules: rules.map(({ text }) => text).filter(Boolean),
+    rules: rules.flatMap(({ text }) => splitRules(text)),
     roles: [...roles, newRole].filter(Boolean),
   };
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Header from '../../components/Header';
@@ -30,6 +31,9 @@ export default function VisitorsScreen({ site }) {
     icon: 'person-add-outline',
     onPress: () => setFormSheetProps({ initialName: query }),
   };
+
+  // The operator returns from a check-in to serve the next visitor, so the search starts empty.
+  useFocusEffect(useCallback(() => () => setSearchText(''), []));
 
   function clearFilters() {
     setSearchText('');

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../app/catalog/queries';
-import { normalizeSearchText, searchEntries } from '../../utils/searchEntries';
+import { searchEntries } from '../../utils/searchEntries';
+import { findPortsByName, listPortNames } from './locations';
 import NoOptions from './NoOptions';
 import OptionRow from './OptionRow';
 
@@ -34,12 +35,10 @@ export default function LocationOptions({ query, limit, value, onChange, allowFr
   const catalog = useCatalog();
   const name = query.trim();
   const ports = name
-    ? searchEntries(catalog.ports, name, (port) => [port.name, ...port.synonyms, port.country])
+    ? searchEntries(catalog.ports, name, (port) => [...listPortNames(port), port.country])
     : [];
   const locations = name ? ports.map((port) => ({ portCode: port.code })) : listSuggestions(catalog, value);
-  const isPortName = ports.some((port) =>
-    [port.name, ...port.synonyms].map(normalizeSearchText).includes(normalizeSearchText(name)),
-  );
+  const isPortName = findPortsByName(ports, name).length > 0;
 
   return (
     <>

@@ -8,7 +8,8 @@ import Field from './Field';
 import InputFrame from './InputFrame';
 
 /**
- * An integer that is stepped or typed. The value is null while the input is empty.
+ * An integer that is stepped or typed. The value is null while the input is empty. Text that is not an
+ * integer stays text, so that validation rejects `1,5` instead of reading it as 15.
  *
  * @param {import('./Field').FieldProps} props
  * @param {number} [props.min]
@@ -29,8 +30,8 @@ export default function StepperField({ control, name, min = 0, max = 9999, onCha
   }
 
   function handleChangeText(text) {
-    const digits = text.replace(/\D/g, '');
-    handleChange(digits === '' ? null : Number(digits));
+    const trimmedText = text.trim();
+    handleChange(/^\d+$/.test(trimmedText) ? Number(trimmedText) : trimmedText || null);
   }
 
   return (
@@ -49,7 +50,7 @@ export default function StepperField({ control, name, min = 0, max = 9999, onCha
           aria-label={label}
           inputMode="numeric"
           maxLength={String(max).length}
-          value={isEmpty ? '' : String(value)}
+          value={String(value ?? '')}
           onChangeText={handleChangeText}
           style={styles.input}
         />

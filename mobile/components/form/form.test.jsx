@@ -7,12 +7,14 @@ import { renderScreen } from '../../test';
 import Button from '../Button';
 import {
   applyServerErrors,
+  createIntegerRule,
   createMoneyRule,
   createTextRule,
   DateField,
   FormError,
   LocationField,
   MoneyField,
+  StepperField,
   TagsField,
   TextField,
   TimeField,
@@ -67,6 +69,21 @@ it('counts an emoji as one character', async () => {
   typeValue('🛥🌊');
   expect(screen.getByText('2 / 2')).toBeOnTheScreen();
   expect(await submitForm()).toBe('🛥🌊');
+});
+
+it.each(['1,5', '1.5'])('rejects the fraction %s in a stepper', async (text) => {
+  await renderField(StepperField, { rule: createIntegerRule(1, 99), initialValue: null });
+  typeValue(text);
+  pressButton('Save');
+  expect(await screen.findByText('Enter a whole number from 1 to 99.')).toBeOnTheScreen();
+});
+
+it('finds a port by its name and country', async () => {
+  await renderField(LocationField, { initialValue: null });
+  pressButton('Value');
+  fireEvent.changeText(await screen.findByLabelText('Search ports'), 'antibes, fr ');
+  expect(await screen.findByRole('radio', { name: /^Antibes/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Use “/)).toBeNull();
 });
 
 it('shows the parsed amount', async () => {

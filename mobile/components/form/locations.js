@@ -1,4 +1,5 @@
 import i18n from '../../locales';
+import { normalizeSearchText } from '../../utils/searchEntries';
 
 /** @typedef {{ portCode: string } | { lat: number, lng: number, name: string } | { name: string }} LocationInput */
 
@@ -28,4 +29,14 @@ export function formatLocationInput(location, catalog) {
   return port
     ? i18n.t('form.location.withCountry', { name: port.name, country: port.country })
     : location.name;
+}
+
+export function listPortNames(port) {
+  return [port.name, ...port.synonyms, `${port.name} ${port.country}`];
+}
+
+/** Return the ports that `text` names in full, such as "antibes" or "Antibes, France". */
+export function findPortsByName(ports, text) {
+  const normalizedText = normalizeSearchText(text);
+  return ports.filter((port) => listPortNames(port).map(normalizeSearchText).includes(normalizedText));
 }

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Backdrop, createStyles } from '../../context/ThemeContext';
 import Button from '../Button';
 import Text from '../Text';
+import DoubleTapGuard from './DoubleTapGuard';
 import Scrim from './Scrim';
 
 /** Renders the options of `useConfirm()` and calls `onAnswer` with the user's choice. */
@@ -44,6 +45,7 @@ export default function ConfirmDialog({
             <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={handleCancel} />
           </View>
         </View>
+        <DoubleTapGuard />
       </View>
     </Backdrop>
   );

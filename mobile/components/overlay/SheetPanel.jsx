@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop, createStyles } from '../../context/ThemeContext';
 import IconButton from '../IconButton';
 import Text from '../Text';
+import DoubleTapGuard from './DoubleTapGuard';
 import Scrim from './Scrim';
 
 const DISMISS_DISTANCE = 80;
@@ -90,6 +91,7 @@ export default function SheetPanel({
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Backdrop>
   );
 }

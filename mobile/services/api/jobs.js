@@ -31,7 +31,7 @@ export async function fetchJobQuote({ rateMinor, employerCoversFee }) {
 }
 
 /**
- * @param {import('./schema').JobInput} details
+ * @param {import('./schema').NewJobInput} details
  * @returns {Promise<import('./schema').JobDetail>}
  */
 export async function createJob(details) {

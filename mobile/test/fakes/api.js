@@ -32,7 +32,8 @@ export function createNetworkFailure(errorCode = AxiosError.ERR_NETWORK) {
  * Answers `apiClient` in process. A request that matches no route fails the test.
  *
  * @param {Record<string, unknown>} initialRoutes Maps a key such as `'GET /jobs/1'` to a response body, to the
- *   result of a function above, or to a function of `{params, body, headers}` that returns either.
+ *   result of a function above, or to a function of `{params, body, headers, onUploadProgress}` that
+ *   returns either.
  */
 export function installFakeApi(initialRoutes = {}) {
   const routes = { ...initialRoutes };
@@ -41,7 +42,7 @@ export function installFakeApi(initialRoutes = {}) {
   async function handleRequest(config) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { route, params: config.params, body, headers: config.headers };
+    const request = { route, params: config.params, body, headers: config.headers, onUploadProgress: config.onUploadProgress };
     requests.push(request);
     const routeKey = route in routes ? route : ANY_ROUTE;
     if (!(routeKey in routes)) {

@@ -34,6 +34,13 @@ class Job(Base):
         Index(None, "location_id", "published_at", "id"),
         Index(None, "organization_id", "published_at", "id"),
         Index(
+            "uq_job_client_id",
+            "employer_id",
+            "client_id",
+            unique=True,
+            postgresql_where=text("client_id IS NOT NULL"),
+        ),
+        Index(
             "ix_job_open_location",
             "location_id",
             postgresql_include=["id", "employer_id", "ends_at", "tag_mask", "role_tags", "license_tags"],
@@ -51,6 +58,7 @@ class Job(Base):
 
     id: Mapped[PrimaryKey]
     employer_id: Mapped[UserReference] = mapped_column(index=True)
+    client_id: Mapped[UUID | None]
     organization_id: Mapped[UUID | None] = mapped_column(ForeignKey("organization.id"))
     title: Mapped[str]
     description: Mapped[str]

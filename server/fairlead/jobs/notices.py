@@ -73,3 +73,14 @@ async def notify_remaining_applicants(uow: UnitOfWork, job: Job) -> None:
             body=body_template.format(title=job.title),
             idempotency_key=f"job_{job.state}:{job.id}",
         )
+
+
+async def notify_job_reopened(uow: UnitOfWork, job: Job) -> None:
+    await notify_user(
+        uow,
+        user_id=job.employer_id,
+        subject=NotificationSubject.JOB,
+        subject_id=job.id,
+        title="Your job is open again",
+        body=f"“{job.title}” has a free position and is back in search. Close it if you no longer need crew.",
+    )

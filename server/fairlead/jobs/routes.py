@@ -8,14 +8,14 @@ from fairlead.core.dependencies import PageRequestDep, UnitOfWorkDep
 from fairlead.core.money import MAX_AMOUNT_MINOR
 from fairlead.core.pagination import Page
 from fairlead.jobs import detail, listings, service
-from fairlead.jobs.schemas import JobDetail, JobInput, JobQuote, JobSummary, OwnJob, OwnJobState
+from fairlead.jobs.schemas import JobDetail, JobInput, JobQuote, JobSummary, NewJobInput, OwnJob, OwnJobState
 
 router = APIRouter(tags=["jobs"])
 
 
 @router.post("/jobs", status_code=201)
-async def create_job(uow: UnitOfWorkDep, viewer: ViewerDep, body: JobInput) -> JobDetail:
-    job = await service.create_job(uow, employer_id=viewer.id, details=body)
+async def create_job(uow: UnitOfWorkDep, viewer: ViewerDep, body: NewJobInput) -> JobDetail:
+    job = await service.upsert_job(uow, employer_id=viewer.id, details=body)
     return await detail.get_job_detail(uow, viewer_id=viewer.id, job_id=job.id)
 
 

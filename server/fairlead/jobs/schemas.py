@@ -55,6 +55,11 @@ class JobInput(ApiModel):
         return end_date
 
 
+class NewJobInput(JobInput):
+    # Identifies the form that sends the request, so that a retry creates no second job.
+    client_id: UUID | None = None
+
+
 class JobSummary(ApiModel):
     id: UUID
     title: str

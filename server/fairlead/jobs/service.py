@@ -4,6 +4,8 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import func, select
+
 from fairlead.catalog.models import Location
 from fairlead.catalog.service import resolve_location
 from fairlead.core.clock import get_local_date
@@ -19,8 +21,8 @@ from fairlead.jobs.errors import (
     PositionsBelowFilledError,
 )
 from fairlead.jobs.models import Job, JobState
-from fairlead.jobs.notices import notify_remaining_applicants
-from fairlead.jobs.schemas import JobInput
+from fairlead.jobs.notices import notify_job_reopened, notify_remaining_applicants
+from fairlead.jobs.schemas import JobInput, NewJobInput
 from fairlead.jobs.search_columns import build_search_text
 from fairlead.organizations.models import Organization
 from fairlead.organizations.service import get_managed_organization
@@ -118,6 +120,16 @@ async def create_job(uow: UnitOfWork, *, employer_id: UUID, details: JobInput, u
     return job
 
 
+async def upsert_job(uow: UnitOfWork, *, employer_id: UUID, details: NewJobInput) -> Job:
+    """Create a job, or update the job that an earlier request with the same `client_id` created."""
+    if details.client_id:
+        await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(details.client_id)))))
+        statement = select(Job.id).filter_by(employer_id=employer_id, client_id=details.client_id)
+        if job_id := await uow.session.scalar(statement):
+            return await update_job(uow, employer_id=employer_id, job_id=job_id, details=details)
+    return await create_job(uow, employer_id=employer_id, details=details)
+
+
 def has_same_schedule(job: Job, details: JobInput) -> bool:
     """An urgent job is one day at a day rate; with other dates or another unit it is a regular job."""
     return (
@@ -198,5 +210,7 @@ async def take_position(uow: UnitOfWork, job_id: UUID) -> None:
 async def return_position(uow: UnitOfWork, job_id: UUID) -> None:
     """Undo one call of `take_position`."""
     job = await lock_job(uow, job_id)
+    if job.state is JobState.FILLED and not job.has_ended(uow.now):
+        await notify_job_reopened(uow, job)
     job.filled_positions -= 1
     await update_filled_state(uow, job)

@@ -7,6 +7,8 @@ from fairlead.core.text import normalize_text
 
 # Bounds the size of the SQL statement. Further words are ignored.
 MAX_WORD_COUNT = 12
+# "my" and "sy" are the vessel prefixes M/Y and S/Y typed without a slash.
+STOP_WORDS = {"and", "at", "for", "in", "job", "jobs", "my", "near", "on", "sy", "the", "with", "work"}
 
 
 def split_words(text: str) -> list[str]:
@@ -21,6 +23,8 @@ def join_names(*names: str) -> str:
 ROLE_NAMES = {code: join_names(role.label, *role.synonyms) for code, role in ROLES.items()}
 LICENSE_NAMES = {code: join_names(entry.label, *entry.synonyms) for code, entry in LICENSES.items()}
 PORT_NAMES = {code: join_names(port.name, port.country, *port.synonyms) for code, port in PORTS.items()}
+
+ROLE_WORDS = {word for names in ROLE_NAMES.values() for word in names.split()}
 
 
 @dataclass(frozen=True)
@@ -49,6 +53,11 @@ def build_term(phrase: str) -> SearchTerm:
     )
 
 
+def singularize_role(word: str) -> str:
+    singular = word.removesuffix("s")
+    return singular if singular in ROLE_WORDS and word not in ROLE_WORDS else word
+
+
 def parse_query(query: str) -> list[SearchTerm]:
     """Return one term per word, except that consecutive words of one catalog name form a single term."""
     terms: list[SearchTerm] = []
@@ -56,5 +65,5 @@ def parse_query(query: str) -> list[SearchTerm]:
         if terms and (extended_term := build_term(f"{terms[-1].phrase} {word}")).is_in_catalog:
             terms[-1] = extended_term
         else:
-            terms.append(build_term(word))
-    return terms
+            terms.append(build_term(singularize_role(word)))
+    return [term for term in terms if term.phrase not in STOP_WORDS] or terms

@@ -50,3 +50,13 @@ async def test_positions_cannot_drop_below_filled_count(employer, crew, unrelate
     response = await employer.put(f"/jobs/{job['id']}", json=build_job_body(positions=1))
 
     assert response.json()["fields"] == {"positions": {"code": "positions_below_filled", "limit": 2}}
+
+
+@pytest.mark.parametrize(("position_count", "is_notice_expected"), [(1, True), (2, False)])
+async def test_employer_is_told_when_cancellation_reopens_job(employer, crew, position_count, is_notice_expected):
+    job = await create_job(employer, positions=position_count)
+    contract = await create_accepted_contract(employer, crew, jobId=job["id"])
+
+    await crew.post_json(f"/contracts/{contract['id']}/cancel")
+
+    assert ("Your job is open again" in await list_notification_titles(employer)) is is_notice_expected

@@ -1,3 +1,6 @@
+import asyncio
+from uuid import uuid4
+
 import pytest
 
 from tests.clients import get_refusal
@@ -14,6 +17,32 @@ async def test_published_job_is_readable_by_other_users(employer, crew):
         "open",
         "Tom Averill",
     )
+
+
+async def test_concurrent_requests_with_one_client_id_create_one_job(employer):
+    client_id = str(uuid4())
+
+    await asyncio.gather(*(create_job(employer, clientId=client_id) for _ in range(2)))
+
+    assert len((await employer.get_json("/me/jobs"))["items"]) == 1
+
+
+async def test_retry_applies_its_changes_to_job_of_first_request(employer):
+    client_id = str(uuid4())
+    draft = await create_job(employer, clientId=client_id, publish=False)
+
+    job = await create_job(employer, clientId=client_id, rateMinor=20000)
+
+    assert (job["id"], job["state"], job["rateMinor"]) == (draft["id"], "open", 20000)
+
+
+async def test_client_ids_of_different_employers_do_not_collide(employer, crew):
+    client_id = str(uuid4())
+    first_job = await create_job(employer, clientId=client_id)
+
+    second_job = await create_job(crew, clientId=client_id)
+
+    assert second_job["id"] != first_job["id"]
 
 
 async def test_draft_is_hidden_from_other_users(employer, crew):

@@ -54,6 +54,11 @@ async def test_search_excludes_jobs_of_blocked_employer(employer, crew):
         ({"q": "hostess"}, {"roleTags": ["steward"]}),
         ({"q": "ENG 1"}, {"licenseTags": ["eng1"]}),
         ({"q": "deckie FTL"}, {"location": {"portCode": "fort_lauderdale"}}),
+        ({"q": "chefs"}, {"roleTags": ["chef"]}),
+        ({"q": "deckhand jobs in Palma"}, {"location": {"portCode": "palma"}}),
+        ({"q": "STCW 95"}, {"licenseTags": ["stcw"]}),
+        ({"q": "full-time"}, {"type": "full_time"}),
+        ({"q": "day work"}, {"endDate": "2027-03-12"}),
         ({"q": "gocek"}, {"location": {"portCode": "gocek"}}),
     ],
 )

@@ -3,9 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ButtonRow from '../../../components/ButtonRow';
+import Text from '../../../components/Text';
+import { formatMoney } from '../../../utils/money';
 import ConfirmedActionButton from '../ConfirmedActionButton';
 import OnlineButton from '../OnlineButton';
 import FundSheet from './FundSheet';
+import ReplacementButton from './ReplacementButton';
 import StatementSheet from './StatementSheet';
 
 /**
@@ -18,6 +21,7 @@ export default function ContractActions({ contract, actions }) {
   const navigation = useNavigation();
   const [sheetAction, setSheetAction] = useState(null);
   const closeSheet = () => setSheetAction(null);
+  const canOnlyDispute = actions.length === 1 && actions[0] === 'dispute';
 
   function renderSheetButton(action, buttonProps) {
     if (!actions.includes(action)) return null;
@@ -37,6 +41,11 @@ export default function ContractActions({ contract, actions }) {
 
   return (
     <>
+      {canOnlyDispute && contract.viewerRole === 'employer' ? (
+        <Text variant="meta" color="textSecondary" align="center">
+          {t('contracts.detail.refundHint', { context: contract.state, amount: formatMoney(contract.amountMinor, contract.currency) })}
+        </Text>
+      ) : null}
       <ButtonRow>
         {renderSheetButton('dispute', { variant: 'destructive', icon: 'flag-outline' })}
         {renderConfirmedButton('cancel', { variant: 'outline' })}
@@ -47,6 +56,7 @@ export default function ContractActions({ contract, actions }) {
         {renderConfirmedButton('submit')}
         {renderConfirmedButton('confirm')}
         {renderSheetButton('reply')}
+        {actions.includes('replace') ? <ReplacementButton contract={contract} /> : null}
         {actions.includes('rehire') ? (
           <OnlineButton
             variant="secondary"

@@ -81,3 +81,27 @@ it('keeps the reason when opening a dispute fails', async () => {
   await screen.findByRole('alert');
   expect(screen.getByDisplayValue('I was sent home.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['2037-05-09T12:00:00Z', /Cancel up to 24 hours before/],
+  ['2037-05-10T12:00:00Z', /This close to the start you can’t cancel/],
+])('states the cancellation terms when funding at %s', async (serverTime, expectedText) => {
+  syncServerClock(serverTime);
+  await renderContract({ state: 'accepted', viewerRole: 'employer', allowedActions: ['fund'] });
+
+  fireEvent.press(await screen.findByText('Fund escrow'));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['employer', '2037-05-15T12:00:00Z', 'Find a replacement'],
+  ['employer', '2037-05-16T12:00:00Z', 'Send a new offer'],
+  ['crew', '2037-05-15T12:00:00Z', 'Send a new offer'],
+])('after crew cancel, shows the %s at %s the button %s', async (viewerRole, serverTime, expectedLabel) => {
+  syncServerClock(serverTime);
+
+  await renderContract({ state: 'cancelled', cancelReason: 'by_crew', deadlineAt: null, viewerRole });
+
+  expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+});

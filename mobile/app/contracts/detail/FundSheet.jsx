@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Note from '../../../components/Note';
 import Sheet from '../../../components/Sheet';
 import { usePaymentSpinner } from '../../../context/OverlayContext';
+import { getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
 import OnlineButton from '../OnlineButton';
 import PriceBreakdown from '../PriceBreakdown';
 import { useContractAction } from '../queries';
-import { getLatestOffer } from '../terms';
+import { countDays, getLatestOffer } from '../terms';
 
 /**
  * Shows the fee breakdown before the employer pays.
@@ -19,6 +20,8 @@ export default function FundSheet({ contract, onClose }) {
   const { t } = useTranslation();
   const mutation = useContractAction(contract.id);
   const name = getFirstName(contract.otherParty.name);
+  // Cancellation ends 24 hours before the start date begins, so it has ended if the work starts tomorrow.
+  const isCancellable = countDays(getToday(), contract.startDate) > 2;
   usePaymentSpinner(mutation.isPending, t('contracts.fund.pending'));
 
   const payButton = (
@@ -36,7 +39,7 @@ export default function FundSheet({ contract, onClose }) {
   return (
     <Sheet visible title={t('contracts.actions.fund')} onClose={onClose} footer={payButton}>
       <PriceBreakdown terms={getLatestOffer(contract)} viewerRole="employer" name={name} />
-      <Note icon="shield-checkmark">{t('contracts.fund.explanation', { name })}</Note>
+      <Note icon="shield-checkmark">{t('contracts.fund.explanation', { name, context: isCancellable ? 'cancellable' : 'imminent' })}</Note>
     </Sheet>
   );
 }

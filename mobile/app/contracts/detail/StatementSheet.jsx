@@ -62,6 +62,7 @@ export default function StatementSheet({ contract, isReply, onClose }) {
     <Sheet visible title={t(`${keyPrefix}.title`)} onClose={handleClose} footer={footer}>
       <Text color="textSecondary">
         {t(`${keyPrefix}.explanation`, {
+          context: contract.viewerRole,
           name: getFirstName(contract.otherParty.name),
           amount: formatMoney(contract.amountMinor, contract.currency),
         })}

@@ -1,3 +1,4 @@
+import { getToday } from '../../../utils/dates';
 import { isOfferOpen } from '../terms';
 
 /** @typedef {import('../../../services/api/schema').ContractDetail} ContractDetail */
@@ -51,13 +52,20 @@ export function getCountdownPeriod(contract) {
   return { startAt: contract.stateChangedAt, endAt: contract.deadlineAt };
 }
 
+/** Returns whether the viewer is an employer who has lost the crew member before the end of the work. */
+function needsReplacement({ viewerRole, endDate, state, cancelReason, dispute }) {
+  const isCrewLost = cancelReason === 'by_crew' || (dispute !== null && state !== 'completed');
+  return viewerRole === 'employer' && isCrewLost && endDate >= getToday();
+}
+
 /**
- * Returns the server's `allowedActions`, plus the two footer buttons that are not transitions.
+ * Returns the server's `allowedActions`, plus the footer buttons that are not transitions.
  *
  * @param {ContractDetail} contract
  */
 export function listFooterActions(contract) {
-  if (FINAL_STATES.includes(contract.state)) return ['rehire'];
   if (contract.state === 'disputed' && !hasOwnStatement(contract)) return ['reply'];
+  if (needsReplacement(contract)) return ['replace'];
+  if (FINAL_STATES.includes(contract.state)) return ['rehire'];
   return contract.allowedActions;
 }

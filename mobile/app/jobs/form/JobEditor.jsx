@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
@@ -12,6 +13,8 @@ import {
 } from '../../../components/form';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../context/OverlayContext';
+import { useIsOnline } from '../../../stores/connectivity';
+import { deleteLocalJobDraft, saveLocalJobDraft } from '../../../stores/localJobDrafts';
 import { useOnlineAction } from '../../../utils/useOnlineAction';
 import { useSaveJob } from '../queries';
 import JobFields from './JobFields';
@@ -23,11 +26,13 @@ import { buildJobInput, jobSchema } from './jobForm';
  * @param {string} props.draftKey The key under which unsaved input survives a restart.
  * @param {object} props.defaultValues
  * @param {import('../../../services/api/schema').JobDetail} [props.job] The job to update.
+ * @param {string} [props.localDraftId] The local draft that `defaultValues` come from.
  */
-export default function JobEditor({ header, draftKey, defaultValues, job }) {
+export default function JobEditor({ header, draftKey, defaultValues, job, localDraftId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const isOnline = useIsOnline();
   const saveJob = useSaveJob(job?.id);
   const form = useValidatedForm(jobSchema, defaultValues);
   const { isDirty, isSubmitting } = form.formState;
@@ -46,7 +51,9 @@ export default function JobEditor({ header, draftKey, defaultValues, job }) {
 
   async function saveValues(values, publish) {
     try {
-      finishEditing(await saveJob.mutateAsync(buildJobInput(values, { publish })));
+      const savedJob = await saveJob.mutateAsync(buildJobInput(values, { publish }));
+      if (localDraftId) deleteLocalJobDraft(localDraftId);
+      finishEditing(savedJob);
     } catch (error) {
       applyServerErrors(form, error, { rateMinor: 'rate' });
     }
@@ -57,9 +64,20 @@ export default function JobEditor({ header, draftKey, defaultValues, job }) {
     t('jobs.form.offline'),
   );
 
+  /** The server stores only complete jobs, so any other new draft is stored on the device. */
+  function handleSaveDraft() {
+    const values = form.getValues();
+    if (job || (isOnline && jobSchema.isValidSync(values))) {
+      submitForm(false);
+    } else {
+      saveLocalJobDraft({ id: localDraftId ?? randomUUID(), values });
+      finishEditing({ state: 'draft' });
+    }
+  }
+
   function getButtonProps(publish) {
     const loading = saveJob.isPending && saveJob.variables.publish === publish;
-    return { loading, disabled: isSubmitting && !loading, onPress: () => submitForm(publish) };
+    return { loading, disabled: isSubmitting && !loading };
   }
 
   const footer = (
@@ -67,10 +85,11 @@ export default function JobEditor({ header, draftKey, defaultValues, job }) {
       <FormError summary control={form.control} />
       <ButtonRow>
         {isPublished ? null : (
-          <Button variant="secondary" label={t('jobs.form.saveDraft')} {...getButtonProps(false)} />
+          <Button variant="secondary" label={t('jobs.form.saveDraft')} onPress={handleSaveDraft} {...getButtonProps(false)} />
         )}
         <Button
           label={t(isPublished ? 'jobs.form.saveChanges' : 'jobs.form.publish')}
+          onPress={() => submitForm(true)}
           {...getButtonProps(true)}
         />
       </ButtonRow>

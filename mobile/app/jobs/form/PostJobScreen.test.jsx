@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { saveLocalJobDraft } from '../../../stores/localJobDrafts';
 import { createErrorResponse, renderScreen } from '../../../test';
 import { createJob, createPage } from '../../../test/jobFactories';
+import { createJobValues } from './jobForm';
 import PostJobScreen from './PostJobScreen';
 
 const job = createJob({
@@ -64,4 +66,28 @@ it('blocks posting while offline', async () => {
   fireEvent.press(screen.getByText('Save changes'));
 
   expect(await screen.findByText('Posting a job needs a connection.')).toBeOnTheScreen();
+});
+
+it('saves a complete draft while offline', async () => {
+  saveLocalJobDraft({ id: 'draft-1', values: createJobValues(job) });
+  const { adapters } = await renderForm({ localDraftId: 'draft-1' });
+  act(() => adapters.network.emitChange(false));
+
+  fireEvent.press(screen.getByText('Save draft'));
+
+  expect(await screen.findByText('Draft saved.')).toBeOnTheScreen();
+});
+
+it('repeats the client id when a failed job is published again', async () => {
+  saveLocalJobDraft({ id: 'draft-1', values: createJobValues(job) });
+  const failure = createErrorResponse('internal_error', { status: 500 });
+  const { api } = await renderForm({ localDraftId: 'draft-1' }, { 'POST /jobs': failure });
+  fireEvent.press(screen.getByText('Publish'));
+  await screen.findByText(/went wrong/);
+
+  fireEvent.press(screen.getByText('Publish'));
+
+  await waitFor(() => expect(api.getRequests('POST /jobs')).toHaveLength(2));
+  const [firstId, secondId] = api.getRequests('POST /jobs').map(({ body }) => body.clientId);
+  expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
 });
