@@ -26,7 +26,9 @@ test('an employer drafts a job with a new vessel, publishes it and closes it', a
   await expect(page.getByRole('button', { name: /Relief chef.*M\/Y Vesper Blue.*Closed/ })).toBeVisible();
 });
 
-test('an employer saves a draft that has only a title, and publishes it after a restart', async ({ openApp }) => {
+test('an employer saves a draft that has only a title, and publishes it after a restart', async ({
+  openApp,
+}) => {
   const page = await openApp(await createUser(EMPLOYER), '/post-job');
   await page.getByRole('textbox', { name: 'Job title' }).fill('Relief chef');
   await page.getByRole('button', { name: 'Save draft' }).click();

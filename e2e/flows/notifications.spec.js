@@ -1,5 +1,5 @@
 import { createUser, expect, test } from '../support';
-import { createOffer } from '../support/contracts';
+import { createOffer, createParties, getContractPath } from '../support/contracts';
 
 test('counts offers on the bell, opens one, and marks the rest read', async ({ openApp }) => {
   const crew = await createUser({ name: 'Maya Lindqvist' });
@@ -19,4 +19,15 @@ test('counts offers on the bell, opens one, and marks the rest read', async ({ o
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Mark all read' }).click();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(0);
+});
+
+test('opening a contract marks its notification read', async ({ openApp }) => {
+  const { employer, crew } = await createParties();
+  const contract = await createOffer(employer, crew);
+  const fetchUnreadCount = async () => (await crew.api.get('/me/unread-counts')).notifications;
+  expect(await fetchUnreadCount()).toBe(1);
+
+  await openApp(crew, getContractPath(contract));
+
+  await expect.poll(fetchUnreadCount).toBe(0);
 });

@@ -4,8 +4,11 @@ import path from 'node:path';
 export const DOCUMENT_PATH = path.resolve(__dirname, '../../mobile/assets/icon.png');
 
 /** Uploads a pending credential for `user`. */
-export function uploadCredential(user, { type = 'passport', expiry } = {}) {
-  const file = new File([readFileSync(DOCUMENT_PATH)], 'document.png', { type: 'image/png' });
+export function uploadCredential(
+  user,
+  { type = 'passport', expiry, content = readFileSync(DOCUMENT_PATH) } = {},
+) {
+  const file = new File([content], 'document');
   const form = new FormData();
   form.append('type', type);
   if (expiry) form.append('expiry', expiry);

@@ -1,7 +1,14 @@
 import '../locales';
+import '../services/queryClient';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import {
+  defaultScheduler,
+  focusManager,
+  notifyManager,
+  onlineManager,
+  timeoutManager,
+} from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
@@ -27,6 +34,8 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+// Undoes the app's microtask scheduler, which would run the `act` below while an async `act` is exiting.
+notifyManager.setScheduler(defaultScheduler);
 // TanStack Query notifies components from a timer, outside any `act` scope of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 // Its garbage collection timers run for minutes, and must not keep the jest process alive.

@@ -6,6 +6,7 @@ import {
   fetchUnreadCounts,
   markAllNotificationsRead,
   markNotificationRead,
+  markSubjectRead,
   registerPushToken,
 } from '../../services/api/notifications';
 import { usePagedQuery } from '../../services/usePagedQuery';
@@ -27,21 +28,25 @@ export function useUnreadCountsQuery() {
   return useQuery({ queryKey: UNREAD_COUNTS_KEY, queryFn: fetchUnreadCounts });
 }
 
-export function useMarkNotificationRead() {
+function useReadMarkMutation(mutationFn, { showErrorToast }) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: markNotificationRead,
+    mutationFn,
     onSuccess: (unreadCounts) => applyUnreadCounts(queryClient, unreadCounts),
-    meta: { showErrorToast: false },
+    meta: { showErrorToast },
   });
 }
 
+export function useMarkNotificationRead() {
+  return useReadMarkMutation(markNotificationRead, { showErrorToast: false });
+}
+
+export function useMarkSubjectRead() {
+  return useReadMarkMutation(markSubjectRead, { showErrorToast: false });
+}
+
 export function useMarkAllNotificationsRead() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: markAllNotificationsRead,
-    onSuccess: (unreadCounts) => applyUnreadCounts(queryClient, unreadCounts),
-  });
+  return useReadMarkMutation(markAllNotificationsRead, { showErrorToast: true });
 }
 
 /** Returns the permission state. It is read again on each return to the foreground, as from the settings. */

@@ -1,3 +1,4 @@
 import DeviceNotifications from './DeviceNotifications';
+import SubjectReadMarker from './SubjectReadMarker';
 
-export default [DeviceNotifications];
+export default [DeviceNotifications, SubjectReadMarker];

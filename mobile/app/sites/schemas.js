@@ -18,8 +18,10 @@ export function splitRules(text) {
     .filter(Boolean);
 }
 
-const ruleTextRule = string().test('length', createMessage('form.tooLong', { limit: MAX_RULE_LENGTH }), (text) =>
-  splitRules(text).every((rule) => countCodePoints(rule) <= MAX_RULE_LENGTH),
+const ruleTextRule = string().test(
+  'length',
+  createMessage('form.tooLong', { limit: MAX_RULE_LENGTH }),
+  (text) => splitRules(text).every((rule) => countCodePoints(rule) <= MAX_RULE_LENGTH),
 );
 
 export const siteSchema = object({

@@ -14,6 +14,7 @@ import {
   FormError,
   LocationField,
   MoneyField,
+  shortTextRule,
   StepperField,
   TagsField,
   TextField,
@@ -84,6 +85,12 @@ it('finds a port by its name and country', async () => {
   fireEvent.changeText(await screen.findByLabelText('Search ports'), 'antibes, fr ');
   expect(await screen.findByRole('radio', { name: /^Antibes/ })).toBeOnTheScreen();
   expect(screen.queryByText(/^Use “/)).toBeNull();
+});
+
+it('collapses the whitespace of a pasted short text', async () => {
+  const { submitForm } = await renderField(TextField, { rule: shortTextRule });
+  typeValue(' Capt.  Hanna\nBerg ');
+  expect(await submitForm()).toBe('Capt. Hanna Berg');
 });
 
 it('shows the parsed amount', async () => {

@@ -62,7 +62,9 @@ export function createMoneyRule(currencyName = 'currency') {
     });
 }
 
-export const shortTextRule = createTextRule(MAX_SHORT_TEXT_LENGTH);
+export const shortTextRule = createTextRule(MAX_SHORT_TEXT_LENGTH).transform(
+  (text) => text && text.replace(/\s+/g, ' '),
+);
 export const longTextRule = createTextRule(MAX_LONG_TEXT_LENGTH);
 export const tagsRule = array(string()).max(MAX_TAG_COUNT);
 export const locationRule = mixed().nullable();

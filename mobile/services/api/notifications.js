@@ -20,6 +20,11 @@ export async function markAllNotificationsRead() {
   return (await apiClient.post('/notifications/read')).data;
 }
 
+/** @returns {Promise<import('./schema').UnreadCounts>} */
+export async function markSubjectRead(subjectId) {
+  return (await apiClient.post('/notifications/read', undefined, { params: { subjectId } })).data;
+}
+
 export async function registerPushToken(token) {
   await apiClient.put('/me/push-token', { token });
 }

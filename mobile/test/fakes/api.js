@@ -42,7 +42,13 @@ export function installFakeApi(initialRoutes = {}) {
   async function handleRequest(config) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { route, params: config.params, body, headers: config.headers, onUploadProgress: config.onUploadProgress };
+    const request = {
+      route,
+      params: config.params,
+      body,
+      headers: config.headers,
+      onUploadProgress: config.onUploadProgress,
+    };
     requests.push(request);
     const routeKey = route in routes ? route : ANY_ROUTE;
     if (!(routeKey in routes)) {

@@ -158,3 +158,10 @@ async def mark_application_offered(uow: UnitOfWork, *, job_id: UUID, crew_id: UU
         .where(Application.state != ApplicationState.WITHDRAWN)
         .values(state=ApplicationState.OFFERED, viewed_at=func.coalesce(Application.viewed_at, uow.now))
     )
+
+
+async def mark_application_declined(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID) -> None:
+    """Decline the application of `crew_id`, if there is one, without a notice."""
+    await uow.session.execute(
+        update(Application).filter_by(job_id=job_id, crew_id=crew_id).values(state=ApplicationState.DECLINED)
+    )

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from fairlead.applications.service import mark_application_declined
 from fairlead.audit.service import record_audit_entry
 from fairlead.contracts.access import has_party, lock_contract, lock_contracts
 from fairlead.contracts.announcements import emit_contract_update
@@ -56,6 +57,9 @@ async def resolve_dispute(
     if staff_id in contract.party_ids:
         raise OwnDisputeError(f"staff_id={staff_id} is a party to contract_id={contract_id}")
     await perform_action(uow, contract, resolution, Actor.STAFF)
+    if resolution is ContractAction.REFUND and contract.job_id and not contract.is_renewal:
+        # The job reopens, and must not list this crew member as a candidate to replace themselves.
+        await mark_application_declined(uow, job_id=contract.job_id, crew_id=contract.crew_id)
 
     dispute = await uow.session.get_one(Dispute, contract_id)
     dispute.resolved_at = uow.now

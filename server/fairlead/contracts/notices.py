@@ -45,13 +45,17 @@ class Notice:
     title: str
     body: str
     by_email_or_sms: bool = True
+    # Replaces `body` when the reader is the employer.
+    employer_body: str | None = None
 
 
 EVENT_NOTICES = {
     EventCode.PROPOSED: Notice("{name} sent you an offer", "{amount} for {title}. Answer by {deadline}."),
     EventCode.COUNTERED: Notice("{name} sent a counter-offer", "{amount} for {title}. Answer by {deadline}."),
     EventCode.ACCEPTED: Notice(
-        "{name} accepted your offer", "The {amount} for {title} must be in escrow by {deadline}."
+        "{name} accepted your offer",
+        "They have until {deadline} to pay for {title} into escrow.",
+        employer_body="Pay the {amount} for {title} into escrow by {deadline} to book them.",
     ),
     EventCode.DECLINED: Notice("{name} declined your offer", "You can send a new offer for {title}."),
     EventCode.WITHDRAWN: Notice("{name} withdrew an offer", "The offer for {title} is no longer open."),
@@ -59,12 +63,17 @@ EVENT_NOTICES = {
         "An offer expired", "The offer for {title} with {name} wasn’t answered in time."
     ),
     EventCode.FUNDED: Notice(
-        "{amount} is in escrow", "The pay for {title} is secured.", by_email_or_sms=False
+        "{amount} is in escrow",
+        "Your pay for {title} is secured.",
+        employer_body="{name} is booked for {title}.",
+        by_email_or_sms=False,
     ),
     EventCode.NOT_FUNDED: Notice("{title} is cancelled", "The contract with {name} wasn’t funded in time."),
     EventCode.CANCELLED: Notice("{name} cancelled the contract", "{title} is not going ahead."),
     EventCode.CANCELLED_WITH_REFUND: Notice(
-        "{name} cancelled the contract", "{title} is not going ahead. The {amount} goes back to the employer."
+        "{name} cancelled the contract",
+        "{title} is not going ahead. The {amount} goes back to them.",
+        employer_body="{title} is not going ahead. You get your {amount} back.",
     ),
     EventCode.STARTED: Notice(
         "{title} has started", "Your contract with {name} is in progress.", by_email_or_sms=False
@@ -88,9 +97,15 @@ EVENT_NOTICES = {
     EventCode.ESCALATED: Notice(
         "Fairlead is reviewing {title}", "The {amount} is frozen. Give your side so that we can decide."
     ),
-    EventCode.RELEASED: Notice("The dispute is decided", "The pay for {title} goes to the crew member."),
+    EventCode.RELEASED: Notice(
+        "The dispute is decided",
+        "You are being paid for {title}.",
+        employer_body="The pay for {title} goes to {name}.",
+    ),
     EventCode.REFUNDED: Notice(
-        "The dispute is decided", "The {amount} for {title} goes back to the employer."
+        "The dispute is decided",
+        "The {amount} for {title} goes back to {name}.",
+        employer_body="You get your {amount} for {title} back.",
     ),
 }
 
@@ -134,6 +149,8 @@ async def notify_party(uow: UnitOfWork, contract: Contract, party_id: UUID, noti
         "amount": format_money(contract.amount_minor, contract.currency),
         "deadline": format_deadline(contract),
     }
+    is_employer = party_id == contract.employer_id
+    body = notice.employer_body if is_employer and notice.employer_body else notice.body
     await notify_user(
         uow,
         user_id=party_id,
@@ -141,6 +158,6 @@ async def notify_party(uow: UnitOfWork, contract: Contract, party_id: UUID, noti
         subject_id=contract.id,
         actor_id=other_party.user_id,
         title=notice.title.format_map(fields),
-        body=notice.body.format_map(fields),
+        body=body.format_map(fields),
         by_email_or_sms=notice.by_email_or_sms,
     )

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select, true, update
 
 from fairlead.chat.models import Conversation, Message
 from fairlead.chat.participants import VIEWER_ID, build_peer_id, has_participant, is_unread_by
@@ -55,13 +55,17 @@ async def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification
     return await publish_unread_counts(uow, user_id)
 
 
-async def mark_all_notifications_read(uow: UnitOfWork, user_id: UUID) -> UnreadCounts:
+async def mark_all_notifications_read(
+    uow: UnitOfWork, *, user_id: UUID, subject_id: UUID | None
+) -> UnreadCounts:
+    """Mark only the notifications about `subject_id`, if it is set."""
     await uow.session.execute(
         update(Notification)
         .where(
             Notification.user_id == user_id,
             Notification.read_at.is_(None),
             Notification.created_at <= uow.now,
+            Notification.subject_id == subject_id if subject_id else true(),
         )
         .values(read_at=uow.now)
     )

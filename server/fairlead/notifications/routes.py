@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from fairlead.auth.dependencies import ViewerDep
 from fairlead.core.dependencies import PageRequestDep, UnitOfWorkDep
@@ -19,8 +20,10 @@ async def list_notifications(
 
 
 @router.post("/notifications/read")
-async def mark_all_notifications_read(uow: UnitOfWorkDep, viewer: ViewerDep) -> UnreadCounts:
-    return await inbox.mark_all_notifications_read(uow, viewer.id)
+async def mark_all_notifications_read(
+    uow: UnitOfWorkDep, viewer: ViewerDep, subject_id: Annotated[UUID | None, Query(alias="subjectId")] = None
+) -> UnreadCounts:
+    return await inbox.mark_all_notifications_read(uow, user_id=viewer.id, subject_id=subject_id)
 
 
 @router.post("/notifications/{notification_id}/read")

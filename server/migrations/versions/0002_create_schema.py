@@ -872,6 +872,7 @@ def upgrade() -> None:
         "job",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("employer_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("organization_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
@@ -973,6 +974,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "uq_job_client_id",
+        "job",
+        ["employer_id", "client_id"],
+        unique=True,
+        postgresql_where=sa.text("client_id IS NOT NULL"),
     )
     op.create_table(
         "organization_manager",
@@ -1715,6 +1723,7 @@ def downgrade() -> None:
     op.drop_table("post_like")
     op.drop_index(op.f("ix_organization_manager_user_id"), table_name="organization_manager")
     op.drop_table("organization_manager")
+    op.drop_index("uq_job_client_id", table_name="job", postgresql_where=sa.text("client_id IS NOT NULL"))
     op.drop_index(
         op.f("ix_job_search_text"),
         table_name="job",

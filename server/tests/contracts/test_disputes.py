@@ -16,6 +16,7 @@ from tests.contracts.factories import (
     perform_action,
     send_action,
 )
+from tests.jobs.factories import create_application, create_job
 
 
 async def list_audit_entries(runtime):
@@ -173,3 +174,20 @@ async def test_suspension_disputes_only_funded_contracts_of_user(employer, crew,
 
     states = [(await fetch_contract(employer, contract))["state"] for contract in contracts]
     assert states == ["disputed", "disputed", "accepted", "funded"]
+
+
+async def test_refund_declines_application_of_crew_member(employer, crew, staff):
+    job = await create_job(employer)
+    await create_application(crew, job)
+    contract = await create_disputed_contract(employer, crew, jobId=job["id"])
+
+    await send_action(staff, contract, "refund")
+
+    assert (await crew.get_json(f"/jobs/{job['id']}"))["application"]["state"] == "declined"
+
+
+async def test_refund_notice_addresses_each_party(employer, crew, staff):
+    await send_action(staff, await create_disputed_contract(employer, crew), "refund")
+
+    assert "You get your" in (await employer.get("/notifications")).text
+    assert "goes back to Tom Averill" in (await crew.get("/notifications")).text

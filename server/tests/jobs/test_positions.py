@@ -53,7 +53,9 @@ async def test_positions_cannot_drop_below_filled_count(employer, crew, unrelate
 
 
 @pytest.mark.parametrize(("position_count", "is_notice_expected"), [(1, True), (2, False)])
-async def test_employer_is_told_when_cancellation_reopens_job(employer, crew, position_count, is_notice_expected):
+async def test_employer_is_told_when_cancellation_reopens_job(
+    employer, crew, position_count, is_notice_expected
+):
     job = await create_job(employer, positions=position_count)
     contract = await create_accepted_contract(employer, crew, jobId=job["id"])
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from fairlead.providers.push import SocketPushService
 from tests.clients import get_refusal
 from tests.notifications.factories import create_notification
@@ -42,6 +44,14 @@ async def test_marking_all_read_affects_no_other_user(crew, employer, runtime):
 
     assert (await crew.post_json("/notifications/read"))["notifications"] == 0
     assert (await employer.get_json("/me/unread-counts"))["notifications"] == 1
+
+
+async def test_marking_subject_read_leaves_other_subjects_unread(crew, runtime):
+    contract_id = uuid4()
+    for subject_id in (contract_id, contract_id, uuid4()):
+        await create_notification(runtime, crew, subject_id=subject_id)
+
+    assert (await crew.post_json(f"/notifications/read?subjectId={contract_id}"))["notifications"] == 1
 
 
 async def test_other_user_cannot_mark_notification_read(crew, employer, runtime):

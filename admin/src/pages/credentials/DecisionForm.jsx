@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Field from '../../components/Field';
 import { MAX_NOTE_LENGTH } from '../../components/NoteDialog';
+import { useCatalog } from '../../services/catalog';
 import { approveCredential, getCredentialFileUrl, rejectCredential } from '../../services/credentials';
 import { getErrorMessage } from '../../services/errors';
 import { useFile } from '../../services/files';
@@ -31,6 +32,9 @@ export default function DecisionForm({ credential }) {
   const [corrections, setCorrections] = useState(null);
   const [note, setNote] = useState('');
   const [hasTriedRejecting, setHasTriedRejecting] = useState(false);
+  const { type, expiry } = corrections ?? credential;
+  const validityMonths = useCatalog().licenses.find(({ code }) => code === type)?.validityMonths;
+  const lacksExpiry = Boolean(validityMonths) && !expiry;
 
   // Errors are toasts because a credential that a colleague decided leaves the queue, with this form.
   const showError = (error) => toast.error(getErrorMessage(error));
@@ -75,6 +79,11 @@ export default function DecisionForm({ credential }) {
             </button>
           )}
         </p>
+        {lacksExpiry && (
+          <p className="text-meta font-medium text-warning">
+            This type normally expires. Approved without a date, it stays verified for good.
+          </p>
+        )}
         {corrections && <CorrectionFields values={corrections} onChange={setCorrections} />}
         <Field
           as="textarea"

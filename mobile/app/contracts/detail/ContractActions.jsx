@@ -43,7 +43,10 @@ export default function ContractActions({ contract, actions }) {
     <>
       {canOnlyDispute && contract.viewerRole === 'employer' ? (
         <Text variant="meta" color="textSecondary" align="center">
-          {t('contracts.detail.refundHint', { context: contract.state, amount: formatMoney(contract.amountMinor, contract.currency) })}
+          {t('contracts.detail.refundHint', {
+            context: contract.state,
+            amount: formatMoney(contract.amountMinor, contract.currency),
+          })}
         </Text>
       ) : null}
       <ButtonRow>

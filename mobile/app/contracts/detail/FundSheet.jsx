@@ -39,7 +39,9 @@ export default function FundSheet({ contract, onClose }) {
   return (
     <Sheet visible title={t('contracts.actions.fund')} onClose={onClose} footer={payButton}>
       <PriceBreakdown terms={getLatestOffer(contract)} viewerRole="employer" name={name} />
-      <Note icon="shield-checkmark">{t('contracts.fund.explanation', { name, context: isCancellable ? 'cancellable' : 'imminent' })}</Note>
+      <Note icon="shield-checkmark">
+        {t('contracts.fund.explanation', { name, context: isCancellable ? 'cancellable' : 'imminent' })}
+      </Note>
     </Sheet>
   );
 }

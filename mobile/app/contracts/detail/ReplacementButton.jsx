@@ -22,12 +22,17 @@ export default function ReplacementButton({ contract }) {
   const title = t('contracts.replacement.title');
 
   function createAction(name, icon, onPress) {
-    const description = t(`contracts.replacement.${name}Hint`, { dates: formatDateRange(startDate, endDate) });
+    const description = t(`contracts.replacement.${name}Hint`, {
+      dates: formatDateRange(startDate, endDate),
+    });
     return { label: t(`contracts.replacement.${name}`), description, icon, onPress };
   }
 
   function openJobForm() {
-    navigation.navigate('PostJob', { duplicateOfJobId: jobId, overrides: { startDate, endDate, positions: 1 } });
+    navigation.navigate('PostJob', {
+      duplicateOfJobId: jobId,
+      overrides: { startDate, endDate, positions: 1 },
+    });
   }
 
   const jobAction = holdsPosition
@@ -42,7 +47,12 @@ export default function ReplacementButton({ contract }) {
   return (
     <>
       <Button icon="person-add-outline" label={title} onPress={() => setIsSheetOpen(true)} />
-      <ActionSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title} actions={actions} />
+      <ActionSheet
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={title}
+        actions={actions}
+      />
     </>
   );
 }

@@ -85,7 +85,12 @@ export default function JobEditor({ header, draftKey, defaultValues, job, localD
       <FormError summary control={form.control} />
       <ButtonRow>
         {isPublished ? null : (
-          <Button variant="secondary" label={t('jobs.form.saveDraft')} onPress={handleSaveDraft} {...getButtonProps(false)} />
+          <Button
+            variant="secondary"
+            label={t('jobs.form.saveDraft')}
+            onPress={handleSaveDraft}
+            {...getButtonProps(false)}
+          />
         )}
         <Button
           label={t(isPublished ? 'jobs.form.saveChanges' : 'jobs.form.publish')}

@@ -24,7 +24,14 @@ export default function PostJobScreen({ route }) {
   const header = <Header leading="close" title={t(jobId ? 'jobs.form.editTitle' : 'jobs.post')} />;
 
   if (!jobId && !duplicateOfJobId) {
-    return <JobEditor header={header} draftKey={`job.${localDraftId ?? 'new'}`} defaultValues={localDraft?.values ?? createBlankValues(viewerPort)} localDraftId={localDraftId} />;
+    return (
+      <JobEditor
+        header={header}
+        draftKey={`job.${localDraftId ?? 'new'}`}
+        defaultValues={localDraft?.values ?? createBlankValues(viewerPort)}
+        localDraftId={localDraftId}
+      />
+    );
   }
   if (!source) {
     return (

@@ -1,0 +1,33 @@
+import { createUser, expect, test } from '../support';
+
+const EXPECTED_PATHS = {
+  Jobs: '/jobs',
+  Crew: '/crew',
+  Messages: '/messages',
+  'My applications': '/my-applications',
+  Contracts: '/contracts',
+  Saved: '/saved',
+  Wallet: '/wallet',
+  Rewards: '/rewards',
+  Network: '/network',
+  Communities: '/communities',
+  Visitors: '/visitors',
+  'Check-in': '/check-in',
+  Settings: '/settings',
+  Feed: '/feed',
+};
+
+test('every link of the side menu opens its screen', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  const menuButton = page.getByRole('button', { name: 'Open menu' });
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+
+  for (const [label, expectedPath] of Object.entries(EXPECTED_PATHS)) {
+    await menuButton.click();
+    await page.getByRole('link', { name: label }).click();
+
+    await expect(page).toHaveURL((url) => url.pathname === expectedPath);
+    await menuButton.or(backButton).waitFor();
+    if (await backButton.isVisible()) await backButton.click();
+  }
+});
