@@ -1,9 +1,10 @@
-// Exports the iOS and Android bundles, and fails when one contains a file from a dev or test directory.
+// Exports the iOS and Android bundles, and fails when one is too large or has a file from a dev or test directory.
 const { execFileSync } = require('node:child_process');
-const { readFileSync } = require('node:fs');
+const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
 const PLATFORMS = ['ios', 'android'];
+const MAX_BUNDLE_MB = 9;
 const MOBILE_DIRECTORY = path.join(__dirname, '../../mobile');
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const NON_PRODUCT_PATH_PATTERN = /(^|\/)(dev|e2e|tests?)\/|\.test\.jsx?$/;
@@ -35,7 +36,11 @@ function checkBundle(platform) {
   if (nonProductPaths.length > 0) {
     throw new Error(`the bundle of platform=${platform} contains ${nonProductPaths.join(', ')}`);
   }
-  console.log(`${platform}: ${projectPaths.length} project files, none from a dev or test directory`);
+  const sizeMb = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size / 1e6;
+  if (sizeMb > MAX_BUNDLE_MB) {
+    throw new Error(`the bundle of platform=${platform} is ${sizeMb} MB; the limit is ${MAX_BUNDLE_MB} MB`);
+  }
+  console.log(`${platform}: ${sizeMb.toFixed(1)} MB, ${projectPaths.length} project files, none from a dev or test directory`);
 }
 
 exportBundles();

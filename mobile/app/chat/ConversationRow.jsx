@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,16 +11,17 @@ import { formatListTime } from '../../utils/dates';
 import ContractStatePill from '../contracts/ContractStatePill';
 import { useConversationPreview } from './useConversationPreview';
 
-/** @param {{conversation: import('../../services/api/schema').ConversationSummary, onPress: () => void}} props */
-export default function ConversationRow({ conversation, onPress }) {
+/** @param {{conversation: import('../../services/api/schema').ConversationSummary}} props */
+function ConversationRow({ conversation }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { peer, lastMessage, unreadCount, contract } = conversation;
   const preview = useConversationPreview(conversation);
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? 'textPrimary' : 'textSecondary';
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => navigation.navigate('Chat', { userId: peer.id })} style={styles.row}>
       <Avatar user={peer} size={52} />
       <View style={styles.content}>
         <View style={styles.line}>
@@ -63,6 +66,8 @@ export default function ConversationRow({ conversation, onPress }) {
     </Touchable>
   );
 }
+
+export default memo(ConversationRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingVertical: 13 },

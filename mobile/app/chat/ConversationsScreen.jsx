@@ -75,7 +75,7 @@ export default function ConversationsScreen({ navigation }) {
         query={conversationsQuery}
         empty={getEmptyState()}
         renderItem={({ item }) => (
-          <ConversationRow conversation={item} onPress={() => openChat(item.peer.id)} />
+          <ConversationRow conversation={item} />
         )}
       />
       <FloatingButton {...newMessageButton} />

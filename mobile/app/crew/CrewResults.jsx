@@ -1,6 +1,5 @@
-import CrewReasons from '../recommendations/CrewReasons';
 import SearchResults from '../search/SearchResults';
-import CrewCard from './CrewCard';
+import CrewResult from './CrewResult';
 import CrewSkeletonRow from './CrewSkeletonRow';
 import { useCrewGrid } from './useCrewGrid';
 
@@ -13,11 +12,7 @@ export default function CrewResults(resultsProps) {
       key={columnCount}
       numColumns={columnCount}
       skeleton={<CrewSkeletonRow columnCount={columnCount} />}
-      renderItem={({ item }) => (
-        <CrewCard member={item} style={{ width: cardWidth }}>
-          {item.reasons?.length > 0 ? <CrewReasons reasons={item.reasons} /> : null}
-        </CrewCard>
-      )}
+      renderItem={({ item }) => <CrewResult member={item} width={cardWidth} />}
       {...resultsProps}
     />
   );

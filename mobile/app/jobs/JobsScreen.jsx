@@ -6,7 +6,6 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import TextButton from '../../components/TextButton';
 import { useCurrentUser } from '../auth/queries';
-import JobReasons from '../recommendations/JobReasons';
 import PickTabs from '../recommendations/PickTabs';
 import { useJobPicks } from '../recommendations/queries';
 import NeedCrewCard from '../daywork/NeedCrewCard';
@@ -16,7 +15,7 @@ import { useSearchResults } from '../search/queries';
 import SearchBar from '../search/SearchBar';
 import SearchResults from '../search/SearchResults';
 import { useSearch } from '../search/useSearch';
-import JobSummaryCard from './JobSummaryCard';
+import JobResult from './JobResult';
 
 export default function JobsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -52,11 +51,7 @@ export default function JobsScreen({ navigation, route }) {
         query={query}
         header={isEmployer ? <NeedCrewCard /> : <JobAlertSwitch search={search} prominent={isEmpty} />}
         hasFloatingButton={isEmployer}
-        renderItem={({ item }) => (
-          <JobSummaryCard job={item}>
-            {item.reasons?.length > 0 ? <JobReasons reasons={item.reasons} /> : null}
-          </JobSummaryCard>
-        )}
+        renderItem={({ item }) => <JobResult job={item} />}
       />
       {isEmployer ? (
         <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />

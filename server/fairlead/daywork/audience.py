@@ -1,21 +1,25 @@
 """Selects the crew who are notified of an urgent job."""
 
-from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
 
 from fairlead.auth.models import Mode, User
 from fairlead.catalog.models import Location
+from fairlead.core.pagination import PageRequest
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.queries import PRIVATE_CODES
 from fairlead.daywork.models import DayworkInvitation
 from fairlead.daywork.schemas import AudienceInput
-from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
+from fairlead.profiles.coordinates import Coordinates
 from fairlead.profiles.models import AvailabilityRange, Profile
 from fairlead.profiles.summaries import is_online
+from fairlead.search.candidates import CREW_SOURCE, Candidates
 from fairlead.search.conditions import build_crew_conditions, is_available, is_booked
+from fairlead.search.ranking import load_ranks
 from fairlead.search.schemas import CrewFilters
 
 RADIUS_KM = 50
@@ -29,6 +33,12 @@ COVERING_ROLES = {
     "deckhand": ["lead_deckhand", "deck_stew"],
     "steward": ["deck_stew"],
 }
+UNBOOSTED_CREW_SOURCE = replace(CREW_SOURCE, featured_boost_km=0)
+
+
+class AudienceMember(NamedTuple):
+    user_id: UUID
+    online: bool
 
 
 def is_free_on(work_date: date) -> ColumnElement[bool]:
@@ -54,8 +64,8 @@ def select_capped_user_ids(now: datetime) -> Select[UUID]:
 
 async def list_audience(
     uow: UnitOfWork, *, employer_id: UUID, details: AudienceInput, location: Location, work_date: date
-) -> Sequence[Row[UUID, bool]]:
-    """Return the (user_id, online) rows of the crew to notify: online first, then the nearest."""
+) -> list[AudienceMember]:
+    """Return the crew to notify: online first, then the nearest."""
     origin = Coordinates(location.lat, location.lng)
     filters = CrewFilters(
         roles=[details.role, *COVERING_ROLES.get(details.role, [])],
@@ -63,22 +73,21 @@ async def list_audience(
         licenses=[code for code in details.license_tags if code not in PRIVATE_CODES],
         radius_km=RADIUS_KM,
     )
-    online = is_online(uow.now).label("online")
-    result = await uow.session.execute(
-        select(Profile.user_id, online)
-        .join(Location, Location.id == Profile.search_location_id)
-        .where(
-            *build_crew_conditions(filters, viewer_id=employer_id, origin=origin, now=uow.now),
-            is_free_on(work_date),
-            Profile.user_id.not_in(select_capped_user_ids(uow.now)),
-        )
-        .order_by(
-            online.desc(),
-            build_location_distance_km(origin),
-            Profile.level.desc(),
-            Profile.rating_tenths.desc(),
-            Profile.user_id,
-        )
-        .limit(MAX_INVITATIONS_PER_JOB)
-    )
-    return result.all()
+    conditions = [
+        *build_crew_conditions(filters, viewer_id=employer_id, origin=origin, now=uow.now),
+        is_free_on(work_date),
+        Profile.user_id.not_in(select_capped_user_ids(uow.now)),
+    ]
+    audience: list[AudienceMember] = []
+    for online, presence_condition in [(True, is_online(uow.now)), (False, ~is_online(uow.now))]:
+        if len(audience) < MAX_INVITATIONS_PER_JOB:
+            candidates = Candidates(
+                UNBOOSTED_CREW_SOURCE,
+                [*conditions, presence_condition],
+                tags=[],
+                min_match_count=0,
+                origin=origin,
+            )
+            ranks = await load_ranks(uow, candidates, PageRequest(limit=MAX_INVITATIONS_PER_JOB))
+            audience += [AudienceMember(rank.id, online) for rank in ranks]
+    return audience[:MAX_INVITATIONS_PER_JOB]

@@ -22,6 +22,8 @@ from fairlead.search.schemas import CrewFilters, JobFilters
 from fairlead.search.text import SearchTerm, parse_query
 
 TRIGRAM_LENGTH = 3
+# A wider radius holds so many locations that hashing them is faster than searching an array.
+MAX_INDEXED_RADIUS_KM = 250
 
 Condition = ColumnElement[bool]
 
@@ -46,7 +48,10 @@ def is_within_radius(location_id_column: Any, origin: Coordinates, radius_km: in
         Location.lat.between(origin.lat - band_degrees, origin.lat + band_degrees),
         build_location_distance_km(origin) <= radius_km,
     )
-    return is_any_of(location_id_column, nearby_location_ids)
+    if radius_km <= MAX_INDEXED_RADIUS_KM:
+        return is_any_of(location_id_column, nearby_location_ids)
+    condition: Condition = location_id_column.in_(nearby_location_ids.correlate(None))
+    return condition
 
 
 def is_available(start_date: date, end_date: date) -> Condition:
@@ -71,29 +76,26 @@ def is_booked(start_date: date, end_date: date) -> Condition:
     )
 
 
+def match_phrase(column: Any, phrase: str) -> Condition:
+    """A phrase shorter than a trigram must start a word, which is the only form that the index serves."""
+    if len(phrase) >= TRIGRAM_LENGTH:
+        return match_search_text(column, phrase)
+    return or_(column.startswith(phrase, autoescape=True), column.contains(f" {phrase}", autoescape=True))
+
+
 def match_job_term(term: SearchTerm) -> Condition:
     location_ids = select(Location.id).where(Location.port_code.in_(term.port_codes))
     return or_(
-        match_search_text(Job.search_text, term.phrase),
+        match_phrase(Job.search_text, term.phrase),
         has_any_tag(Job.role_tags, term.role_codes),
         has_any_tag(Job.license_tags, term.license_codes),
         is_any_of(Job.location_id, location_ids) if term.port_codes else false(),
     )
 
 
-def match_profile_text(phrase: str) -> Condition:
-    """A phrase shorter than a trigram must start a word, which is the only form that the index serves."""
-    if len(phrase) >= TRIGRAM_LENGTH:
-        return match_search_text(Profile.search_text, phrase)
-    return or_(
-        Profile.search_text.startswith(phrase, autoescape=True),
-        Profile.search_text.contains(f" {phrase}", autoescape=True),
-    )
-
-
 def match_crew_term(term: SearchTerm) -> Condition:
     return or_(
-        match_profile_text(term.phrase),
+        match_phrase(Profile.search_text, term.phrase),
         has_any_tag(Profile.roles, term.role_codes),
         has_any_tag(Profile.search_licenses, term.license_codes),
     )
