@@ -16,6 +16,7 @@ from fairlead.core.scheduling import Task
 from fairlead.credentials import tasks as credentials
 from fairlead.escrow import tasks as escrow
 from fairlead.notifications import tasks as notifications
+from fairlead.profiles import tasks as profiles
 from fairlead.recommendations import tasks as recommendations
 from fairlead.saved import tasks as saved
 
@@ -36,6 +37,7 @@ NIGHTLY_TASKS = [
     *auth.NIGHTLY_TASKS,
     *credentials.NIGHTLY_TASKS,
     *escrow.NIGHTLY_TASKS,
+    *profiles.NIGHTLY_TASKS,
     *recommendations.NIGHTLY_TASKS,
 ]
 

@@ -37,7 +37,11 @@ class BankHold(Base):
     """A transfer that an employer was asked to send. `id` is the idempotency key."""
 
     __tablename__ = "bank_hold"
-    __table_args__ = (Index(None, "state", "created_at", "id"), Index(None, "created_at", "id"), build_trigram_index("reference"))
+    __table_args__ = (
+        Index(None, "state", "created_at", "id"),
+        Index(None, "created_at", "id"),
+        build_trigram_index("reference"),
+    )
 
     id: Mapped[PrimaryKey]
     reference: Mapped[str] = mapped_column(unique=True)

@@ -10,12 +10,14 @@ from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.jobs.schemas import JobSummary
 from fairlead.organizations.service import load_organization_summaries
-from fairlead.profiles.coordinates import Coordinates, build_location_distance_km, round_distance_km
+from fairlead.profiles.coordinates import ORIGIN_DISTANCE_KM, Coordinates, round_distance_km
 from fairlead.profiles.summaries import load_user_summaries
+
+SELECT_JOB_ROWS = select(Job, Location, ORIGIN_DISTANCE_KM).join_from(Job, Location)
 
 
 def select_job_rows(origin: Coordinates) -> Select[Job, Location, float]:
-    return select(Job, Location, build_location_distance_km(origin)).join_from(Job, Location)
+    return SELECT_JOB_ROWS.params(origin.build_parameters())
 
 
 async def build_job_summaries(uow: UnitOfWork, rows: Sequence[Row[Job, Location, float]]) -> list[JobSummary]:

@@ -61,6 +61,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_hold")),
         sa.UniqueConstraint("reference", name=op.f("uq_bank_hold_reference")),
     )
+    op.create_index(op.f("ix_bank_hold_created_at_id"), "bank_hold", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_bank_hold_reference"),
         "bank_hold",
@@ -165,6 +166,13 @@ def upgrade() -> None:
         postgresql_ops={"phone": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_user_account_referred_by_id"), "user_account", ["referred_by_id"], unique=False)
+    op.create_index(
+        "ix_user_account_staff",
+        "user_account",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_staff IS TRUE"),
+    )
     op.create_table(
         "audit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1857,6 +1865,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entry_subject_id"), table_name="audit_entry")
     op.drop_index(op.f("ix_audit_entry_created_at_id"), table_name="audit_entry")
     op.drop_table("audit_entry")
+    op.drop_index(
+        "ix_user_account_staff", table_name="user_account", postgresql_where=sa.text("is_staff IS TRUE")
+    )
     op.drop_index(op.f("ix_user_account_referred_by_id"), table_name="user_account")
     op.drop_index(
         op.f("ix_user_account_phone"),
@@ -1888,5 +1899,6 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"reference": "gin_trgm_ops"},
     )
+    op.drop_index(op.f("ix_bank_hold_created_at_id"), table_name="bank_hold")
     op.drop_table("bank_hold")
     op.drop_table("bank_account")

@@ -28,6 +28,15 @@ async def test_search_matches_email_in_any_case(crew, employer, staff):
     assert await list_account_names(staff, query=crew.email.upper()) == ["Maya Lindqvist"]
 
 
+async def test_search_pages_through_more_matches_than_a_page_holds(create_user, staff):
+    for name in ["Ana Berg", "Bo Berg", "Cy Berg", "Di Berg"]:
+        await create_user(name)
+
+    cursor = (await staff.get_json("/admin/users", query="berg", limit=2))["nextCursor"]
+
+    assert await list_account_names(staff, query="berg", limit=2, cursor=cursor) == ["Bo Berg", "Ana Berg"]
+
+
 async def test_search_rejects_nul(staff):
     assert get_refusal(await staff.get("/admin/users", params={"query": "a\x00"})) == (
         422,

@@ -55,6 +55,7 @@ async def test_crew_pages_equal_full_scan(data_set, viewer, monkeypatch, max_sor
     [
         {},
         {"radiusKm": 20},
+        {"radiusKm": 1000},
         {"roles": ["chef"]},
         {"roles": ["deckhand", "steward"], "licenses": ["tender", "eng1"]},
         {"roles": ROLE_CODES},
