@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
@@ -10,17 +11,22 @@ from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.profiles.coordinates import Coordinates
 from fairlead.profiles.models import Profile
-from fairlead.search.conditions import Condition, build_crew_conditions, build_job_conditions
+from fairlead.search.conditions import Condition, build_crew_conditions, build_job_conditions, has_any_tag
 from fairlead.search.schemas import CrewFilters, JobFilters
 
 
 @dataclass(frozen=True)
 class Tag:
-    """A row matches the tag when its array `column` holds any of `codes`, or its mask any of `bits`."""
+    """A row matches the tag when its mask has any of `bits`."""
 
+    bits: list[int]
+    # The same test on the array column, which a GIN index serves.
     column: Any
     codes: list[str]
-    bits: list[int]
+
+    @cached_property
+    def condition(self) -> Condition:
+        return has_any_tag(self.column, self.codes)
 
 
 @dataclass(frozen=True, eq=False)
@@ -37,10 +43,10 @@ class Source:
     featured_boost_km: int
 
     def build_role_tag(self, code: str) -> Tag:
-        return Tag(self.roles_column, [code], [ROLES[code].bit])
+        return Tag([ROLES[code].bit], self.roles_column, [code])
 
     def build_license_tag(self, codes: Collection[str]) -> Tag:
-        return Tag(self.licenses_column, sorted(codes), [LICENSES[code].bit for code in codes])
+        return Tag([LICENSES[code].bit for code in codes], self.licenses_column, sorted(codes))
 
 
 JOB_SOURCE = Source(

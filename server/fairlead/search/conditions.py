@@ -80,7 +80,10 @@ def match_phrase(column: Any, phrase: str) -> Condition:
     """A phrase shorter than a trigram must start a word, which is the only form that the index serves."""
     if len(phrase) >= TRIGRAM_LENGTH:
         return match_search_text(column, phrase)
-    return or_(column.startswith(phrase, autoescape=True), column.contains(f" {phrase}", autoescape=True))
+    return or_(
+        column.startswith(phrase, autoescape=True),
+        *(column.contains(separator + phrase, autoescape=True) for separator in " /"),
+    )
 
 
 def match_job_term(term: SearchTerm) -> Condition:

@@ -19,7 +19,7 @@ from sqlalchemy import (
 
 from fairlead.catalog.tag_masks import build_mask
 from fairlead.search.candidates import CREW_SOURCE, Candidates, Tag
-from fairlead.search.conditions import Condition, has_any_tag
+from fairlead.search.conditions import Condition
 
 # The number of combinations of tags grows exponentially.
 MAX_COMBINED_TAG_COUNT = 5
@@ -42,7 +42,7 @@ def build_match_count(candidates: Candidates) -> ColumnElement[int]:
 
 def has_min_match_count(tags: list[Tag], match_count: int) -> Condition:
     """Return the condition in a form that a GIN index on the tags can serve."""
-    matches = [has_any_tag(tag.column, tag.codes) for tag in tags]
+    matches = [tag.condition for tag in tags]
     return or_(*(and_(*combination) for combination in combinations(matches, match_count)))
 
 

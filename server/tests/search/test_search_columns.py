@@ -1,4 +1,4 @@
-from fairlead.catalog.entries import LICENSES, ROLES
+from fairlead.catalog.entries import ID_CODES, LICENSES, ROLES
 from fairlead.catalog.schemas import MAX_TAG_COUNT
 from tests.jobs.factories import create_job
 
@@ -28,6 +28,7 @@ async def test_added_role_raises_the_match_count(create_user, employer):
 
 
 async def test_profile_with_the_most_tags_and_the_longest_text_fits_the_search_index(employer, crew):
+    license_codes = [code for code in LICENSES if code not in ID_CODES]
     emoji_headline = "".join(map(chr, range(0x1F400, 0x1F400 + 120)))
 
     await crew.request_json(
@@ -36,7 +37,7 @@ async def test_profile_with_the_most_tags_and_the_longest_text_fits_the_search_i
         json={
             "headline": emoji_headline,
             "roles": list(ROLES),
-            "licenseTags": list(LICENSES)[:MAX_TAG_COUNT],
+            "licenseTags": license_codes[:MAX_TAG_COUNT],
         },
     )
 
