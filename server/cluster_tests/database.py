@@ -7,7 +7,7 @@ from tests.polling import wait_until_equal
 
 COUNT_BLOCKED_SERVERS = """
     SELECT count(DISTINCT application_name) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
+    WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE $1
 """
 
 # Written apart from the product's own check. A balance is the whole amount from funding to settlement.
@@ -51,11 +51,14 @@ class ClusterDatabase:
             await connection.execute(f"LOCK TABLE {table_name} IN EXCLUSIVE MODE")
             yield
 
-    async def wait_for_blocked_servers(self, server_count):
+    async def wait_for_blocked_servers(self, server_count, statement_pattern):
         async def is_count_reached():
-            return await self.fetch_value(COUNT_BLOCKED_SERVERS) >= server_count
+            return await self.fetch_value(COUNT_BLOCKED_SERVERS, statement_pattern) >= server_count
 
         await wait_until_equal(is_count_reached, True)
+
+    async def wait_for_blocked_insert(self):
+        await self.wait_for_blocked_servers(1, "%INSERT INTO%")
 
     async def start_scheduler_race(self, table_name, due_column):
         """Make every `due_column` that is set due now, and let both schedulers see that at once."""
@@ -65,7 +68,7 @@ class ClusterDatabase:
                 f"UPDATE {table_name} SET {due_column} = now() - interval '1 minute'"
                 f" WHERE {due_column} IS NOT NULL"
             )
-            await self.wait_for_blocked_servers(2)
+            await self.wait_for_blocked_servers(2, f"%{due_column}%")
 
     async def drop_connections(self):
         await execute_on_server(

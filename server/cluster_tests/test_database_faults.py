@@ -25,7 +25,7 @@ async def test_connection_dropped_during_confirmation_can_be_retried(
 
     async with database.block_writes("escrow_transaction"):
         request_task = asyncio.create_task(send_action(employer, contract, "confirm"))
-        await database.wait_for_blocked_servers(1)
+        await database.wait_for_blocked_insert()
         await database.drop_connections()
     assert get_refusal(await request_task) == (503, "service_unavailable")
 

@@ -19,7 +19,7 @@ def kill_during_request(database, first_server):
     async def kill_at_table(request, table_name):
         async with database.block_writes(table_name):
             request_task = asyncio.create_task(request)
-            await database.wait_for_blocked_servers(1)
+            await database.wait_for_blocked_insert()
             await first_server.kill_process()
         with pytest.raises(httpx.TransportError):
             await request_task
@@ -62,7 +62,7 @@ async def test_chat_resent_after_kill_has_each_message_once(
     await socket.send_message(crew, "acknowledged", "c1")
     async with database.block_writes("message"):
         send_task = asyncio.create_task(socket.send_message(crew, "interrupted", "c2"))
-        await database.wait_for_blocked_servers(1)
+        await database.wait_for_blocked_insert()
         await first_server.kill_process()
     send_task.cancel()
     assert await list_message_bodies(crew, employer) == ["acknowledged"]
@@ -81,7 +81,7 @@ async def test_sigterm_lets_running_request_finish(employer, crew, database, fir
 
     async with database.block_writes("escrow_transaction"):
         request_task = asyncio.create_task(send_action(employer, contract, "fund"))
-        await database.wait_for_blocked_servers(1)
+        await database.wait_for_blocked_insert()
         first_server.send_signal(signal.SIGTERM)
         await wait_until_equal(first_server.is_listening, False)
 

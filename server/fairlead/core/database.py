@@ -44,9 +44,16 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(
-    database_url: str, *, pool_size: int = POOL_SIZE, timeout_seconds: float | None = None
+    database_url: str,
+    *,
+    pool_size: int = POOL_SIZE,
+    timeout_seconds: float | None = None,
+    pre_ping: bool = False,
 ) -> AsyncEngine:
-    """`pool_size` is the maximum number of connections. `timeout_seconds` limits each statement."""
+    """`pool_size` is the maximum number of connections. `timeout_seconds` limits each statement.
+
+    `pre_ping` replaces a dropped connection before its use, at the cost of three round trips.
+    """
     # asyncpg parses the DSN itself, so postgres://, postgresql:// and ?sslmode= all work.
     return create_async_engine(
         "postgresql+asyncpg://",
@@ -58,6 +65,7 @@ def create_database_engine(
         },
         pool_size=pool_size,
         max_overflow=0,
+        pool_pre_ping=pre_ping,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Reusing the latest connection keeps its prepared statements cached.
         pool_use_lifo=True,

@@ -33,7 +33,11 @@ def create_production_app(configuration: Configuration) -> FastAPI:
     gateway_domain = configuration.mail.sms_gateway_domain
     realtime = Realtime(settings.redis_url)
     banking_engine = create_database_engine(
-        settings.database_url, pool_size=BANKING_POOL_SIZE, timeout_seconds=settings.database_timeout_seconds
+        settings.database_url,
+        pool_size=BANKING_POOL_SIZE,
+        timeout_seconds=settings.database_timeout_seconds,
+        # This pool is rarely used, so it would otherwise fail a payment long after an outage.
+        pre_ping=True,
     )
     providers = Providers(
         mail=mail_sender,
