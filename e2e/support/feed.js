@@ -6,11 +6,16 @@ export async function scrollToFeedItem(page, user, isMatch) {
   const index = items.findIndex(isMatch);
   const pager = page.getByTestId('feed-pager');
   const indicator = pager.getByRole('img', { name: /^Page \d+ of/ });
-  const currentPage = Number((await indicator.getAttribute('aria-label')).match(/\d+/)[0]);
+  let currentPage = Number((await indicator.getAttribute('aria-label')).match(/\d+/)[0]);
   const { height } = await pager.boundingBox();
 
   await pager.hover();
-  await page.mouse.wheel(0, (index + 1 - currentPage) * height);
-  await expect(indicator).toHaveAccessibleName(new RegExp(`^Page ${index + 1} of`));
+  // One page a step, because the browser snaps only to pages that the list has rendered.
+  while (currentPage !== index + 1) {
+    const direction = Math.sign(index + 1 - currentPage);
+    currentPage += direction;
+    await page.mouse.wheel(0, direction * height);
+    await expect(indicator).toHaveAccessibleName(new RegExp(`^Page ${currentPage} of`));
+  }
   return pager.getByTestId(`feed-item-${items[index].id}`);
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import MetaItem from '../../../components/MetaItem';
 import { createStyles } from '../../../context/ThemeContext';
@@ -15,11 +15,10 @@ const HINT_ICONS = { next: 'chevron-up', end: 'checkmark-done' };
  * @param {object} props
  * @param {number} props.height
  * @param {'next' | 'end' | null} props.hint
- * @param {React.ReactNode} [props.background] Fills the page and does not scroll.
  * @param {React.ReactNode} [props.hero] Takes the height that `children` leave, including that behind the header.
  * @param {number} [props.fadeHeight] The height of the fade from the picture to the navy behind `children`.
  */
-export default function PageFrame({ height, hint, background, hero, fadeHeight, testID, children }) {
+export default function PageFrame({ height, hint, hero, fadeHeight, testID, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingTop = useHeaderInset();
@@ -27,7 +26,6 @@ export default function PageFrame({ height, hint, background, hero, fadeHeight, 
 
   return (
     <View role="article" testID={testID} style={[styles.page, { height }]}>
-      <View style={StyleSheet.absoluteFill}>{background}</View>
       <ScrollView
         bounces={false}
         nestedScrollEnabled={contentHeight > height + 1}

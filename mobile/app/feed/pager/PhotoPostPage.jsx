@@ -9,7 +9,7 @@ import PageFrame from './PageFrame';
 import PostByline from './PostByline';
 
 /**
- * A portrait photo fills the page. Any other is shown whole, over a blurred copy.
+ * A portrait photo fills the page above the caption. Any other is shown whole, over a blurred copy.
  *
  * @param {{post: import('../../../services/api/schema').PostDetail}} props Other props go to `PageFrame`.
  */
@@ -17,7 +17,7 @@ export default function PhotoPostPage({ post, ...frameProps }) {
   const { t } = useTranslation();
   const [isPortrait, setIsPortrait] = useState(true);
 
-  const background = (
+  const hero = (
     <>
       {isPortrait ? null : (
         <RemoteImage path={post.photoUrl} blurRadius={30} style={[StyleSheet.absoluteFill, styles.blurred]} />
@@ -27,13 +27,13 @@ export default function PhotoPostPage({ post, ...frameProps }) {
         label={t('feed.photoBy', { name: post.author.name })}
         contentFit={isPortrait ? 'cover' : 'contain'}
         onLoad={({ source }) => setIsPortrait(source.height > source.width)}
-        style={styles.photo}
+        style={StyleSheet.absoluteFill}
       />
     </>
   );
 
   return (
-    <PageFrame background={background} fadeHeight={96} {...frameProps}>
+    <PageFrame hero={hero} fadeHeight={96} {...frameProps}>
       <PostByline post={post} />
       {post.text ? <ExpandableText text={post.text} variant="bodyLarge" lineCount={3} /> : null}
       <PostActions post={post} />
@@ -43,6 +43,4 @@ export default function PhotoPostPage({ post, ...frameProps }) {
 
 const styles = StyleSheet.create({
   blurred: { opacity: 0.5 },
-  // The byline and the actions cover the rest.
-  photo: { width: '100%', height: '86%' },
 });
