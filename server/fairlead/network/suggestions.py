@@ -6,6 +6,7 @@ from sqlalchemy import Select, func, select, true, union_all
 
 from fairlead.contracts.models import Contract, ContractState
 from fairlead.core.pagination import Page
+from fairlead.core.planner import configure_search_planner
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.moderation.visibility import is_visible_to
 from fairlead.network.listings import is_listed_for
@@ -77,6 +78,7 @@ def select_same_port(viewer: Profile) -> Select[UUID]:
 
 async def list_suggestions(uow: UnitOfWork, viewer_id: UUID) -> Page[SuggestedUser]:
     """Return one page in which each user has the first reason that applies."""
+    await configure_search_planner(uow.session)
     statements_by_reason = {
         SuggestionReason.WORKED_TOGETHER: select_colleagues(viewer_id),
         SuggestionReason.MUTUAL_CONNECTIONS: select_mutual_connections(viewer_id),
