@@ -7,4 +7,4 @@ async def seed_notifications(context: SeedContext) -> None:
     context.set_time_ago(hours=30)
     async with context.begin_unit_of_work() as uow:
         for user_id in context.users.values():
-            await mark_all_notifications_read(uow, user_id)
+            await mark_all_notifications_read(uow, user_id=user_id, subject_id=None)
