@@ -11,9 +11,10 @@ function createPathResolver(state, buildPath = ({ id }) => `/contract-detail?con
   };
 }
 
+/** Every state loads and fails alike, so only one has the data variants. */
 function captureContract(user, state, buttonName) {
   const steps = buttonName && ((page) => page.getByRole('button', { name: buttonName }).click());
-  return captureScreen({ user, path: createPathResolver(state), steps });
+  return captureScreen({ user, path: createPathResolver(state), steps, states: state === 'submitted' });
 }
 
 function createEmployer() {

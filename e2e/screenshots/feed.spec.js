@@ -1,14 +1,24 @@
-import { captureScreen, test } from '../support';
-import { scrollToFeedItem } from '../support/feed';
+import { captureScreen, getSeededUser, test } from '../support';
 
 const ITEM_MATCHERS = {
   'feed-job': (item) => item.kind === 'job' && item.organization?.photoUrl,
   'feed-job-illustration': (item) => item.kind === 'job' && !item.organization?.photoUrl,
+  'feed-photo': (item) => item.kind === 'post' && item.photoUrl,
   'feed-badge': (item) => item.kind === 'badge',
   'feed-text': (item) => item.kind === 'post' && !item.photoUrl,
   'feed-long-text': (item) => item.text?.length > 300 && !item.photoUrl,
   'feed-long-caption': (item) => item.text?.length > 300 && item.photoUrl,
 };
+
+/** Serves only the matching items, so that the first one stays in view when a variant resizes the page. */
+async function filterFeed(page, isMatch) {
+  const feed = await getSeededUser('maya').api.get('/feed', { params: { limit: 50 } });
+  const json = { ...feed, items: feed.items.filter(isMatch), nextCursor: null };
+  await page.route(
+    ({ pathname }) => pathname === '/api/feed',
+    (route) => route.fulfill({ json }),
+  );
+}
 
 async function getPostPath(user) {
   const { items } = await user.api.get('/feed');
@@ -22,9 +32,10 @@ for (const [name, isMatch] of Object.entries(ITEM_MATCHERS)) {
     captureScreen({
       user: 'maya',
       path: '/feed',
-      steps: (page, user) => scrollToFeedItem(page, user, isMatch),
+      states: false,
+      beforeLoad: (page) => filterFeed(page, isMatch),
     }),
   );
 }
 test('post', captureScreen({ user: 'maya', path: getPostPath, states: false }));
-test('new-post', captureScreen({ user: 'maya', path: '/new-post' }));
+test('new-post', captureScreen({ user: 'maya', path: '/new-post', states: false }));

@@ -18,6 +18,7 @@ test(
   captureScreen({
     user: 'tom',
     path: createPathResolver('/conversations/recipients', 'luca', '/public-profile?userId'),
+    states: false,
   }),
 );
 test('organizations', captureScreen({ user: 'maya', path: '/organizations' }));

@@ -1,8 +1,9 @@
 import { captureScreen, test } from '../support';
 import { failRequest } from '../support/screenshotVariants';
 
-function captureWithResponse(urlPattern, handleRoute) {
+function captureWithResponse(urlPattern, handleRoute, options) {
   return captureScreen({
+    ...options,
     user: 'maya',
     path: '/rewards',
     states: false,
@@ -15,4 +16,4 @@ function sendMalformedBody(route) {
 }
 
 test('first-load-failed', captureWithResponse('**/api/catalog', failRequest));
-test('crash', captureWithResponse('**/api/catalog', sendMalformedBody));
+test('crash', captureWithResponse('**/api/catalog', sendMalformedBody, { crashes: true }));

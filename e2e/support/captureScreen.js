@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import appText from '../../mobile/locales/en/app.json';
 import { auditPage } from './auditPage';
 import { emulatePhone, REGULAR_PHONE } from './emulatePhone';
 import { DATA_VARIANTS, DISPLAY_VARIANTS, selectVariants } from './screenshotVariants';
@@ -18,6 +19,7 @@ const REQUEST_COUNT_CHANGES = { request: 1, requestfinished: -1, requestfailed: 
  * @property {(page: import('@playwright/test').Page, user: TestUser) => Promise<void>} [steps]
  * @property {(page: import('@playwright/test').Page) => Promise<void>} [beforeLoad]
  * @property {boolean} [admin] Opens the admin app.
+ * @property {boolean} [crashes] Expects the crash screen.
  * @property {boolean} [states] False skips the data states, for a screen that loads nothing.
  */
 
@@ -99,6 +101,8 @@ async function capturePage(page, { screen, title, variant }) {
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
   const defects = await auditPage(page, screen.admin ? null : (variant.phone ?? REGULAR_PHONE));
   const pageErrors = (await page.pageErrors()).map((error) => `uncaught exception: ${error.message}`);
+  const isCrashed = await page.getByText(appText.crash.message).isVisible();
+  expect.soft(isCrashed, `${fileName} shows the crash screen`).toBe(screen.crashes ?? false);
   expect.soft([...defects, ...pageErrors], `defects in ${fileName}`).toEqual([]);
 }
 

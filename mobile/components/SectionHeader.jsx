@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../utils/useIsLargeText';
 import Text from './Text';
 import TextButton from './TextButton';
 
@@ -11,9 +12,10 @@ import TextButton from './TextButton';
  * @param {React.ReactNode} [props.children] Custom trailing content, such as a pill.
  */
 export default function SectionHeader({ title, detail, action, style, children }) {
+  const isStacked = useIsLargeText();
   return (
-    <View style={[styles.header, style]}>
-      <View style={[styles.text, !action && styles.spread]}>
+    <View style={[isStacked ? styles.stackedHeader : styles.header, style]}>
+      <View style={isStacked ? null : [styles.text, !action && styles.spread]}>
         <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
           {title}
         </Text>
@@ -31,6 +33,7 @@ export default function SectionHeader({ title, detail, action, style, children }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stackedHeader: { alignItems: 'flex-start', gap: 12, paddingBottom: 4 },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   spread: { justifyContent: 'space-between' },
   title: { flexShrink: 1 },

@@ -36,7 +36,7 @@ export default function TabStrip({ options, value, onChange, style }) {
               variant="label"
               weight={isSelected ? 'semibold' : 'medium'}
               color={color}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
               style={styles.label}
             >
               {option.label}

@@ -42,6 +42,7 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { minWidth: 0 },
+  // A word that is longer than its parent breaks instead of widening it.
+  text: { minWidth: 0, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

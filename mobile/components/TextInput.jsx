@@ -1,7 +1,7 @@
-import { useLayoutEffect, useState } from 'react';
+import { useContext, useLayoutEffect, useState } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../config/theme';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { createStyles, useTheme } from '../context/ThemeContext';
 
 /**
@@ -13,6 +13,7 @@ import { createStyles, useTheme } from '../context/ThemeContext';
 export default function TextInput({ value, onChangeText, style, ...inputProps }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [pendingText, setPendingText] = useState(null);
 
   useLayoutEffect(() => {
@@ -30,7 +31,7 @@ export default function TextInput({ value, onChangeText, style, ...inputProps })
       value={pendingText ?? value}
       onChangeText={handleChangeText}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.primary}
       style={[styles.input, style]}

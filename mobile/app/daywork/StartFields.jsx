@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Field, TimeField } from '../../components/form';
 import SegmentedControl from '../../components/SegmentedControl';
+import { useIsLargeText } from '../../utils/useIsLargeText';
 import { trimSeconds } from '../jobs/jobRules';
 
 const DAYS = ['today', 'tomorrow'];
@@ -17,6 +18,7 @@ const DAYS = ['today', 'tomorrow'];
  */
 export default function StartFields({ form: { control, getValues, setValue }, startTimes }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field: dayField } = useController({ control, name: 'day' });
   const label = t('daywork.form.day');
 
@@ -28,7 +30,7 @@ export default function StartFields({ form: { control, getValues, setValue }, st
 
   return (
     <View style={styles.row}>
-      <Field label={label} style={styles.day}>
+      <Field label={label} style={isLargeText ? styles.fullWidth : styles.day}>
         <SegmentedControl
           label={label}
           options={DAYS.map((value) => ({ value, label: t(`daywork.form.days.${value}`) }))}
@@ -44,6 +46,7 @@ export default function StartFields({ form: { control, getValues, setValue }, st
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  fullWidth: { width: '100%' },
   day: { flexGrow: 3, flexBasis: 190 },
   segments: { minHeight: 48 },
   time: { flexGrow: 1, flexBasis: 126 },

@@ -43,7 +43,6 @@ export default function FollowingList() {
       query={query}
       header={header}
       empty={{
-        icon: 'boat-outline',
         title: t('network.following.emptyTitle'),
         message: t('network.following.emptyMessage'),
       }}

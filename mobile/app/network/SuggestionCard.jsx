@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
@@ -11,15 +11,19 @@ import UserName from '../../components/UserName';
 import { useCatalog } from '../catalog/queries';
 import { useChangeConnection } from './queries';
 
+const CARD_WIDTH = 156;
+const MAX_WIDTH_SCALE = 1.6;
+
 /** @param {{user: import('../../services/api/schema').SuggestedUser}} props */
 export default function SuggestionCard({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getRoleLabel } = useCatalog();
   const changeConnection = useChangeConnection(user.id);
+  const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { width }]}>
       <Touchable
         onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}
         style={styles.profile}
@@ -47,7 +51,7 @@ export default function SuggestionCard({ user }) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 156, gap: 10, padding: 10, paddingTop: 14 },
+  card: { gap: 10, padding: 10, paddingTop: 14 },
   profile: { flexGrow: 1, alignItems: 'center', gap: 1 },
   name: { marginTop: 8 },
 });

@@ -18,11 +18,13 @@ import IconButton from '../IconButton';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import CalendarDay from './CalendarDay';
+import { useCalendarMargin } from './useCalendarMargin';
 import YearGrid from './YearGrid';
 
 /** @typedef {{start: string, end: string, label: string, tone?: 'primary' | 'warning'}} Period */
 
 const MONDAY = 1;
+const SHEET_PADDING = 16;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 // The library memoizes its day cells, so they read the changing props from a context.
@@ -68,7 +70,7 @@ function WeekdayRow() {
  * @param {string} [props.initialDate]
  * @param {string} [props.minDate]
  * @param {string} [props.maxDate]
- * @param {boolean} [props.fixedHeight] Reserves six weeks, so that the arrows of a sheet do not move.
+ * @param {boolean} [props.fixedHeight] For a sheet: reserves six weeks, so that the arrows do not move.
  */
 export default function MonthCalendar({ periods, onDayPress, initialDate, minDate, maxDate, fixedHeight }) {
   const { t } = useTranslation();
@@ -76,6 +78,7 @@ export default function MonthCalendar({ periods, onDayPress, initialDate, minDat
     parseISO(initialDate ?? (minDate > getToday() ? minDate : getToday())),
   );
   const [isChoosingYear, setIsChoosingYear] = useState(false);
+  const marginHorizontal = useCalendarMargin(SHEET_PADDING);
   const title = format(month, 'MMMM yyyy');
   const containsDate = (date) => Boolean(date?.startsWith(format(month, 'yyyy-MM')));
 
@@ -85,7 +88,7 @@ export default function MonthCalendar({ periods, onDayPress, initialDate, minDat
   }
 
   return (
-    <View style={fixedHeight ? styles.sixWeeks : null}>
+    <View style={fixedHeight ? [styles.sixWeeks, { marginHorizontal }] : null}>
       <View style={styles.row}>
         <Touchable
           aria-label={t('form.date.chooseYear', { month: title })}

@@ -3,9 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Button from '../../../components/Button';
 import { Field } from '../../../components/form';
 import IconButton from '../../../components/IconButton';
+import IconTile from '../../../components/IconTile';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import { createStyles } from '../../../context/ThemeContext';
 import { usePickPhoto } from '../../../utils/usePickPhoto';
 
@@ -36,19 +38,35 @@ export default function PhotoField({ control, disabled }) {
           />
         </View>
       ) : (
-        <Button
-          variant="secondary"
-          icon="image-outline"
-          label={t('feed.composer.addPhoto')}
+        <Touchable
+          feedback="scale"
+          aria-label={t('feed.composer.addPhoto')}
           disabled={disabled}
           onPress={pickPhoto}
-        />
+          style={styles.placeholder}
+        >
+          <IconTile icon="image-outline" size={56} />
+          <Text variant="headline" color="primaryText">
+            {t('feed.composer.addPhoto')}
+          </Text>
+        </Touchable>
       )}
     </Field>
   );
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
+  placeholder: {
+    minHeight: 180,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
   preview: {
     width: '100%',
     aspectRatio: 4 / 3,

@@ -38,11 +38,22 @@ export default function JobTerms({ job, isCompact }) {
       {terms.map(({ icon, value, detail }, index) => (
         <View key={icon} accessible style={[styles.term, index > 0 && styles.divided]}>
           {isCompact ? null : <Icon name={icon} color="accent" style={styles.icon} />}
-          <Text variant={isCompact ? 'label' : 'headline'} align="center" numberOfLines={3}>
+          <Text
+            variant={isCompact ? 'label' : 'headline'}
+            align="center"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+          >
             {value}
           </Text>
           {detail ? (
-            <Text variant="caption" weight="regular" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              weight="regular"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {detail}
             </Text>
           ) : null}

@@ -7,6 +7,7 @@ import { createStyles } from '../../../context/ThemeContext';
 import NavyFade from './NavyFade';
 import { useHeaderInset } from './useHeaderInset';
 
+const HEADER_FADE_CLEARANCE = 20;
 const HINT_ICONS = { next: 'chevron-up', end: 'checkmark-done' };
 
 /**
@@ -21,7 +22,7 @@ const HINT_ICONS = { next: 'chevron-up', end: 'checkmark-done' };
 export default function PageFrame({ height, hint, hero, fadeHeight, testID, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingTop = useHeaderInset();
+  const paddingTop = useHeaderInset() + HEADER_FADE_CLEARANCE;
   const [contentHeight, setContentHeight] = useState(0);
 
   return (

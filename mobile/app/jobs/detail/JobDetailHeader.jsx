@@ -10,7 +10,7 @@ import { useOwnJobActions } from '../useOwnJobActions';
  * Buttons that float over the hero picture, and a regular header once the picture has scrolled away.
  *
  * @param {object} props
- * @param {'overlay'} props.tone `Screen` reads it to float the header over the body in both forms.
+ * @param {'overlay'|'surface'} props.tone With `overlay`, `Screen` floats the header over the body in both forms.
  * @param {import('../../../services/api/schema').JobDetail} props.job
  * @param {boolean} props.isOwn
  * @param {boolean} props.isCollapsed

@@ -34,7 +34,8 @@ export default function JobDetailView({ job, onRefresh }) {
   const refreshControl = useRefreshControl(onRefresh);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   // The offline banner hangs from the header, and would otherwise cut across the picture.
-  const isHeaderCollapsed = !useIsOnline() || isHeroHidden;
+  const tone = useIsOnline() ? 'overlay' : 'surface';
+  const isHeaderCollapsed = tone === 'surface' || isHeroHidden;
   const isOwn = useCurrentUser().id === job.employer.id;
   const heroStyle = { height: HERO_HEIGHT + insets.top };
   const positions = t(job.filledPositions ? 'jobs.positionsFilled' : 'jobs.positions', {
@@ -48,7 +49,7 @@ export default function JobDetailView({ job, onRefresh }) {
 
   return (
     <Screen
-      header={<JobDetailHeader tone="overlay" job={job} isOwn={isOwn} isCollapsed={isHeaderCollapsed} />}
+      header={<JobDetailHeader tone={tone} job={job} isOwn={isOwn} isCollapsed={isHeaderCollapsed} />}
       footer={isOwn ? <EmployerActions job={job} /> : <ApplicantActions job={job} />}
     >
       <ScrollView refreshControl={refreshControl} onScroll={handleScroll} scrollEventThrottle={16}>

@@ -12,6 +12,7 @@ import {
 import ListRow from '../../../components/ListRow';
 import Switch from '../../../components/Switch';
 import Text from '../../../components/Text';
+import { useIsLargeText } from '../../../utils/useIsLargeText';
 import { useCatalog } from '../../catalog/queries';
 import { useManagedOrganizations } from '../../organizations/queries';
 import { MAX_POSITIONS } from './jobForm';
@@ -22,6 +23,7 @@ const RATE_UNITS = ['hour', 'day', 'month', 'fixed'];
 /** @param {{control: import('react-hook-form').Control, hasFixedUnit?: boolean}} props */
 export default function PayFields({ control, hasFixedUnit = false }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { currencies } = useCatalog();
   const [rate, rateUnit, currency, organizationId] = useWatch({
     control,
@@ -55,7 +57,7 @@ export default function PayFields({ control, hasFixedUnit = false }) {
             label={t('jobs.form.rate')}
             currency={currency}
             trailing={unitSelect}
-            style={styles.rate}
+            style={isLargeText ? styles.fullWidth : styles.rate}
           />
           <StepperField
             control={control}
@@ -100,6 +102,7 @@ export default function PayFields({ control, hasFixedUnit = false }) {
 const styles = StyleSheet.create({
   group: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  fullWidth: { width: '100%' },
   rate: { flexGrow: 3, flexBasis: 190 },
   positions: { flexGrow: 1, flexBasis: 126 },
   fee: { marginVertical: -6 },

@@ -4,8 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
 import MonthCalendar from '../../../components/form/MonthCalendar';
+import { useCalendarMargin } from '../../../components/form/useCalendarMargin';
 import Note from '../../../components/Note';
 import { getToday } from '../../../utils/dates';
+
+// The screen's gutter, and the card's border and padding.
+const CALENDAR_INSET = 25;
 
 /**
  * Shows free and booked dates. Two taps, in either order, add a range.
@@ -17,6 +21,7 @@ import { getToday } from '../../../utils/dates';
  */
 export default function AvailabilityCalendar({ ranges, bookings, onAddRange }) {
   const { t } = useTranslation();
+  const marginHorizontal = useCalendarMargin(CALENDAR_INSET);
   const [firstDate, setFirstDate] = useState(null);
   const periods = [
     ...(firstDate ? [{ start: firstDate, end: firstDate, label: t('form.date.selected') }] : []),
@@ -33,7 +38,7 @@ export default function AvailabilityCalendar({ ranges, bookings, onAddRange }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { marginHorizontal }]}>
       <MonthCalendar periods={periods} minDate={getToday()} onDayPress={handleDayPress} />
       <Note
         aria-live="polite"
