@@ -2,8 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, exists, or_, select
 
+from fairlead.auth.models import User
 from fairlead.contracts.errors import PartyUnavailableError
 from fairlead.contracts.models import Contract
 from fairlead.core.errors import NotFoundError
@@ -47,3 +48,8 @@ async def require_available_party(uow: UnitOfWork, *, user_id: UUID, other_party
         await require_visible_user(uow, viewer_id=user_id, user_id=other_party_id)
     except NotFoundError as error:
         raise PartyUnavailableError(f"user_id={other_party_id} is unavailable for offers") from error
+
+
+async def has_suspended_party(uow: UnitOfWork, contract: Contract) -> bool:
+    is_suspended = exists().where(User.id.in_(contract.party_ids), User.suspended_at.is_not(None))
+    return (await uow.session.scalars(select(is_suspended))).one()

@@ -75,7 +75,9 @@ async def resolve_dispute(
 
 
 async def dispute_contracts_of_suspended_user(uow: UnitOfWork, *, user_id: UUID) -> None:
-    for contract in await lock_contracts(uow, has_party(user_id), Contract.state.in_(FUNDED_STATES)):
+    # An accepted contract is locked too, so that a concurrent hold result waits for the suspension.
+    locked_states = (ContractState.ACCEPTED, *FUNDED_STATES)
+    for contract in await lock_contracts(uow, has_party(user_id), Contract.state.in_(locked_states)):
         await apply_passed_deadline(uow, contract)
         if contract.state in FUNDED_STATES:
             await perform_action(uow, contract, ContractAction.DISPUTE, Actor.STAFF)

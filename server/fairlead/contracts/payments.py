@@ -8,7 +8,7 @@
 from functools import partial
 from uuid import UUID
 
-from fairlead.contracts.access import lock_contract
+from fairlead.contracts.access import has_suspended_party, lock_contract
 from fairlead.contracts.announcements import emit_contract_update
 from fairlead.contracts.deadlines import is_deadline_passed
 from fairlead.contracts.models import Actor, Contract, ContractAction, ContractState
@@ -31,7 +31,9 @@ async def apply_succeeded_hold(uow: UnitOfWork, contract: Contract) -> None:
         process_after_commit(uow, await open_refund(uow, contract))
         return
     await apply_transition(uow, contract, ContractAction.FUND, Actor.EMPLOYER)
-    if is_deadline_passed(contract, uow.now):
+    if await has_suspended_party(uow, contract):
+        await apply_transition(uow, contract, ContractAction.DISPUTE, Actor.STAFF)
+    elif is_deadline_passed(contract, uow.now):
         await apply_transition(uow, contract, ContractAction.START, Actor.SYSTEM)
 
 

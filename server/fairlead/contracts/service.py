@@ -4,9 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from fairlead.contracts.access import has_party, lock_contract
+from fairlead.contracts.access import has_party, has_suspended_party, lock_contract
 from fairlead.contracts.announcements import emit_contract_update
 from fairlead.contracts.deadlines import is_deadline_passed
+from fairlead.contracts.errors import PartyUnavailableError
 from fairlead.contracts.models import Actor, Contract, ContractAction, ContractState
 from fairlead.contracts.payments import process_after_commit
 from fairlead.contracts.state_machine import get_timer_action, require_transition
@@ -44,6 +45,10 @@ async def fund_contract(uow: UnitOfWork, *, user_id: UUID, contract_id: UUID) ->
     """Open the hold, or retry the pending one. The contract becomes funded when that hold succeeds."""
     contract = await lock_current_contract(uow, user_id=user_id, contract_id=contract_id)
     require_transition(contract, ContractAction.FUND, contract.get_actor(user_id), uow.now)
+    if await has_suspended_party(uow, contract):
+        raise PartyUnavailableError(
+            f"crew_id={contract.crew_id} is unavailable for contract_id={contract_id}"
+        )
     emit_contract_update(uow, contract)
     process_after_commit(uow, await open_hold(uow, contract))
     return contract

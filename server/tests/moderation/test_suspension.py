@@ -1,7 +1,13 @@
 import asyncio
 
 from tests.clients import get_refusal
-from tests.contracts.factories import create_funded_contract, fetch_contract
+from tests.contracts.factories import (
+    create_accepted_contract,
+    create_funded_contract,
+    fetch_contract,
+    perform_action,
+    send_action,
+)
 from tests.moderation.factories import send_suspension
 
 
@@ -48,3 +54,21 @@ async def test_each_change_of_suspension_is_logged_once(employer, staff):
 
 async def test_staff_cannot_suspend_self(staff):
     assert get_refusal(await send_suspension(staff, staff)) == (403, "self_suspension")
+
+
+async def test_hold_that_succeeds_after_a_suspension_is_disputed(crew, employer, staff, run_scheduler):
+    contract = await create_accepted_contract(employer, crew)
+    await perform_action(employer, contract, "fund")
+    await send_suspension(staff, employer)
+
+    await run_scheduler()
+
+    assert (await fetch_contract(crew, contract))["state"] == "disputed"
+
+
+async def test_contract_with_a_suspended_crew_member_cannot_be_funded(crew, employer, staff):
+    contract = await create_accepted_contract(employer, crew)
+
+    await send_suspension(staff, crew)
+
+    assert get_refusal(await send_action(employer, contract, "fund")) == (403, "offer_party_unavailable")
