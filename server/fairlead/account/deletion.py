@@ -63,8 +63,9 @@ async def delete_account(uow: UnitOfWork, *, user_id: UUID) -> None:
             f"user_id={user_id} has {status.unsettled_contract_count} unsettled contracts"
         )
 
+    # The erasure deletes every notification that names the user, so the other parties are notified after it.
+    await erase_user(uow, user_id)
     for contract in unfunded_contracts:
         await perform_action(
             uow, contract, get_closing_action(contract, user_id), contract.get_actor(user_id)
         )
-    await erase_user(uow, user_id)

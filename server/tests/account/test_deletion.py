@@ -13,6 +13,7 @@ from tests.contracts.factories import (
     perform_action,
     send_action,
 )
+from tests.jobs.factories import list_notification_titles
 
 
 @pytest.mark.parametrize("create_contract", [create_funded_contract, create_disputed_contract])
@@ -75,3 +76,11 @@ async def test_other_party_still_opens_the_contract_and_is_still_owed(employer, 
     history = await fetch_contract(crew, contract)
     assert (history["otherParty"]["name"], history["state"]) == ("Former member", "completed")
     assert [transaction["amountMinor"] for transaction in history["transactions"]] == [100000, 90000]
+
+
+async def test_other_party_is_notified_of_the_cancellation_without_the_name(employer, crew):
+    await create_accepted_contract(employer, crew)
+
+    await crew.request_json("DELETE", "/account")
+
+    assert await list_notification_titles(employer) == ["Former member cancelled the contract"]
