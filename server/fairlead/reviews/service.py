@@ -1,11 +1,13 @@
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from fairlead.auth.models import User
+from fairlead.contracts.access import get_contract
 from fairlead.contracts.models import Contract
-from fairlead.core.errors import NotFoundError
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.notifications.models import NotificationSubject
 from fairlead.notifications.service import notify_user
@@ -22,27 +24,24 @@ from fairlead.rewards.service import award_xp
 REVIEW_WINDOW = timedelta(days=14)
 
 
+class ReviewWindow(NamedTuple):
+    state: ReviewState
+    closes_at: datetime | None
+
+
 def calculate_rating_tenths(star_sum: int, review_count: int) -> int:
     """Return the average multiplied by 10 and rounded half up, or 0 without reviews."""
     return (20 * star_sum + review_count) // (2 * review_count) if review_count else 0
 
 
-def get_review_deadline(contract: Contract) -> datetime | None:
-    return contract.completed_at + REVIEW_WINDOW if contract.completed_at else None
-
-
-def get_window_state(contract: Contract, now: datetime) -> ReviewState:
-    deadline = get_review_deadline(contract)
-    if deadline is None:
-        return ReviewState.NOT_COMPLETED
-    return ReviewState.OPEN if now <= deadline else ReviewState.CLOSED
-
-
-async def get_party_contract(uow: UnitOfWork, *, user_id: UUID, contract_id: UUID) -> Contract:
-    contract = await uow.session.get(Contract, contract_id)
-    if contract is None or user_id not in contract.party_ids:
-        raise NotFoundError(f"contract_id={contract_id} does not exist")
-    return contract
+async def load_review_window(uow: UnitOfWork, contract: Contract, subject_id: UUID) -> ReviewWindow:
+    """The window closes REVIEW_WINDOW after the completion, or when the subject's account is deleted."""
+    if contract.completed_at is None:
+        return ReviewWindow(ReviewState.NOT_COMPLETED, closes_at=None)
+    deadline = contract.completed_at + REVIEW_WINDOW
+    if deleted_at := (await uow.session.get_one(User, subject_id)).deleted_at:
+        return ReviewWindow(ReviewState.CLOSED, closes_at=min(deadline, deleted_at))
+    return ReviewWindow(ReviewState.OPEN if uow.now <= deadline else ReviewState.CLOSED, closes_at=deadline)
 
 
 async def recalculate_rating(uow: UnitOfWork, user_id: UUID) -> None:
@@ -60,7 +59,7 @@ async def recalculate_rating(uow: UnitOfWork, user_id: UUID) -> None:
 
 
 async def get_contract_reviews(uow: UnitOfWork, *, user_id: UUID, contract_id: UUID) -> ContractReviews:
-    contract = await get_party_contract(uow, user_id=user_id, contract_id=contract_id)
+    contract = await get_contract(uow, user_id=user_id, contract_id=contract_id)
     subject_id = contract.get_other_party_id(user_id)
     users = await load_user_summaries(uow, contract.party_ids)
     rows = await uow.session.execute(select_reviews().where(Review.contract_id == contract_id))
@@ -68,9 +67,10 @@ async def get_contract_reviews(uow: UnitOfWork, *, user_id: UUID, contract_id: U
         row.Review.author_id: None if row.Review.removed_at else build_review_summary(row, users)
         for row in rows
     }
+    window = await load_review_window(uow, contract, subject_id)
     return ContractReviews(
-        state=ReviewState.REVIEWED if user_id in reviews_by_author else get_window_state(contract, uow.now),
-        closes_at=get_review_deadline(contract),
+        state=ReviewState.REVIEWED if user_id in reviews_by_author else window.state,
+        closes_at=window.closes_at,
         title=contract.title,
         start_date=contract.start_date,
         end_date=contract.end_date,
@@ -84,16 +84,14 @@ async def get_contract_reviews(uow: UnitOfWork, *, user_id: UUID, contract_id: U
 async def create_review(
     uow: UnitOfWork, *, author_id: UUID, contract_id: UUID, details: ReviewInput
 ) -> ContractReviews:
-    contract = await get_party_contract(uow, user_id=author_id, contract_id=contract_id)
-    window_state = get_window_state(contract, uow.now)
-    if window_state is ReviewState.NOT_COMPLETED:
-        raise ContractNotCompletedError(f"contract_id={contract_id} has state={contract.state}")
-    if window_state is ReviewState.CLOSED:
-        raise ReviewWindowClosedError(
-            f"contract_id={contract_id} completed over {REVIEW_WINDOW.days} days ago"
-        )
-
+    contract = await get_contract(uow, user_id=author_id, contract_id=contract_id)
     subject_id = contract.get_other_party_id(author_id)
+    window = await load_review_window(uow, contract, subject_id)
+    if window.state is ReviewState.NOT_COMPLETED:
+        raise ContractNotCompletedError(f"contract_id={contract_id} has state={contract.state}")
+    if window.state is ReviewState.CLOSED:
+        raise ReviewWindowClosedError(f"reviews of contract_id={contract_id} closed at {window.closes_at}")
+
     review_id = await uow.session.scalar(
         insert(Review)
         .values(

@@ -79,3 +79,9 @@ async def test_text_limit_counts_code_points(contract, crew):
 @pytest.mark.parametrize("stars", [0, 6, 4.5])
 async def test_stars_must_be_an_integer_from_1_to_5(contract, crew, stars):
     assert list((await send_review(crew, contract, stars=stars)).json()["fields"]) == ["stars"]
+
+
+async def test_deleted_account_cannot_be_reviewed(contract, employer, crew):
+    await employer.request_json("DELETE", "/account")
+
+    assert get_refusal(await send_review(crew, contract)) == (409, "review_window_closed")

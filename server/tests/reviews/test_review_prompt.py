@@ -43,3 +43,9 @@ async def test_dismissed_review_is_open_until_its_deadline(contract, crew, clock
     reviews = await crew.get_json(f"/contracts/{contract['id']}/reviews")
 
     assert (reviews["state"], reviews["closesAt"]) == (expected_state, "2027-03-15T12:00:00Z")
+
+
+async def test_deleted_account_causes_no_prompt(contract, employer, crew):
+    await employer.request_json("DELETE", "/account")
+
+    assert await crew.get_json("/me/review-prompt") == {"contractId": None}
