@@ -14,6 +14,7 @@ from fairlead.core.schemas import ApiModel
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job, JobState, JobType
 from fairlead.jobs.service import require_open_job
+from fairlead.organizations.models import OrganizationManager
 from fairlead.organizations.service import get_managed_organization
 from fairlead.profiles.models import Profile
 
@@ -44,7 +45,15 @@ async def resolve_renewal(
             f"contract_id={previous_id} in state={previous.state} "
             f"cannot be renewed with recipient_id={scope.recipient_id}"
         )
-    return Engagement.model_validate(previous).model_copy(update={"previous_contract_id": previous_id})
+    # The employer may have been removed as a manager since the previous contract.
+    organization_id = await uow.session.scalar(
+        select(OrganizationManager.organization_id).filter_by(
+            organization_id=previous.organization_id, user_id=previous.employer_id
+        )
+    )
+    return Engagement.model_validate(previous).model_copy(
+        update={"previous_contract_id": previous_id, "organization_id": organization_id}
+    )
 
 
 async def resolve_job_offer(uow: UnitOfWork, author_id: UUID, scope: OfferScope, job_id: UUID) -> Engagement:

@@ -1,7 +1,13 @@
 import pytest
 
 from tests.clients import get_refusal
-from tests.contracts.factories import build_offer_body, create_accepted_contract, create_funded_contract
+from tests.contracts.factories import (
+    build_offer_body,
+    create_accepted_contract,
+    create_funded_contract,
+    create_offer,
+)
+from tests.jobs.factories import create_vessel
 
 
 async def test_renewal_by_crew_keeps_roles_and_title(employer, crew):
@@ -47,3 +53,26 @@ async def test_contract_of_others_cannot_be_renewed(employer, crew, unrelated_us
     )
 
     assert get_refusal(response) == (404, "not_found")
+
+
+async def test_renewal_omits_an_organization_that_the_employer_no_longer_manages(
+    employer, crew, unrelated_user
+):
+    vessel = await create_vessel(unrelated_user)
+    manager_path = f"/organizations/{vessel['id']}/managers/{employer.id}"
+    await unrelated_user.put_json(manager_path)
+    previous = await create_funded_contract(employer, crew, organizationId=vessel["id"])
+    await unrelated_user.request_json("DELETE", manager_path)
+
+    renewal = await create_offer(employer, crew, previousContractId=previous["id"])
+
+    assert renewal["organization"] is None
+
+
+async def test_renewal_keeps_a_managed_organization(employer, crew):
+    vessel = await create_vessel(employer)
+    previous = await create_funded_contract(employer, crew, organizationId=vessel["id"])
+
+    renewal = await create_offer(crew, employer, previousContractId=previous["id"])
+
+    assert renewal["organization"]["id"] == vessel["id"]
