@@ -11,6 +11,7 @@ from fairlead.core.errors import ForbiddenError
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, PayoutAccount
+from fairlead.escrow.polling import prioritize_pending_releases
 from fairlead.escrow.queries import is_awaiting_bank_details
 from fairlead.escrow.schemas import PayoutAccountInput, PayoutAccountSummary
 from fairlead.notifications.models import NotificationSubject
@@ -61,6 +62,8 @@ async def save_payout_account(
         updated_at=uow.now,
     )
     uow.session.add(account)
+    # A queued payout learns of the new account when it is polled, which must precede its export.
+    await prioritize_pending_releases(uow, user_id)
     await notify_user(
         uow,
         user_id=user_id,
@@ -68,6 +71,7 @@ async def save_payout_account(
         title="Payout account saved",
         body=f"Your pay now goes to the account ending {result.last4}. If this wasn’t you, contact support.",
         by_email_or_sms=True,
+        is_security_alert=True,
     )
     return PayoutAccountSummary.model_validate(account)
 

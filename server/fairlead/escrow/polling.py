@@ -6,8 +6,8 @@ from sqlalchemy import or_, select, update
 
 from fairlead.contracts.models import Contract
 from fairlead.core.runtime import Runtime
-from fairlead.core.unit_of_work import begin_unit_of_work
-from fairlead.escrow.models import EscrowTransaction
+from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
+from fairlead.escrow.models import EscrowTransaction, TransactionKind
 from fairlead.escrow.queries import is_awaiting_bank_details
 from fairlead.providers.escrow import TransferState
 
@@ -38,3 +38,13 @@ async def claim_pending_transaction_ids(runtime: Runtime) -> list[UUID]:
             update(EscrowTransaction).where(EscrowTransaction.id.in_(batch_ids)).values(polled_at=uow.now)
         )
         return sorted({*due_ids, *batch_ids})
+
+
+async def prioritize_pending_releases(uow: UnitOfWork, crew_id: UUID) -> None:
+    """Put the pending releases of `crew_id` in the next batch."""
+    await uow.session.execute(
+        update(EscrowTransaction)
+        .filter_by(kind=TransactionKind.RELEASE, state=TransferState.PENDING)
+        .where(EscrowTransaction.contract_id.in_(select(Contract.id).filter_by(crew_id=crew_id)))
+        .values(polled_at=None)
+    )

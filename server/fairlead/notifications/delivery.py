@@ -19,7 +19,9 @@ MAIL_FOOTER = "Open Fairlead for the details. You can turn these emails off in S
 
 async def send_copy(providers: Providers, user: User, notification: Notification) -> None:
     if user.email:
-        body = f"{notification.body}\n\n{MAIL_FOOTER}"
+        body = (
+            notification.body if notification.is_security_alert else f"{notification.body}\n\n{MAIL_FOOTER}"
+        )
         await providers.mail.send(address=user.email, subject=notification.title, body=body)
     elif user.phone and providers.sms:
         await providers.sms.send(
@@ -30,7 +32,7 @@ async def send_copy(providers: Providers, user: User, notification: Notification
 async def deliver_notification(uow: UnitOfWork, notification: Notification) -> None:
     user = await uow.session.get_one(User, notification.user_id)
     notification.delivery_due_at = None
-    if not user.email_notices:
+    if not (user.email_notices or notification.is_security_alert):
         return
 
     notification.delivery_attempt_count += 1

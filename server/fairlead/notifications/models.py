@@ -50,6 +50,8 @@ class Notification(Base):
     idempotency_key: Mapped[str | None]
     # When the email or SMS copy is next attempted; null if none is outstanding.
     delivery_due_at: Mapped[datetime | None]
+    # The copy is sent even if the user turned notices off, which a stolen session can do.
+    is_security_alert: Mapped[bool] = mapped_column(server_default="false")
     delivery_attempt_count: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]

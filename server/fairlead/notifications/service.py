@@ -20,6 +20,7 @@ async def notify_user(
     title: str,
     body: str,
     by_email_or_sms: bool = False,
+    is_security_alert: bool = False,
     idempotency_key: str | None = None,
 ) -> None:
     """Add a notification to the inbox of `user_id` and push it. A repeated `idempotency_key` does nothing."""
@@ -33,6 +34,7 @@ async def notify_user(
         body=body,
         idempotency_key=idempotency_key,
         delivery_due_at=uow.now if by_email_or_sms else None,
+        is_security_alert=is_security_alert,
     )
 
 

@@ -96,3 +96,12 @@ async def test_reminders_stop_once_an_account_is_saved(employer, crew, runtime, 
     await send_payout_account_reminders(runtime)
 
     assert count_reminders(providers) == 0
+
+
+async def test_saved_account_is_announced_by_email_when_email_notices_are_off(crew, providers, run_scheduler):
+    await crew.put_json("/account/settings", {"emailNotices": False})
+
+    await create_payout_account(crew)
+    await run_scheduler()
+
+    assert [message.subject for message in providers.mail.messages] == ["Payout account saved"]
