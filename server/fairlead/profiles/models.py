@@ -86,6 +86,11 @@ class Profile(Base):
         }
         return [field for field, is_set in is_set_by_field.items() if not is_set]
 
+    def count_streak_days(self, today: date) -> int:
+        """Return the stored streak, or 0 once a whole day has passed without the app being opened."""
+        is_unbroken = self.last_active_date is not None and (today - self.last_active_date).days <= 1
+        return self.streak_days if is_unbroken else 0
+
 
 @event.listens_for(Profile, "before_insert")
 @event.listens_for(Profile, "before_update")

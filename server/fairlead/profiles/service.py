@@ -5,6 +5,7 @@ from fairlead.auth.models import Mode, User
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationSummary
 from fairlead.catalog.service import resolve_location
+from fairlead.core.clock import get_local_date
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.schemas import build_photo_url
 from fairlead.profiles.models import Profile
@@ -35,7 +36,7 @@ async def build_own_profile(uow: UnitOfWork, profile: Profile) -> OwnProfile:
         hidden=profile.hidden,
         xp=profile.xp,
         level=profile.level,
-        streak_days=profile.streak_days,
+        streak_days=profile.count_streak_days(get_local_date(uow.now, profile.time_zone)),
         rating_avg=profile.rating_avg,
         rating_count=profile.rating_count,
         time_zone=profile.time_zone,

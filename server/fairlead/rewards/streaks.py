@@ -17,12 +17,6 @@ from fairlead.rewards.service import award_xp
 WEEK_DAY_COUNT = 7
 
 
-def count_streak_days(profile: Profile, today: date) -> int:
-    """Return the stored streak, or 0 once a whole day has passed without the app being opened."""
-    is_unbroken = profile.last_active_date is not None and (today - profile.last_active_date).days <= 1
-    return profile.streak_days if is_unbroken else 0
-
-
 async def record_streak_day(uow: UnitOfWork, *, user_id: UUID, time_zone: str) -> None:
     """Count today, once. A date that is already past, as after travel to the west, changes nothing."""
     profile = await lock_profile(uow, user_id)
@@ -32,7 +26,7 @@ async def record_streak_day(uow: UnitOfWork, *, user_id: UUID, time_zone: str) -
 
     # Travel to the east can skip a date. The streak holds unless a day was missed in both time zones.
     earliest_today = min(today, get_local_date(uow.now, profile.time_zone))
-    streak_days = count_streak_days(profile, earliest_today) + 1
+    streak_days = profile.count_streak_days(earliest_today) + 1
     set_streak(profile, streak_days=streak_days, last_active_date=today, time_zone=time_zone)
 
     user = await uow.session.get_one(User, user_id)
@@ -55,6 +49,6 @@ async def load_streak(uow: UnitOfWork, profile: Profile) -> Streak:
         # The sign-up day belongs to a streak but has no XP event.
         active_days |= {day for day in week if 0 <= (last_active_date - day).days < profile.streak_days}
     return Streak(
-        days=count_streak_days(profile, today),
+        days=profile.count_streak_days(today),
         week=[StreakDay(day=day, active=day in active_days) for day in week],
     )

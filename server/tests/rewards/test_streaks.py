@@ -83,3 +83,11 @@ async def test_streak_badge_outlasts_streak(crew, clock):
     rewards = await crew.get_json(f"/users/{crew.id}/rewards")
 
     assert [badge["code"] for badge in rewards["badges"]] == ["streak_7"]
+
+
+async def test_own_profile_shows_no_streak_after_a_missed_day(crew, clock):
+    await open_app(crew)
+
+    clock.advance_time(days=2)
+
+    assert (await crew.get_json("/me"))["profile"]["streakDays"] == 0
