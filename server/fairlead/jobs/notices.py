@@ -63,16 +63,15 @@ async def notify_remaining_applicants(uow: UnitOfWork, job: Job) -> None:
         )
     )
     title, body_template = NOTICE_TEXTS[job.state]
-    for crew_id in crew_ids.all():
-        await notify_user(
-            uow,
-            user_id=crew_id,
-            subject=NotificationSubject.JOB,
-            subject_id=job.id,
-            title=title,
-            body=body_template.format(title=job.title),
-            idempotency_key=f"job_{job.state}:{job.id}",
-        )
+    await notify_users(
+        uow,
+        crew_ids.all(),
+        subject=NotificationSubject.JOB,
+        subject_id=job.id,
+        title=title,
+        body=body_template.format(title=job.title),
+        idempotency_key=f"job_{job.state}:{job.id}",
+    )
 
 
 async def notify_job_reopened(uow: UnitOfWork, job: Job) -> None:

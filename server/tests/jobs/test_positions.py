@@ -62,3 +62,16 @@ async def test_employer_is_told_when_cancellation_reopens_job(
     await crew.post_json(f"/contracts/{contract['id']}/cancel")
 
     assert ("Your job is open again" in await list_notification_titles(employer)) is is_notice_expected
+
+
+async def test_closing_a_job_notifies_all_applicants_in_one_statement(
+    employer, crew, unrelated_user, executed_statements
+):
+    job = await create_job(employer)
+    for applicant in (crew, unrelated_user):
+        await create_application(applicant, job)
+    executed_statements.clear()
+
+    await employer.post_json(f"/jobs/{job['id']}/close")
+
+    assert sum(statement.startswith("INSERT INTO notification") for statement in executed_statements) == 1
