@@ -65,7 +65,8 @@ def require_upcoming_time(uow: UnitOfWork, start: datetime) -> None:
 async def find_duplicate_id(
     uow: UnitOfWork, *, employer_id: UUID, job_input: JobInput, location: Location
 ) -> UUID | None:
-    columns = job_input.model_dump(by_alias=False, exclude={"location", "publish"})
+    # A commercial vessel overrides `employer_covers_fee`, so the stored value can differ from the input.
+    columns = job_input.model_dump(by_alias=False, exclude={"employer_covers_fee", "location", "publish"})
     result = await uow.session.scalars(
         select(Job.id).filter_by(
             employer_id=employer_id, urgent=True, state=JobState.OPEN, location_id=location.id, **columns

@@ -9,7 +9,7 @@ from tests.chat.factories import create_block
 from tests.clients import get_refusal
 from tests.contracts.factories import create_accepted_contract
 from tests.daywork.factories import build_urgent_body, publish_urgent_job
-from tests.jobs.factories import list_notification_titles
+from tests.jobs.factories import create_vessel, list_notification_titles
 from tests.profiles.factories import set_availability, update_profile
 
 
@@ -158,3 +158,12 @@ async def test_summary_is_refused_to_other_users(employer, crew):
     fan_out = await publish_urgent_job(employer)
 
     assert get_refusal(await crew.get(f"/daywork/jobs/{fan_out['jobId']}")) == (404, "not_found")
+
+
+async def test_repeated_request_for_a_commercial_vessel_returns_the_same_job(employer):
+    vessel = await create_vessel(employer, commercial=True)
+
+    first = await publish_urgent_job(employer, organizationId=vessel["id"])
+    second = await publish_urgent_job(employer, organizationId=vessel["id"])
+
+    assert first["jobId"] == second["jobId"]
