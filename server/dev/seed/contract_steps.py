@@ -1,11 +1,9 @@
 """Takes one seeded contract through its states, with the clock set to the time of each step."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, time
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
-from dev.seed.context import SeedContext
+from dev.seed.context import TIME_ZONE, SeedContext
 from fairlead.contracts.models import ContractState as State
 from fairlead.contracts.offers import accept_offer, decline_offer, propose_offer
 from fairlead.contracts.schemas import ProposalInput
@@ -19,7 +17,6 @@ from fairlead.contracts.service import (
 from fairlead.contracts.tasks import reconcile_pending_transactions
 from fairlead.core.money import Currency, RateUnit
 
-TIME_ZONE = "Europe/Paris"
 DEFAULT_TERMS = "08:00–17:00, lunch aboard"
 
 # The states that a contract passes through after PROPOSED, for each state in which a seed can leave it.
@@ -55,11 +52,6 @@ class SeedContract:
         return min(self.start_day - 3, -1)
 
 
-def set_local_time(context: SeedContext, day: int, hour: int, minute: int) -> None:
-    instant = datetime.combine(context.get_date(day), time(hour, minute), ZoneInfo(TIME_ZONE))
-    context.set_time_ago(seconds=(datetime.now(UTC) - instant).total_seconds())
-
-
 def get_step_time(seed: SeedContract, state: State) -> tuple[int, int, int]:
     """Return the day, hour and minute at which `seed` enters `state`."""
     return {
@@ -74,7 +66,7 @@ def get_step_time(seed: SeedContract, state: State) -> tuple[int, int, int]:
 
 async def advance_contract(context: SeedContext, seed: SeedContract, contract_id: UUID, state: State) -> None:
     employer_id, crew_id = context.users[seed.employer], context.users[seed.crew]
-    set_local_time(context, *get_step_time(seed, state))
+    context.set_local_time(*get_step_time(seed, state))
     async with context.begin_unit_of_work() as uow:
         match state:
             case State.ACCEPTED:
@@ -110,7 +102,7 @@ async def seed_contract(context: SeedContext, seed: SeedContract) -> UUID:
         currency=seed.currency,
         terms=DEFAULT_TERMS,
     )
-    set_local_time(context, *get_step_time(seed, State.PROPOSED))
+    context.set_local_time(*get_step_time(seed, State.PROPOSED))
     async with context.begin_unit_of_work() as uow:
         contract = await propose_offer(uow, user_id=context.users[seed.employer], details=details)
     for state in PATHS[seed.state]:

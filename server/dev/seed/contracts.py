@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from dev.seed.chat import seed_message
 from dev.seed.context import SeedContext
-from dev.seed.contract_steps import DEFAULT_TERMS, SeedContract, seed_contract, set_local_time
+from dev.seed.contract_steps import DEFAULT_TERMS, SeedContract, seed_contract
 from dev.seed.past_contracts import PAST_CONTRACTS
 from fairlead.contracts.disputes import dispute_contract, reply_to_dispute
 from fairlead.contracts.models import ContractState as State
@@ -85,14 +85,14 @@ STATEMENTS = [
 
 async def seed_disputes(context: SeedContext) -> None:
     for sender_key, recipient_key, day, hour, body in DISPUTE_MESSAGES:
-        set_local_time(context, day, hour, 5)
+        context.set_local_time(day, hour, 5)
         await seed_message(context, sender_key, recipient_key, body)
 
     disputed_keys = set()
     for key, author_key, day, text in STATEMENTS:
         add_statement = reply_to_dispute if key in disputed_keys else dispute_contract
         disputed_keys.add(key)
-        set_local_time(context, day, 10, 15)
+        context.set_local_time(day, 10, 15)
         async with context.begin_unit_of_work() as uow:
             await add_statement(
                 uow, user_id=context.users[author_key], contract_id=context.contracts[key], statement=text

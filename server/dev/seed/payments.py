@@ -5,7 +5,7 @@ from uuid import UUID
 
 from dev.escrow import BANK_TRANSFER_CURRENCY
 from dev.seed.context import SeedContext
-from dev.seed.contract_steps import SeedContract, advance_contract, seed_contract, set_local_time
+from dev.seed.contract_steps import SeedContract, advance_contract, seed_contract
 from dev.seed.wallet import build_example_iban
 from fairlead.admin.payments import service as payments
 from fairlead.banking.schemas import IncomingTransferInput
@@ -48,7 +48,7 @@ async def get_transaction(
 async def record_credit(
     context: SeedContext, key: str, seed: SeedContract, *, shortfall_minor: int = 0
 ) -> None:
-    set_local_time(context, seed.offer_day, 15, 30)
+    context.set_local_time(seed.offer_day, 15, 30)
     async with context.begin_unit_of_work() as uow:
         hold = await get_transaction(context, uow, key, TransactionKind.HOLD)
         details = IncomingTransferInput(
@@ -63,7 +63,7 @@ async def record_credit(
 
 
 async def export_payout(context: SeedContext, key: str) -> UUID:
-    set_local_time(context, COMPLETED_CONTRACTS[key].end_day + 1, 14, 5)
+    context.set_local_time(COMPLETED_CONTRACTS[key].end_day + 1, 14, 5)
     async with context.begin_unit_of_work() as uow:
         release = await get_transaction(context, uow, key, TransactionKind.RELEASE)
         await payments.export_transfers(uow, staff_id=context.users["rosa"], transfer_ids=[release.id])

@@ -1,5 +1,5 @@
 import tomllib
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from pathlib import Path
 
 from sqlalchemy import select
@@ -25,8 +25,7 @@ async def seed_reviews(context: SeedContext) -> None:
         contracts = result.all()
 
     for contract in contracts:
-        review_age = datetime.now(UTC) - contract.state_changed_at - REVIEW_DELAY
-        context.set_time_ago(seconds=review_age.total_seconds())
+        context.set_time(contract.state_changed_at + REVIEW_DELAY)
         async with context.begin_unit_of_work() as uow:
             for author_id in contract.party_ids:
                 await mark_review_prompt_shown(uow, user_id=author_id, contract_id=contract.id)
