@@ -22,7 +22,7 @@ class Erasure(Enum):
 class ReferencePolicy:
     column_name: str
     erasure: Erasure
-    # False when the rows would disclose what another user did in private.
+    # False when the rows would disclose what another user did in private, or another column selects them.
     is_exported: bool = True
 
 
@@ -41,7 +41,7 @@ USER_REFERENCE_POLICIES = [
     ReferencePolicy("connection.second_user_id", Erasure.DELETE),
     ReferencePolicy("contract.crew_id", Erasure.KEEP),
     ReferencePolicy("contract.employer_id", Erasure.KEEP),
-    ReferencePolicy("contract.offer_author_id", Erasure.KEEP),
+    ReferencePolicy("contract.offer_author_id", Erasure.KEEP, is_exported=False),
     ReferencePolicy("conversation.first_user_id", Erasure.KEEP),
     ReferencePolicy("conversation.second_user_id", Erasure.KEEP),
     ReferencePolicy("credential.user_id", Erasure.CUSTOM),
@@ -54,7 +54,7 @@ USER_REFERENCE_POLICIES = [
     ReferencePolicy("message.sender_id", Erasure.CUSTOM),
     ReferencePolicy("notification.actor_id", Erasure.CUSTOM, is_exported=False),
     ReferencePolicy("notification.user_id", Erasure.CUSTOM),
-    ReferencePolicy("offer.author_id", Erasure.KEEP),
+    ReferencePolicy("offer.author_id", Erasure.KEEP, is_exported=False),
     ReferencePolicy("organization.owner_id", Erasure.CUSTOM),
     ReferencePolicy("organization_manager.user_id", Erasure.DELETE),
     ReferencePolicy("payout_account.user_id", Erasure.CUSTOM),

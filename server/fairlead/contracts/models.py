@@ -209,6 +209,6 @@ class DisputeStatement(Base):
     __tablename__ = "dispute_statement"
 
     contract_id: Mapped[UUID] = mapped_column(ForeignKey("dispute.contract_id"), primary_key=True)
-    author_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    author_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
     text: Mapped[str]
     created_at: Mapped[datetime]

@@ -35,7 +35,7 @@ class Organization(Base):
     length_meters: Mapped[int | None]
     flag: Mapped[str] = mapped_column(default="")
     commercial: Mapped[bool] = mapped_column(default=False)
-    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_file.id"))
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_file.id"), index=True)
     search_text: Mapped[str]
     created_at: Mapped[datetime]
 

@@ -33,4 +33,4 @@ class ShownReviewPrompt(Base):
     __tablename__ = "shown_review_prompt"
 
     contract_id: Mapped[UUID] = mapped_column(ForeignKey("contract.id"), primary_key=True)
-    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)

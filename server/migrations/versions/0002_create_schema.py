@@ -374,6 +374,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_security_alert", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("delivery_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
@@ -583,6 +584,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_organization_name_id"), "organization", ["name", "id"], unique=False)
     op.create_index(op.f("ix_organization_owner_id"), "organization", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_organization_photo_id"), "organization", ["photo_id"], unique=False)
     op.create_table(
         "outgoing_transfer",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1590,6 +1592,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("contract_id", "user_id", name=op.f("pk_shown_review_prompt")),
     )
+    op.create_index(op.f("ix_shown_review_prompt_user_id"), "shown_review_prompt", ["user_id"], unique=False)
     op.create_table(
         "visitor_document",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1615,6 +1618,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("contract_id", "author_id", name=op.f("pk_dispute_statement")),
     )
+    op.create_index(op.f("ix_dispute_statement_author_id"), "dispute_statement", ["author_id"], unique=False)
     op.create_table(
         "message",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1646,9 +1650,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("message")
+    op.drop_index(op.f("ix_dispute_statement_author_id"), table_name="dispute_statement")
     op.drop_table("dispute_statement")
     op.drop_index(op.f("ix_visitor_document_visitor_id"), table_name="visitor_document")
     op.drop_table("visitor_document")
+    op.drop_index(op.f("ix_shown_review_prompt_user_id"), table_name="shown_review_prompt")
     op.drop_table("shown_review_prompt")
     op.drop_index(op.f("ix_review_subject_id_created_at_id"), table_name="review")
     op.drop_index(op.f("ix_review_author_id"), table_name="review")
@@ -1810,6 +1816,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_transfer_state_created_at_id"), table_name="outgoing_transfer")
     op.drop_index(op.f("ix_outgoing_transfer_export_id"), table_name="outgoing_transfer")
     op.drop_table("outgoing_transfer")
+    op.drop_index(op.f("ix_organization_photo_id"), table_name="organization")
     op.drop_index(op.f("ix_organization_owner_id"), table_name="organization")
     op.drop_index(op.f("ix_organization_name_id"), table_name="organization")
     op.drop_table("organization")
