@@ -7,7 +7,7 @@ PAST_CONTRACTS = {
     "sipho_trials": SeedContract("tom", "halcyon", "sipho", "Sea-trial bosun", -221, -220, 24000),
     "sipho_mooring": SeedContract("hugo", "corvina", "sipho", "Mooring dive", -218, -218, 30000),
     "sipho_toys": SeedContract("ines", "vesper", "sipho", "Watersports set-up", -215, -214, 24000),
-    "jonas_wash": SeedContract("tom", "halcyon", "jonas", "Wash-down dayworker", -213, -212, 14000),
+    "wes_wash": SeedContract("tom", "halcyon", "wes", "Wash-down dayworker", -213, -212, 14000),
     "sipho_splicing": SeedContract("freya", "tern", "sipho", "Splicing and halyards", -211, -210, 25000),
     "sipho_chain": SeedContract("tom", "halcyon", "sipho", "Anchor chain marking", -207, -206, 24000),
     "sipho_anodes": SeedContract("hugo", "corvina", "sipho", "Anode change", -203, -203, 30000),
