@@ -8,7 +8,13 @@ from fairlead.account.erasure import erase_user
 from fairlead.account.errors import EscrowUnsettledError
 from fairlead.account.schemas import DeletionStatus
 from fairlead.contracts.access import has_party, lock_contracts
-from fairlead.contracts.models import FUNDED_STATES, OFFER_STATES, Contract, ContractAction, ContractState
+from fairlead.contracts.models import (
+    OFFER_STATES,
+    UNSETTLED_STATES,
+    Contract,
+    ContractAction,
+    ContractState,
+)
 from fairlead.contracts.service import perform_action
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction, TransactionKind
@@ -38,7 +44,7 @@ def is_owed_to(user_id: UUID) -> ColumnElement[bool]:
 
 async def get_deletion_status(uow: UnitOfWork, *, user_id: UUID) -> DeletionStatus:
     is_unsettled = or_(
-        Contract.state.in_([*FUNDED_STATES, ContractState.DISPUTED]),
+        Contract.state.in_(UNSETTLED_STATES),
         has_pending_hold(Contract.id),
         is_owed_to(user_id),
     )

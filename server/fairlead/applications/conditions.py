@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, select
 
 from fairlead.applications.models import Application
-from fairlead.contracts.models import BOOKED_STATES, Contract, ContractState
+from fairlead.contracts.models import BOOKED_STATES, OFFER_STATES, Contract, ContractState
 
 HIRED_STATES = (*BOOKED_STATES, ContractState.SUBMITTED, ContractState.DISPUTED, ContractState.COMPLETED)
-CURRENT_STATES = (ContractState.PROPOSED, ContractState.COUNTERED, *HIRED_STATES)
+CURRENT_STATES = (*OFFER_STATES, *HIRED_STATES)
 
 
 def select_contract_ids(states: tuple[ContractState, ...]) -> Select[UUID]:

@@ -1,5 +1,6 @@
 """Reads a page of the conversation list in one statement."""
 
+from collections.abc import Collection
 from datetime import datetime
 from functools import lru_cache
 from typing import Any
@@ -9,10 +10,11 @@ from sqlalchemy import ColumnElement, Row, Select, bindparam, exists, func, or_,
 from sqlalchemy.orm import Bundle, aliased
 
 from fairlead.chat.models import Conversation, Message
-from fairlead.chat.participants import VIEWER_ID, build_peer_id, has_participant, is_unread_by
+from fairlead.chat.participants import build_peer_id, has_participant, is_unread_by
 from fairlead.chat.schemas import ChatMessage, ConversationFilter, ConversationSummary
-from fairlead.contracts.models import Contract, ContractState
+from fairlead.contracts.models import OFFER_STATES, Contract, ContractState
 from fairlead.core.pagination import Page, PageRequest, decode_cursor, encode_cursor
+from fairlead.core.parameters import NOW, VIEWER_ID
 from fairlead.core.text import match_search_text
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.moderation.visibility import is_visible_to
@@ -20,8 +22,7 @@ from fairlead.organizations.models import Organization, OrganizationManager
 from fairlead.profiles.models import Profile
 from fairlead.profiles.summaries import build_user_summary, list_summary_columns
 
-OFFER_STATES = {ContractState.PROPOSED, ContractState.COUNTERED}
-CONTRACT_STATES = set(ContractState) - OFFER_STATES - {ContractState.DECLINED, ContractState.CANCELLED}
+CONTRACT_STATES = set(ContractState) - {*OFFER_STATES, ContractState.DECLINED, ContractState.CANCELLED}
 
 CONVERSATION_PEER_ID = build_peer_id(VIEWER_ID)
 TIMESTAMP = Conversation.last_message_at.type
@@ -42,7 +43,7 @@ CONTRACT_COLUMNS: Bundle[Any] = Bundle(
 )
 
 
-def has_contract_in(states: set[ContractState]) -> ColumnElement[bool]:
+def has_contract_in(states: Collection[ContractState]) -> ColumnElement[bool]:
     return exists().where(
         Contract.state.in_(states),
         or_(Contract.employer_id == VIEWER_ID, Contract.crew_id == VIEWER_ID),
@@ -101,7 +102,7 @@ def build_page_statement(
             page.c.id,
             page.c.last_message_at,
             page.c.unread_count,
-            Bundle("peer", *list_summary_columns(bindparam("now", type_=TIMESTAMP))),
+            Bundle("peer", *list_summary_columns(NOW)),
             Bundle("last_message", *(getattr(message, name) for name in ChatMessage.model_fields)),
             CONTRACT_COLUMNS,
         )

@@ -10,7 +10,6 @@ from fairlead.chat.errors import ConversationUnavailableError
 from fairlead.chat.models import Conversation, Message
 from fairlead.chat.participants import (
     PEER_ID,
-    VIEWER_ID,
     build_peer_id,
     can_message,
     has_participant,
@@ -20,6 +19,7 @@ from fairlead.chat.schemas import MAX_SEQUENCE, ChatMessage, ConversationDetail,
 from fairlead.contracts.models import Contract
 from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page
+from fairlead.core.parameters import VIEWER_ID
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.organizations.models import Organization

@@ -7,8 +7,7 @@ from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, or_
 from fairlead.chat.models import Conversation, Message
 from fairlead.moderation.visibility import is_visible_to
 
-# Frequent statements are built once with these parameters: building one costs more than running it.
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+# The counterpart of `core.parameters.VIEWER_ID`.
 PEER_ID = bindparam("peer_id", type_=Uuid)
 
 

@@ -9,8 +9,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from fairlead.chat.errors import ConversationUnavailableError
 from fairlead.chat.models import Conversation, Message, MessageKind
-from fairlead.chat.participants import PEER_ID, VIEWER_ID, can_message, has_participants
+from fairlead.chat.participants import PEER_ID, can_message, has_participants
 from fairlead.chat.schemas import ChatMessage, MessageEvent, MessageInput, ReadEvent
+from fairlead.core.parameters import VIEWER_ID
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.notifications.models import NotificationSubject

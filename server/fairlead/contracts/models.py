@@ -29,6 +29,7 @@ OFFER_STATES = (ContractState.PROPOSED, ContractState.COUNTERED)
 BOOKED_STATES = (ContractState.ACCEPTED, ContractState.FUNDED, ContractState.IN_PROGRESS)
 # The amount is in escrow and undisputed.
 FUNDED_STATES = (ContractState.FUNDED, ContractState.IN_PROGRESS, ContractState.SUBMITTED)
+UNSETTLED_STATES = (*FUNDED_STATES, ContractState.DISPUTED)
 RENEWABLE_STATES = (*FUNDED_STATES, ContractState.COMPLETED)
 
 

@@ -3,14 +3,12 @@
 import structlog
 from sqlalchemy import ColumnElement, Text, case, cast, func, or_, select
 
-from fairlead.contracts.models import FUNDED_STATES, Contract, ContractState
+from fairlead.contracts.models import UNSETTLED_STATES, Contract
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, InvariantCheck, TransactionKind
 from fairlead.providers.escrow import TransferState
 
 logger = structlog.get_logger()
-
-UNSETTLED_STATES = (*FUNDED_STATES, ContractState.DISPUTED)
 
 
 def sum_succeeded_amounts(*kinds: TransactionKind) -> ColumnElement[int]:

@@ -7,7 +7,6 @@ from sqlalchemy import select
 
 from fairlead.contracts.models import Contract
 from fairlead.core.errors import ConflictError
-from fairlead.core.money import split_amount
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction, TransactionKind
 from fairlead.providers.escrow import TransferState
@@ -72,8 +71,7 @@ async def open_settlement(
 
 async def open_release(uow: UnitOfWork, contract: Contract) -> EscrowTransaction:
     """Return the contract's pending or succeeded release, inserting a pending one if it has none."""
-    payout_minor = split_amount(contract.amount_minor).payout_minor
-    return await open_settlement(uow, contract, TransactionKind.RELEASE, payout_minor)
+    return await open_settlement(uow, contract, TransactionKind.RELEASE, contract.payout_minor)
 
 
 async def open_refund(uow: UnitOfWork, contract: Contract) -> EscrowTransaction:

@@ -4,9 +4,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, func, select
 
 from fairlead.chat.models import Conversation, Message, MessageKind
+from fairlead.chat.participants import has_participant
 from fairlead.communities.models import Community
 from fairlead.core.errors import NotFoundError
 from fairlead.core.unit_of_work import UnitOfWork
@@ -62,9 +63,6 @@ def build_content_query(
             text = join_paragraphs(func.concat(Review.stars, " out of 5 stars"), Review.text)
             return select(Review.author_id, text).where(Review.id == target_id, Review.removed_at.is_(None))
         case ReportTargetType.MESSAGE:
-            is_participant = or_(
-                Conversation.first_user_id == reporter_id, Conversation.second_user_id == reporter_id
-            )
             return (
                 select(Message.sender_id, Message.body)
                 .join(Conversation)
@@ -72,7 +70,7 @@ def build_content_query(
                     Message.id == target_id,
                     Message.kind == MessageKind.TEXT,
                     ~Message.removed,
-                    is_participant,
+                    has_participant(reporter_id),
                 )
             )
 

@@ -3,9 +3,10 @@ from uuid import UUID
 from sqlalchemy import func, select, true, update
 
 from fairlead.chat.models import Conversation, Message
-from fairlead.chat.participants import VIEWER_ID, build_peer_id, has_participant, is_unread_by
+from fairlead.chat.participants import build_peer_id, has_participant, is_unread_by
 from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
+from fairlead.core.parameters import VIEWER_ID
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.moderation.visibility import is_visible_to
 from fairlead.notifications.models import Notification

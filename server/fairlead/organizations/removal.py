@@ -3,14 +3,12 @@ from uuid import UUID
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.files.service import delete_file
 from fairlead.jobs.search_columns import refresh_job_search_texts
-from fairlead.organizations.models import Organization
+from fairlead.organizations.editing import lock_organization
 
 
 async def remove_organization_content(uow: UnitOfWork, organization_id: UUID) -> None:
     """Erase the text and the photo, without a manager check. The row stays for its jobs and contracts."""
-    organization = await uow.session.get_one(
-        Organization, organization_id, with_for_update={"key_share": True}
-    )
+    organization = await lock_organization(uow, organization_id)
     photo_id = organization.photo_id
     organization.name = f"Unnamed {organization.kind}"
     organization.flag = organization.search_text = ""

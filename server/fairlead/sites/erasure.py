@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.sites.models import Site, SiteOperator, Visitor
-from fairlead.sites.operators import select_operator_ids
+from fairlead.sites.service import select_operator_ids
 from fairlead.sites.visitors import update_search_columns
 
 

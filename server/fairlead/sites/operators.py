@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from fairlead.core.pagination import Page, PageRequest, fetch_page
@@ -15,13 +15,9 @@ from fairlead.profiles.schemas import UserSummary
 from fairlead.profiles.summaries import load_user_summaries
 from fairlead.sites.errors import SiteOwnerRemovalError
 from fairlead.sites.models import Site, SiteOperator
-from fairlead.sites.service import emit_site_update, require_site_owner
+from fairlead.sites.service import emit_site_update, require_site_owner, select_operator_ids
 
 ADD_RATE_LIMIT = RateLimit("site operators per user", max_count=100, window_minutes=60)
-
-
-def select_operator_ids(site: Site) -> Select[UUID]:
-    return select(SiteOperator.user_id).where(SiteOperator.site_id == site.id)
 
 
 async def list_operators(uow: UnitOfWork, site: Site, *, page: PageRequest) -> Page[UserSummary]:

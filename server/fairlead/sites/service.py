@@ -20,6 +20,10 @@ def select_operated_sites(user_id: UUID) -> Select[Site]:
     return select(Site).join(SiteOperator).where(SiteOperator.user_id == user_id)
 
 
+def select_operator_ids(site: Site) -> Select[UUID]:
+    return select(SiteOperator.user_id).where(SiteOperator.site_id == site.id)
+
+
 async def get_operated_site(uow: UnitOfWork, *, user_id: UUID, site_id: UUID) -> Site:
     """Authorize `user_id`. Every function that takes a Site expects one returned from here."""
     site = await uow.session.scalar(select_operated_sites(user_id).where(Site.id == site_id))
@@ -38,9 +42,7 @@ def get_site_date(uow: UnitOfWork, site: Site) -> date:
 
 
 async def emit_site_update(uow: UnitOfWork, site: Site) -> None:
-    operator_ids = await uow.session.scalars(
-        select(SiteOperator.user_id).where(SiteOperator.site_id == site.id)
-    )
+    operator_ids = await uow.session.scalars(select_operator_ids(site))
     uow.emit_event(operator_ids, "site:update", SiteUpdateEvent(site_id=site.id))
 
 

@@ -16,13 +16,13 @@ from fairlead.admin.dashboard.schemas import (
     MonthlySignUps,
 )
 from fairlead.auth.models import User
-from fairlead.contracts.models import Contract, ContractState
+from fairlead.contracts.models import UNSETTLED_STATES, Contract, ContractState
 from fairlead.core.money import Currency
 from fairlead.core.months import list_recent_months
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.escrow.invariant import UNSETTLED_STATES, sum_balance, sum_succeeded_amounts
+from fairlead.escrow.invariant import sum_balance, sum_succeeded_amounts
 from fairlead.escrow.models import EscrowTransaction, InvariantCheck, TransactionKind
-from fairlead.jobs.models import Job, JobState
+from fairlead.jobs.models import Job, is_job_listed
 from fairlead.profiles.models import Profile
 from fairlead.providers.escrow import TransferState
 
@@ -38,7 +38,7 @@ async def count_marketplace(uow: UnitOfWork) -> MarketplaceCounts:
     conditions = {
         "user_count": User.terms_accepted_at.is_not(None) & User.deleted_at.is_(None),
         "verified_user_count": Profile.verified.is_(True),
-        "open_job_count": (Job.state == JobState.OPEN) & (Job.ends_at.is_(None) | (Job.ends_at > uow.now)),
+        "open_job_count": is_job_listed(uow.now),
         "published_job_count": Job.published_at.is_not(None),
         "active_contract_count": Contract.state.in_(UNSETTLED_STATES),
         "completed_contract_count": Contract.state == ContractState.COMPLETED,
