@@ -4,6 +4,7 @@ from fairlead.contracts.models import Contract
 from fairlead.core.money import format_money
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, TransactionKind
+from fairlead.escrow.queries import get_account_holder_id
 from fairlead.notifications.models import NotificationSubject
 from fairlead.notifications.service import notify_user
 from fairlead.providers.escrow import TransferState
@@ -42,7 +43,7 @@ async def notify_result(uow: UnitOfWork, contract: Contract, transaction: Escrow
     title, body = (template.format(amount=amount, title=contract.title) for template in notice)
     await notify_user(
         uow,
-        user_id=contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id,
+        user_id=get_account_holder_id(contract, transaction),
         subject=NotificationSubject.CONTRACT,
         subject_id=contract.id,
         title=title,

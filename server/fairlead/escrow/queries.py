@@ -31,6 +31,11 @@ def is_awaiting_bank_details() -> ColumnElement[bool]:
     )
 
 
+def get_account_holder_id(contract: Contract, transaction: EscrowTransaction) -> UUID:
+    """Return the party whose bank account sends or receives the money of `transaction`."""
+    return contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id
+
+
 def get_status(transaction: EscrowTransaction, *, awaits_bank_details: bool) -> TransactionStatus:
     if awaits_bank_details:
         return TransactionStatus.AWAITING_BANK_DETAILS

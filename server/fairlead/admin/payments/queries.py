@@ -18,7 +18,8 @@ from fairlead.contracts.models import Contract
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.text import match_search_text
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction, TransactionKind
+from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction
+from fairlead.escrow.queries import get_account_holder_id
 from fairlead.profiles.models import Profile
 from fairlead.profiles.summaries import load_user_summaries
 from fairlead.providers.bank_details import remove_separators
@@ -170,9 +171,7 @@ async def list_failed_settlements(uow: UnitOfWork, page: PageRequest) -> Page[Fa
             amount_minor=transaction.amount_minor,
             currency=transaction.currency,
             contract_title=contract.title,
-            recipient=users[
-                contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id
-            ],
+            recipient=users[get_account_holder_id(contract, transaction)],
             failure_reason=transaction.failure_reason,
             failure_note=failure_note,
             attempt_number=transaction.attempt_number,

@@ -12,8 +12,9 @@ from fairlead.contracts.payments import process_after_commit
 from fairlead.core.errors import ForbiddenError
 from fairlead.core.money import format_money
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.escrow.models import EscrowTransaction, TransactionKind
+from fairlead.escrow.models import EscrowTransaction
 from fairlead.escrow.notices import notify_returned_payment
+from fairlead.escrow.queries import get_account_holder_id
 from fairlead.providers.bank_details import BankDetails
 
 
@@ -33,7 +34,7 @@ async def audit_and_reconcile(
         contract = await uow.session.get_one(Contract, transaction.contract_id)
         if staff_id in contract.party_ids:
             raise OwnPaymentError(f"staff_id={staff_id} is a party to contract_id={contract.id}")
-        subject_id = contract.crew_id if transaction.kind is TransactionKind.RELEASE else contract.employer_id
+        subject_id = get_account_holder_id(contract, transaction)
         process_after_commit(uow, transaction)
     record_audit_entry(
         uow, staff_id=staff_id, action=action, target_id=transaction_id, subject_id=subject_id, note=note
