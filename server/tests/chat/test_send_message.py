@@ -7,6 +7,7 @@ import pytest
 from dev.fakes import PushNotice
 from fairlead.chat import service
 from tests.chat.factories import create_block, list_message_bodies, list_peer_names, send_message
+from tests.polling import TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -16,7 +17,7 @@ def emit_message(connect_socket):
     async def emit_as_sender(sender, recipient_id, body="Hello", client_id="c1"):
         socket_client = await connect_socket(sender.token)
         payload = {"recipientId": str(recipient_id), "clientId": client_id, "body": body}
-        return await socket_client.call("message:send", payload, timeout=5)
+        return await socket_client.call("message:send", payload, timeout=TIMEOUT_SECONDS)
 
     return emit_as_sender
 
@@ -32,7 +33,7 @@ async def test_recipient_socket_receives_message(crew, employer, emit_message, c
 
     await emit_message(crew, employer.id, "Are you free?")
 
-    event, payload = await employer_socket.receive(timeout=5)
+    event, payload = await employer_socket.receive(timeout=TIMEOUT_SECONDS)
     assert (event, payload["message"]["body"]) == ("message:new", "Are you free?")
 
 

@@ -20,6 +20,7 @@ from tests.contracts.factories import (
     send_action,
 )
 from tests.jobs.factories import create_job
+from tests.polling import TIMEOUT_SECONDS
 
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -33,7 +34,7 @@ RELEASED_TRANSACTIONS = [
 
 async def wait_for_blocked_connections(runtime, expected_count):
     blocked_count = 0
-    async with asyncio.timeout(10):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
         while blocked_count < expected_count:
             async with runtime.engine.connect() as connection:
                 blocked_count = await connection.scalar(COUNT_BLOCKED_CONNECTIONS)

@@ -1,4 +1,4 @@
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis.strategies import integers
 
 from fairlead.core.money import MAX_AMOUNT_MINOR, Currency, Price, calculate_price, format_money, split_amount
@@ -12,7 +12,6 @@ def test_employer_covered_fee_is_added_to_pay():
     assert calculate_price(18000, employer_covers_fee=True) == Price(20000, 2000, 18000)
 
 
-@settings(derandomize=True, database=None, deadline=None)
 @given(integers(1, MAX_AMOUNT_MINOR))
 def test_payout_equals_pay_when_employer_covers_fee(pay_minor):
     assert calculate_price(pay_minor, employer_covers_fee=True).payout_minor == pay_minor

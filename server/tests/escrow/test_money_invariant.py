@@ -3,7 +3,7 @@
 import asyncio
 from uuid import UUID
 
-from hypothesis import HealthCheck, seed, settings
+from hypothesis import seed, settings
 from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, rule, run_state_machine_as_test
 from hypothesis.strategies import integers, lists, sampled_from
 
@@ -162,11 +162,5 @@ async def test_money_invariant_holds_under_random_actions_and_faults(app):
     def create_machine():
         return EscrowMachine(app, loop)
 
-    machine_settings = settings(
-        max_examples=20,
-        stateful_step_count=10,
-        deadline=None,
-        database=None,
-        suppress_health_check=[HealthCheck.too_slow],
-    )
+    machine_settings = settings(max_examples=20, stateful_step_count=10)
     await asyncio.to_thread(run_state_machine_as_test, create_machine, settings=machine_settings)

@@ -9,6 +9,7 @@ from tests.contracts.factories import (
     send_action,
 )
 from tests.moderation.factories import send_suspension
+from tests.polling import TIMEOUT_SECONDS
 
 
 async def test_suspension_revokes_session(employer, staff):
@@ -24,7 +25,7 @@ async def test_suspension_disconnects_socket(employer, staff, connect_socket):
 
     await send_suspension(staff, employer)
 
-    assert await asyncio.wait_for(disconnection, timeout=5) == "server disconnect"
+    assert await asyncio.wait_for(disconnection, timeout=TIMEOUT_SECONDS) == "server disconnect"
 
 
 async def test_suspension_disputes_funded_contract(crew, employer, staff):

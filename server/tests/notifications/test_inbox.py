@@ -3,6 +3,7 @@ from uuid import uuid4
 from fairlead.providers.push import SocketPushService
 from tests.clients import get_refusal
 from tests.notifications.factories import create_notification
+from tests.polling import TIMEOUT_SECONDS
 
 
 async def list_notifications(user):
@@ -72,7 +73,7 @@ async def test_socket_push_service_delivers_to_connected_device(crew, connect_so
 
     await SocketPushService(providers.realtime).send(crew.id, "New offer", "€900", {"subject": "contract"})
 
-    assert await socket_client.receive(timeout=5) == [
+    assert await socket_client.receive(timeout=TIMEOUT_SECONDS) == [
         "push:notice",
         {"title": "New offer", "body": "€900", "data": {"subject": "contract"}},
     ]
