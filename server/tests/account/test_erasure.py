@@ -22,7 +22,7 @@ async def find_tables_containing(runtime, value):
         ]
 
 
-async def create_review(employer, crew, **review):
+async def create_reviewed_contract(employer, crew, **review):
     contract = await create_completed_contract(employer, crew)
     await employer.post_json(f"/contracts/{contract['id']}/reviews", review)
 
@@ -32,7 +32,7 @@ async def test_deletion_leaves_no_name_or_text_of_the_user_in_any_table(create_u
     await user.request_json("PATCH", "/me/profile", json={"headline": MARKER, "bio": MARKER})
     await create_job(user, title=MARKER, description=MARKER)
     await create_application(user, await create_job(employer), note=MARKER)
-    await create_review(user, crew, stars=4, text=MARKER)
+    await create_reviewed_contract(user, crew, stars=4, text=MARKER)
     async with begin_unit_of_work(runtime) as uow:
         message = MessageInput(recipient_id=crew.id, client_id="c1", body=MARKER)
         await send_message(uow, sender_id=user.id, details=message)
@@ -70,7 +70,7 @@ async def test_deletion_revokes_the_session(crew):
 
 
 async def test_deletion_keeps_the_rating_that_the_user_gave(crew, employer):
-    await create_review(employer, crew, stars=4, text="Reliable.")
+    await create_reviewed_contract(employer, crew, stars=4, text="Reliable.")
 
     await employer.request_json("DELETE", "/account")
 

@@ -21,6 +21,7 @@ from tests.contracts.factories import (
 )
 from tests.jobs.factories import create_job
 from tests.polling import TIMEOUT_SECONDS
+from tests.rewards.factories import fetch_xp
 
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -54,10 +55,6 @@ def run_race(runtime):
         return await asyncio.gather(*tasks)
 
     return run_operations
-
-
-async def get_xp(client):
-    return (await client.get_json("/me"))["profile"]["xp"]
 
 
 async def test_concurrent_funds_take_one_hold(employer, crew, providers, run_race, run_scheduler):
@@ -118,7 +115,7 @@ async def test_confirm_and_two_schedulers_complete_once(
     await asyncio.gather(run_scheduler(), run_scheduler())
 
     assert list_transactions(await fetch_contract(employer, contract)) == RELEASED_TRANSACTIONS
-    assert await get_xp(payable_crew) == 100
+    assert await fetch_xp(payable_crew) == 100
 
 
 async def test_two_schedulers_complete_once(employer, payable_crew, clock, run_scheduler):
@@ -128,7 +125,7 @@ async def test_two_schedulers_complete_once(employer, payable_crew, clock, run_s
     await asyncio.gather(run_scheduler(), run_scheduler())
 
     assert list_transactions(await fetch_contract(employer, contract)) == RELEASED_TRANSACTIONS
-    assert await get_xp(payable_crew) == 100
+    assert await fetch_xp(payable_crew) == 100
 
 
 @pytest.mark.parametrize(

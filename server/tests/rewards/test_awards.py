@@ -8,15 +8,12 @@ from fairlead.rewards.rules import calculate_level
 from fairlead.rewards.service import award_badges, award_job_completion
 from tests.chat.factories import create_block
 from tests.clients import get_refusal
+from tests.rewards.factories import fetch_xp
 
 
 async def complete_job(runtime, crew, contract_id=None):
     async with begin_unit_of_work(runtime) as uow:
         await award_job_completion(uow, crew_id=crew.id, contract_id=contract_id or uuid4())
-
-
-async def get_xp(user):
-    return (await user.get_json("/me/rewards"))["xp"]
 
 
 @pytest.fixture
@@ -33,7 +30,7 @@ async def test_concurrent_awards_for_one_contract_count_once(crew, runtime):
 
     await asyncio.gather(*(complete_job(runtime, crew, contract_id) for _ in range(4)))
 
-    assert await get_xp(crew) == 100
+    assert await fetch_xp(crew) == 100
 
 
 async def test_concurrent_awards_for_different_contracts_all_count(crew, runtime):

@@ -9,7 +9,7 @@ from tests.contracts.factories import (
     create_started_contract,
     perform_action,
 )
-from tests.credentials.factories import Verifier, upload_credential
+from tests.credentials.factories import upload_credential
 from tests.sites.clients import create_site
 
 
@@ -21,11 +21,6 @@ async def site(employer, vessel):
 @pytest.fixture
 async def contract(employer, crew, vessel):
     return await create_started_contract(employer, crew, organizationId=vessel["id"])
-
-
-@pytest.fixture
-def verifier(runtime, staff):
-    return Verifier(runtime, staff)
 
 
 async def register_visitor(site, contract):
