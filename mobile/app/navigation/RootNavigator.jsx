@@ -15,6 +15,9 @@ import { useContinueAfterOnboarding } from './useContinueAfterOnboarding';
 
 const Stack = createNativeStackNavigator();
 
+// A link can omit its query string, and screens read `route.params` without a check.
+const NO_PARAMS = {};
+
 const stackScreens = {
   [TABS_ROUTE_NAME]: TabNavigator,
   ...Object.fromEntries(STACK_ROUTE_NAMES.map((name) => [name, signedInScreens[name]])),
@@ -26,7 +29,7 @@ function ScreenStack({ screens }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen key={name} name={name} component={component} initialParams={NO_PARAMS} />
       ))}
     </Stack.Navigator>
   );
