@@ -7,7 +7,6 @@ import { createStyles, useTheme } from '../context/ThemeContext';
 import { useIsOnline } from '../stores/connectivity';
 import Divider from './Divider';
 import EmptyState from './EmptyState';
-import { getVisibleData } from './getVisibleData';
 import Note from './Note';
 import QueryPlaceholder from './QueryPlaceholder';
 import SkeletonCard from './SkeletonCard';
@@ -48,7 +47,7 @@ export default function QueryList({
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom =
     useBottomInset() + spacing.gutter + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
-  const data = getVisibleData(query);
+  const { data } = query;
   const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
   const hasRefreshError = isOnline && data !== undefined && query.isRefetchError;
 

@@ -1,5 +1,4 @@
 import { createStyles } from '../context/ThemeContext';
-import { getVisibleData } from './getVisibleData';
 import QueryPlaceholder from './QueryPlaceholder';
 import SkeletonSection from './SkeletonSection';
 
@@ -21,8 +20,7 @@ const DEFAULT_SKELETON = (
  */
 export default function QueryView({ query, skeleton = DEFAULT_SKELETON, padded = false, children }) {
   const styles = useStyles();
-  const data = getVisibleData(query);
-  if (data !== undefined) return children(data);
+  if (query.data !== undefined) return children(query.data);
   return (
     <QueryPlaceholder
       query={query}

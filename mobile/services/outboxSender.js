@@ -1,6 +1,6 @@
 import { getNextOutboxEntry, removeOutboxEntry, setOutboxError, useOutboxStore } from '../stores/outbox';
 import { sendMessage } from './api/chat';
-import { isConnectionError } from './api/client';
+import { isConnectionError } from './api/ApiError';
 import { addConnectListener, isSocketConnected } from './socket';
 
 const MIN_RETRY_DELAY_MS = 1000;

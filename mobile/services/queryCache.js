@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { hashKey } from '@tanstack/react-query';
 
+import { isAccessError } from './api/ApiError';
 import { createCappedStorage } from './cappedStorage';
 
 const KEY_PREFIX = 'cache.';
@@ -33,17 +34,19 @@ function serializeQuery({ state, ...query }) {
  */
 export function persistQueries({ queryClient, userId, onStorageError }) {
   const prefix = `${KEY_PREFIX}${userId}`;
+  const getStorageKey = (queryKey) => `${prefix}-${hashKey(queryKey)}`;
+  const storage = createCappedStorage({
+    prefix,
+    maxTotalBytes: MAX_TOTAL_BYTES,
+    maxValueBytes: MAX_VALUE_BYTES,
+    pinnedKeys: PINNED_QUERY_KEYS.map(getStorageKey),
+  });
   const persister = createQueryPersister({
     prefix,
     buster: CACHE_VERSION,
     maxAge: Infinity,
     serialize: serializeQuery,
-    storage: createCappedStorage({
-      prefix,
-      maxTotalBytes: MAX_TOTAL_BYTES,
-      maxValueBytes: MAX_VALUE_BYTES,
-      pinnedKeys: PINNED_QUERY_KEYS.map((queryKey) => `${prefix}-${hashKey(queryKey)}`),
-    }),
+    storage,
   });
 
   let isRestored = false;
@@ -56,8 +59,9 @@ export function persistQueries({ queryClient, userId, onStorageError }) {
   const stop = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
     if (!isRestored || query.meta?.persist === false) return;
     if (action?.type === 'success') persister.persistQuery(query).catch(onStorageError);
-    if (type === 'removed')
-      persister.removeQueries({ queryKey: query.queryKey, exact: true }).catch(onStorageError);
+    if (type === 'removed' || isAccessError(action?.error)) {
+      storage.removeItem(getStorageKey(query.queryKey)).catch(onStorageError);
+    }
   });
 
   return { restored: restoreQueries(), stop };

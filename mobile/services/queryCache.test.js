@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
+import { ApiError } from './api/ApiError';
 import { persistQueries } from './queryCache';
 import { createQueryClient } from './queryClient';
 
@@ -70,4 +71,21 @@ it('measures the size of a value in UTF-8 bytes', async () => {
   (await startClient()).setQueryData(['feed'], '船'.repeat(250_000));
 
   expect((await startClient()).getQueryData(['feed'])).toBeUndefined();
+});
+
+it.each([
+  ['not_found', undefined],
+  ['membership_required', undefined],
+  ['internal_error', 'Deckhand'],
+])('after a refetch that failed with %s, restores %s', async (code, expectedData) => {
+  const queryClient = await startClient();
+  queryClient.setQueryData(['job'], 'Deckhand');
+  await flushPromises();
+
+  await queryClient.prefetchQuery({
+    queryKey: ['job'],
+    queryFn: () => Promise.reject(new ApiError({ code })),
+  });
+
+  expect((await startClient()).getQueryData(['job'])).toBe(expectedData);
 });

@@ -1,15 +1,21 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isConnectionError } from './api/client';
+import { isAccessError, isConnectionError } from './api/ApiError';
 
 const MAX_CONNECTION_RETRIES = 2;
 
 // With the default, a timer, the second tap of a double tap can arrive before `isPending` disables its button.
 notifyManager.setScheduler(queueMicrotask);
 
+/** Cached data must not outlive a block, a removal or a deletion. */
+function discardRefusedData(error, query) {
+  if (isAccessError(error)) query.setState({ data: undefined });
+}
+
 /** Each session has its own client, so a late response for one user never reaches the next. */
 export function createQueryClient() {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: discardRefusedData }),
     defaultOptions: {
       queries: {
         // Restored queries have no observer until their screen opens, and must still be there offline.

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 
 import { getIsOnline, useConnectivityStore } from '../stores/connectivity';
 import { endSession, getSessionToken } from '../stores/session';
-import { ApiError, getServerUrl } from './api/client';
+import { ApiError } from './api/ApiError';
+import { getServerUrl } from './api/client';
 import { probeServer } from './connectivityMonitor';
 
 const HEARTBEAT_INTERVAL_MS = 120_000;

@@ -10,7 +10,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import TextButton from '../../components/TextButton';
 import { useToast } from '../../context/OverlayContext';
-import { isConnectionError } from '../../services/api/client';
+import { isConnectionError } from '../../services/api/ApiError';
 import { getErrorMessage } from '../../services/errors';
 import { cancelCodeEntry, useSignInStore } from '../../stores/signIn';
 import { useAndroidBack } from '../../utils/useAndroidBack';

@@ -16,7 +16,7 @@ import {
 import Note from '../../components/Note';
 import SegmentedControl from '../../components/SegmentedControl';
 import Text from '../../components/Text';
-import { isConnectionError } from '../../services/api/client';
+import { isConnectionError } from '../../services/api/ApiError';
 import { getErrorMessage } from '../../services/errors';
 import { useSessionStore } from '../../stores/session';
 import { useSignInStore } from '../../stores/signIn';

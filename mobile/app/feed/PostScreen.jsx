@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getVisibleData } from '../../components/getVisibleData';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import QueryView from '../../components/QueryView';
@@ -20,7 +19,7 @@ export default function PostScreen({ navigation, route }) {
   const postQuery = usePost(postId);
   const commentsQuery = useComments(postId);
   const refetch = () => Promise.all([postQuery.refetch(), commentsQuery.refetch()]);
-  const footer = getVisibleData(postQuery) ? <CommentComposer postId={postId} inputRef={inputRef} /> : null;
+  const footer = postQuery.data ? <CommentComposer postId={postId} inputRef={inputRef} /> : null;
 
   return (
     <Screen header={<Header title={t('feed.post')} />} footer={footer}>

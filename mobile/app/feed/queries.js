@@ -21,7 +21,7 @@ export function usePost(postId) {
   return useQuery({
     queryKey: getPostKey(postId),
     queryFn: () => fetchPost(postId),
-    initialData: () =>
+    placeholderData: () =>
       queryClient
         .getQueryData(FEED_KEY)
         ?.pages.flatMap((page) => page.items)

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getVisibleData } from '../../components/getVisibleData';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import QueryView from '../../components/QueryView';
@@ -23,7 +22,7 @@ export default function OrganizationScreen({ navigation, route }) {
   const viewerId = useUserId();
   const query = useOrganization(organizationId);
   const jobsQuery = useOrganizationJobs(organizationId);
-  const organization = getVisibleData(query);
+  const organization = query.data;
   const refetch = () => Promise.all([query.refetch(), jobsQuery.refetch()]);
 
   if (!organization) {

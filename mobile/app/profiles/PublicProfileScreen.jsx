@@ -23,8 +23,7 @@ export default function PublicProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = usePublicProfile(userId);
   const isOwn = userId === useUserId();
-  // A cached profile must not outlive a block, a suspension or a deletion.
-  const profile = query.error?.code === 'not_found' ? undefined : query.data;
+  const profile = query.data;
   const hasActions = Boolean(profile) && !isOwn;
   const canShortlist = useCurrentUser().mode === 'employer' && hasActions;
   const handleSendOffer = useOnlineAction(() => navigation.navigate('OfferComposer', { userId }));
@@ -55,7 +54,7 @@ export default function PublicProfileScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={footer}
     >
-      <QueryView query={{ ...query, data: profile }} skeleton={<SkeletonPage />}>
+      <QueryView query={query} skeleton={<SkeletonPage />}>
         {() => (
           <>
             <ProfileHero profile={profile} />

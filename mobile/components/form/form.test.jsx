@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { object } from 'yup';
 
-import { ApiError } from '../../services/api/client';
+import { ApiError } from '../../services/api/ApiError';
 import { syncServerClock } from '../../services/serverClock';
 import { renderScreen } from '../../test';
 import Button from '../Button';

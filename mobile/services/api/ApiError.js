@@ -22,3 +22,10 @@ const CONNECTION_ERROR_CODES = ['offline', 'timeout', 'service_unavailable'];
 export function isConnectionError(error) {
   return CONNECTION_ERROR_CODES.includes(error?.code);
 }
+
+const ACCESS_ERROR_CODES = ['not_found', 'forbidden', 'membership_required'];
+
+/** Returns whether `error` means that the resource is gone, or that the user may no longer read it. */
+export function isAccessError(error) {
+  return ACCESS_ERROR_CODES.includes(error?.code);
+}

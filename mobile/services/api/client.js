@@ -5,8 +5,6 @@ import { endSession, getSessionToken } from '../../stores/session';
 import { syncServerClock } from '../serverClock';
 import { ApiError, isConnectionError } from './ApiError';
 
-export { ApiError, isConnectionError };
-
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
 const GATEWAY_ERROR_STATUSES = [502, 503, 504, 511];

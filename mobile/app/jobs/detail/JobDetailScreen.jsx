@@ -11,12 +11,11 @@ import JobDetailView from './JobDetailView';
 export default function JobDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = useJob(route.params.jobId);
-  if (query.data && query.error?.code !== 'not_found')
-    return <JobDetailView job={query.data} onRefresh={query.refetch} />;
+  if (query.data) return <JobDetailView job={query.data} onRefresh={query.refetch} />;
 
   return (
     <Screen scroll header={<Header title={t('jobs.detail.title')} />}>
-      <QueryView query={{ ...query, data: undefined }} skeleton={<SkeletonPage />} />
+      <QueryView query={query} skeleton={<SkeletonPage />} />
     </Screen>
   );
 }
