@@ -99,7 +99,8 @@ function handleResponse(response) {
     throw createResponseError(response);
   }
   setIsOnline(true);
-  syncServerClock(response.headers['x-server-time']);
+  // A file can come from the HTTP cache, with the time of its first download.
+  if (response.config.responseType !== 'blob') syncServerClock(response.headers['x-server-time']);
   return response;
 }
 

@@ -101,3 +101,15 @@ it('follows the server clock when the device clock is 10 minutes slow', async ()
   expect(getServerNow().toISOString()).toBe('2027-03-10T12:00:00.000Z');
   deviceClock.mockRestore();
 });
+
+it('does not take the server clock from a cached file', async () => {
+  installFakeApi({
+    'GET /me': createResponse({ headers: { 'x-server-time': '2027-03-10T12:00:00+00:00' } }),
+    'GET /files/photo': createResponse({ headers: { 'x-server-time': '2026-06-01T12:00:00+00:00' } }),
+  });
+
+  await apiClient.get('/me');
+  await apiClient.get('/files/photo', { responseType: 'blob' });
+
+  expect(getServerNow().getFullYear()).toBe(2027);
+});
