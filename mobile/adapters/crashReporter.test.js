@@ -1,11 +1,11 @@
+import * as Sentry from '@sentry/react-native';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-// The SDK starts a clean-up interval at import, which would keep the jest worker alive.
-jest.useFakeTimers();
-const Sentry = require('@sentry/react-native');
-const { default: crashReporter, startCrashReporter } = require('./crashReporter');
+import crashReporter, { startCrashReporter } from './crashReporter';
+
+// The SDK sends its reports to a real loopback server.
 jest.useRealTimers();
 
 const MARKER = 'private-marker-4217';

@@ -19,12 +19,10 @@ it.each([
 });
 
 it('rejects after 10 seconds without a fix', async () => {
-  jest.useFakeTimers();
   getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
   const coordinates = location.getCoordinates();
   jest.advanceTimersByTime(10_000);
 
   await expect(coordinates).rejects.toThrow('no location fix within 10000 ms');
-  jest.useRealTimers();
 });

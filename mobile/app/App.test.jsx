@@ -4,9 +4,6 @@ import { Linking } from 'react-native';
 import { CATALOG, createCurrentUser, createErrorResponse, createNetworkFailure } from '../test';
 import { renderApp } from '../test/renderApp';
 
-// Navigation and menu animations update state from timers, which must run inside `act`.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-
 async function openSideMenu() {
   fireEvent.press(await screen.findByLabelText('Open menu'));
 }

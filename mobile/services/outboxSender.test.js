@@ -23,7 +23,6 @@ function getEmittedBodies() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   acknowledge.mockReset().mockReturnValue({ data: {} });
   startSession({ token: 'token-maya', userId: 'user-maya' });
   startServices();
@@ -31,7 +30,6 @@ beforeEach(() => {
 
 afterEach(() => {
   stopServices();
-  jest.useRealTimers();
 });
 
 it('sends a message that is written during a flush after the queued ones', async () => {

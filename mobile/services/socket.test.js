@@ -9,7 +9,6 @@ let server;
 let closeSocket;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   startSession({ token: 'token-a', userId: 'user-a' });
   server = createFakeSocketServer({ 'message:send': () => ({ error: { code: 'forbidden' } }) });
   closeSocket = openSocket({ createSocket: server.createSocket, onEvent: jest.fn() });
@@ -18,7 +17,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   closeSocket();
-  jest.useRealTimers();
 });
 
 it('sends a heartbeat on connecting and every 2 minutes', async () => {

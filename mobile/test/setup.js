@@ -46,16 +46,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// FlatList renders further rows from its own timer, which no test can wrap in `act`.
-const LIST_TIMER_WARNING = 'An update to VirtualizedList inside a test was not wrapped in act';
-
 let consoleErrors = [];
-console.error = (...values) => {
-  const message = format(...values);
-  if (!message.startsWith(LIST_TIMER_WARNING)) consoleErrors.push(message);
-};
+console.error = (...values) => consoleErrors.push(format(...values));
 
 beforeEach(async () => {
+  jest.clearAllTimers();
   endSession();
   resetUserStores();
   closeSideMenu();

@@ -16,8 +16,6 @@ function renderContract(overrides, routes) {
   });
 }
 
-afterEach(() => syncServerClock(new Date().toISOString()));
-
 it('counts down by the server clock', async () => {
   syncServerClock('2037-05-03T04:40:01Z');
 
