@@ -16,7 +16,7 @@ test('staff confirm a bank transfer and pay it out to the crew’s account', asy
   await employer.api.post(`/contracts/${contract.id}/fund`);
 
   const adminPage = await openAdmin(await createStaff(), '/payments');
-  await recordBankTransfer(adminPage, '1000');
+  await recordBankTransfer(adminPage, '£1,000.00');
   await expect(adminPage.getByText('No transfers expected')).toBeVisible();
 
   await crew.api.post(`/contracts/${contract.id}/submit`);

@@ -8,6 +8,10 @@ function splitName(name) {
   return letterWords.length > 0 ? letterWords : words;
 }
 
+export function getPlainName(name) {
+  return splitName(name).join(' ');
+}
+
 export function getFirstName(name) {
   return splitName(name)[0];
 }

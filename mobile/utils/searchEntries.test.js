@@ -33,6 +33,6 @@ describe('searchEntries', () => {
   });
 
   it('returns every entry for a blank query', () => {
-    expect(searchNames('  ')).toHaveLength(7);
+    expect(searchNames('  ')).toHaveLength(ENTRIES.length);
   });
 });

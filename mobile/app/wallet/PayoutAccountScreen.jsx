@@ -12,6 +12,7 @@ import Screen from '../../components/Screen';
 import SkeletonForm from '../../components/SkeletonForm';
 import Text from '../../components/Text';
 import { useToast } from '../../context/OverlayContext';
+import { getPlainName } from '../../utils/names';
 import { useCurrentUser } from '../auth/queries';
 import BankDetailsFields from './BankDetailsFields';
 import ConfirmCodeSheet from './ConfirmCodeSheet';
@@ -30,7 +31,7 @@ export default function PayoutAccountScreen({ navigation }) {
   // The form has no draft, so that bank details are never written to the device.
   const form = useValidatedForm(payoutAccountSchema, {
     format: 'iban',
-    holderName: user.profile.name,
+    holderName: getPlainName(user.profile.name),
     iban: '',
     accountNumber: '',
     bankCode: '',

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, renderScreen } from '../../test';
+import { createCurrentUser, createErrorResponse, renderScreen } from '../../test';
 import PayoutAccountScreen from './PayoutAccountScreen';
 
 const ACCOUNT = { last4: '4821', isIban: true, updatedAt: '2027-03-01T12:00:00Z' };
@@ -23,6 +23,26 @@ it('keeps a refused IBAN, in groups of four, beside its error', async () => {
 
   expect(await screen.findByText(/That IBAN isn’t valid/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('GB82 WEST 1234 5698 7654 33')).toBeOnTheScreen();
+});
+
+it('sends a pasted IBAN without its label', async () => {
+  const { api, onGoBack } = await renderScreen(PayoutAccountScreen, {
+    routes: { 'GET /me/payout-account': () => null, 'PUT /me/payout-account': ACCOUNT },
+  });
+
+  await submitIban('IBAN: GB82 WEST 1234 5698 7654 32');
+
+  await waitFor(() => expect(onGoBack).toHaveBeenCalled());
+  expect(api.getRequests('PUT /me/payout-account')[0].body.iban).toBe('GB82 WEST 1234 5698 7654 32');
+});
+
+it('prefills the account holder without a title or emoji', async () => {
+  await renderScreen(PayoutAccountScreen, {
+    currentUser: createCurrentUser({ profile: { name: 'Capt. Hanna Berg ⚓' } }),
+    routes: { 'GET /me/payout-account': () => null },
+  });
+
+  expect(await screen.findByDisplayValue('Hanna Berg')).toBeOnTheScreen();
 });
 
 it('replaces an account with the code that was sent to the user', async () => {

@@ -17,5 +17,7 @@ export const payoutAccountSchema = object({
 
 /** @returns {import('../../services/api/schema').PayoutAccountInput} */
 export function buildPayoutAccountInput({ format, holderName, iban, accountNumber, bankCode }) {
-  return format === 'iban' ? { holderName, iban } : { holderName, accountNumber, bankCode };
+  if (format !== 'iban') return { holderName, accountNumber, bankCode };
+  // Statements print the label before the number, and users copy both.
+  return { holderName, iban: iban.replace(/^IBAN /i, '') };
 }
