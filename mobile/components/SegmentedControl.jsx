@@ -55,7 +55,6 @@ const useStyles = createStyles(({ colors, isOnNavy, radii, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 4,
     borderRadius: radii.control - 3,
   },
   selected: { backgroundColor: isOnNavy ? colors.accent : colors.surface, ...shadows.card },

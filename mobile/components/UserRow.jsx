@@ -11,7 +11,7 @@ export default function UserRow({ user, avatarSize = 44, ...rowProps }) {
   return (
     <ListRow
       leading={<Avatar user={user} size={avatarSize} />}
-      title={<UserName user={user} />}
+      title={<UserName user={user} numberOfLines={2} />}
       {...rowProps}
     />
   );

@@ -33,7 +33,6 @@ export default function ApplicantCard({ applicant, children }) {
     <Card style={styles.card}>
       <UserRow
         user={crew}
-        avatarSize={48}
         subtitle={
           <View style={styles.standing}>
             <Text variant="meta" color="textSecondary">

@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import TabStrip from '../../components/TabStrip';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import CommunityCard from './CommunityCard';
@@ -42,6 +43,7 @@ export default function CommunitiesScreen({ navigation }) {
     <Screen header={header}>
       <QueryList
         query={communitiesQuery}
+        skeleton={<SkeletonUserCard />}
         empty={{
           art: 'empty-lighthouse',
           icon: query ? 'search-outline' : undefined,

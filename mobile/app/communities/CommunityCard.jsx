@@ -36,7 +36,7 @@ export default function CommunityCard({ community }) {
       <ListRow
         leading={<CommunityTile community={community} />}
         title={
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {name}
           </Text>
         }

@@ -13,8 +13,10 @@ import {
   useValidatedForm,
 } from '../../components/form';
 import Header from '../../components/Header';
+import Illustration from '../../components/Illustration';
 import Note from '../../components/Note';
 import Screen from '../../components/Screen';
+import { createStyles } from '../../context/ThemeContext';
 import { useCreateCommunity } from './queries';
 
 const MAX_DESCRIPTION_LENGTH = 300;
@@ -26,6 +28,7 @@ const schema = object({
 
 export default function NewCommunityScreen({ navigation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const createCommunity = useCreateCommunity();
   const form = useValidatedForm(schema, { name: '', description: '' });
   const { control, formState } = form;
@@ -55,6 +58,7 @@ export default function NewCommunityScreen({ navigation }) {
       header={<Header leading="close" title={t('communities.new.title')} />}
       footer={footer}
     >
+      <Illustration name="hero-sail" contentPosition="bottom" style={styles.art} />
       <TextField
         control={control}
         name="name"
@@ -77,3 +81,5 @@ export default function NewCommunityScreen({ navigation }) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ radii }) => ({ art: { aspectRatio: 2.2, borderRadius: radii.card } }));

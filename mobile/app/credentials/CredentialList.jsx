@@ -22,7 +22,6 @@ export default function CredentialList({ credentials }) {
     return (
       <EmptyState
         art="empty-document"
-        icon="shield-checkmark-outline"
         title={t('credentials.empty.title')}
         message={t('credentials.empty.message')}
       />

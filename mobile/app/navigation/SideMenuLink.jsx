@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { createStyles } from '../../context/ThemeContext';
 import SideMenuValue from './SideMenuValue';
 
@@ -24,7 +25,9 @@ export default function SideMenuLink({ routeName, icon, isActive, onPress }) {
       >
         {t(`navigation.routes.${routeName}`)}
       </Text>
-      <SideMenuValue routeName={routeName} />
+      <MaxFontScaleContext value={1.2}>
+        <SideMenuValue routeName={routeName} />
+      </MaxFontScaleContext>
     </Touchable>
   );
 }

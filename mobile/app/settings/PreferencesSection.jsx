@@ -40,6 +40,7 @@ function NoticesRow() {
   const title = t(email ? 'settings.preferences.emailNotices' : 'settings.preferences.textNotices');
   return (
     <ListRow
+      icon="notifications-outline"
       title={title}
       subtitle={t('settings.preferences.noticesHint')}
       action={

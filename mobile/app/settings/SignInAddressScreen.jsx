@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Header from '../../components/Header';
+import IconTile from '../../components/IconTile';
 import Screen from '../../components/Screen';
 import { useAddressChangeStore } from '../../stores/addressChange';
 import { useCurrentUser } from '../auth/queries';
@@ -16,6 +17,7 @@ export default function SignInAddressScreen({ route }) {
 
   return (
     <Screen scroll background="surface" header={<Header title={title} />}>
+      <IconTile icon={channel === 'phone' ? 'chatbox-ellipses-outline' : 'mail-unread-outline'} size={56} />
       {pendingChange ? (
         <AddressCodeForm
           key={pendingChange.receipt.recipient}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../utils/useIsLargeText';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -36,6 +37,7 @@ export default function PickerButton({
   onPress,
 }) {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   return (
     <Touchable
       aria-label={value ? t('form.labelWithValue', { label, value }) : label}
@@ -56,8 +58,9 @@ export default function PickerButton({
               {description}
             </Text>
           ) : null}
+          {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
         </View>
-        {trailing}
+        {isStacked ? null : trailing}
         {chevron && !disabled ? <Icon name="chevron-down" size={18} /> : null}
       </InputFrame>
     </Touchable>
@@ -66,4 +69,5 @@ export default function PickerButton({
 
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: 10 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: 4 },
 });

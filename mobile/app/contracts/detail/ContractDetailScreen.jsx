@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Header from '../../../components/Header';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
-import Skeleton from '../../../components/Skeleton';
+import SkeletonPage from '../../../components/SkeletonPage';
 import ContractReviewCard from '../../reviews/ContractReviewCard';
 import ContractStatePill from '../ContractStatePill';
 import OfferActions from '../OfferActions';
@@ -20,14 +20,6 @@ import { getLatestTransfer, listFooterActions } from './status';
 import StatusCard from './StatusCard';
 import TermsCard from './TermsCard';
 import TransferInstructionsCard from './TransferInstructionsCard';
-
-const SKELETON = (
-  <>
-    <Skeleton height={184} />
-    <Skeleton height={244} />
-    <Skeleton height={152} />
-  </>
-);
 
 function renderFooter(contract) {
   if (isOfferOpen(contract)) return <OfferActions contract={contract} />;
@@ -84,7 +76,7 @@ export default function ContractDetailScreen({ route }) {
       onRefresh={query.refetch}
       footer={contract ? renderFooter(contract) : null}
     >
-      <QueryView query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={<SkeletonPage />}>
         {renderCards}
       </QueryView>
     </Screen>
