@@ -11,6 +11,7 @@ import rewards from '../rewards/socketHandlers';
 import sites from '../sites/socketHandlers';
 
 const FEATURE_HANDLERS = [chat, contracts, daywork, notifications, rewards, sites];
+const AREAS_WITHOUT_EVENTS = ['catalog', 'feed'];
 
 /** Keeps the session's socket open and passes each server event to every feature that handles it. */
 export function useSocketConnection() {
@@ -20,7 +21,7 @@ export function useSocketConnection() {
   useEffect(() => {
     // The server does not replay events, so whatever was fetched without a socket is fetched again.
     const removeConnectListener = addConnectListener(() =>
-      queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'catalog' }),
+      queryClient.invalidateQueries({ predicate: ({ queryKey }) => !AREAS_WITHOUT_EVENTS.includes(queryKey[0]) }),
     );
     const closeSocket = openSocket({
       createSocket,

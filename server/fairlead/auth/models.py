@@ -21,6 +21,7 @@ class User(Base):
             "id",
             postgresql_where=text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
         ),
+        Index("ix_user_account_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
         Index("ix_user_account_staff", "id", postgresql_where=text("is_staff IS TRUE")),
         build_trigram_index("email"),
         build_trigram_index("phone"),

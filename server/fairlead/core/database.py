@@ -13,6 +13,11 @@ from uuid_utils.compat import uuid7
 POOL_SIZE = 15
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 10
+PLANNER_SETTINGS = {
+    "jit": "off",
+    # The default suits spinning disks, and sorts a whole list where an index scan would stop at the limit.
+    "random_page_cost": "1.1",
+}
 
 # Version 7 UUIDs sort by creation order, so they break ties between equal timestamps.
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=lambda: uuid7())]
@@ -61,7 +66,7 @@ def create_database_engine(
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "command_timeout": timeout_seconds,
-            "server_settings": {"jit": "off"},
+            "server_settings": PLANNER_SETTINGS,
         },
         pool_size=pool_size,
         max_overflow=0,

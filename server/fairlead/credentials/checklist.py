@@ -15,7 +15,7 @@ from fairlead.core.clock import get_local_date
 from fairlead.core.database import is_among
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.models import Credential, CredentialState
-from fairlead.credentials.queries import load_hidden_codes
+from fairlead.credentials.queries import PRIVATE_CODES, load_hidden_codes
 from fairlead.credentials.schemas import (
     Checklist,
     ExperienceRequirement,
@@ -153,14 +153,16 @@ async def load_candidates(
     bookings = defaultdict(list)
     for booking in await list_bookings(uow, user_ids):
         bookings[booking.crew_id].append(booking)
-    hidden_codes = await load_hidden_codes(uow, viewer_id=viewer_id, user_ids=user_ids)
+    hidden_codes = {}
+    if required_codes & PRIVATE_CODES:
+        hidden_codes = await load_hidden_codes(uow, viewer_id=viewer_id, user_ids=user_ids)
 
     return [
         Candidate(
             profile=profile,
             credentials=credentials[profile.user_id],
             bookings=bookings[profile.user_id],
-            hidden_codes=hidden_codes[profile.user_id],
+            hidden_codes=hidden_codes.get(profile.user_id, PRIVATE_CODES),
             today=get_local_date(uow.now, profile.time_zone),
         )
         for profile in profiles

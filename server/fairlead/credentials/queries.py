@@ -39,8 +39,6 @@ async def load_hidden_codes(
 
     IDs are withheld from everyone else. Visas are shown to the employers whose jobs the user applied to.
     """
-    if set(user_ids) == {viewer_id}:
-        return {viewer_id: frozenset()}
     applicant_ids = set(
         await uow.session.scalars(
             select(Application.crew_id)

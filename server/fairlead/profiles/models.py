@@ -10,27 +10,28 @@ from fairlead.catalog.tag_masks import TagMask, build_tag_mask
 from fairlead.core.database import Base, UserReference, build_trigram_index
 
 
+def build_search_order_index(name: str, included_columns: list[str]) -> Index:
+    """Return an index that holds each location's profiles in search order."""
+    return Index(
+        name,
+        "search_location_id",
+        text("level DESC"),
+        text("rating_tenths DESC"),
+        "user_id",
+        postgresql_include=included_columns,
+        postgresql_where=text("NOT hidden"),
+    )
+
+
 class Profile(Base):
     __tablename__ = "profile"
     __table_args__ = (
-        # Holds each location's profiles in search order.
-        Index(
+        build_search_order_index(
             "ix_profile_search_order",
-            "search_location_id",
-            text("level DESC"),
-            text("rating_tenths DESC"),
-            "user_id",
-            postgresql_include=[
-                "verified",
-                "online",
-                "experience_years",
-                "tag_mask",
-                "roles",
-                "search_licenses",
-                "search_text",
-            ],
-            postgresql_where=text("NOT hidden"),
+            ["verified", "online", "experience_years", "tag_mask", "roles", "search_licenses", "search_text"],
         ),
+        # A third of the size, for a search that only counts tags.
+        build_search_order_index("ix_profile_search_order_tag_mask", ["tag_mask"]),
         Index("ix_profile_search_tags", "roles", "search_licenses", postgresql_using="gin"),
         build_trigram_index("search_text"),
     )

@@ -14,7 +14,7 @@ from fairlead.contracts.models import BOOKED_STATES, Contract
 from fairlead.core.geo import EARTH_RADIUS_KM
 from fairlead.core.text import match_search_text
 from fairlead.jobs.models import Job, is_job_listed
-from fairlead.moderation.visibility import is_visible_to
+from fairlead.moderation.visibility import is_searchable_by
 from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
 from fairlead.profiles.models import AvailabilityRange, Profile
 from fairlead.profiles.summaries import is_online
@@ -110,7 +110,7 @@ def build_job_conditions(
     conditions = [
         is_job_listed(now),
         Job.employer_id != viewer_id,
-        is_visible_to(Job.employer_id, viewer_id),
+        is_searchable_by(Job.employer_id, viewer_id),
         *map(match_job_term, parse_query(filters.q)),
     ]
     if filters.types:
@@ -136,7 +136,7 @@ def build_crew_conditions(
     conditions = [
         ~Profile.hidden,
         Profile.user_id != viewer_id,
-        is_visible_to(Profile.user_id, viewer_id),
+        is_searchable_by(Profile.user_id, viewer_id),
         *map(match_crew_term, parse_query(filters.q)),
     ]
     if filters.online:
