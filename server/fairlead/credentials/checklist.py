@@ -172,7 +172,7 @@ async def load_candidates(
 async def build_checklists(
     uow: UnitOfWork, *, viewer_id: UUID, user_ids: Collection[UUID], jobs: Sequence[Job]
 ) -> dict[tuple[UUID, UUID], Checklist]:
-    """Return the checklist of each (user id, job id) pair, in four queries.
+    """Return the checklist of each (user id, job id) pair, in at most four queries.
 
     A requirement for a credential type that is withheld from `viewer_id` is left out.
     """

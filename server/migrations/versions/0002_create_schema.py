@@ -173,6 +173,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_staff IS TRUE"),
     )
+    op.create_index(
+        "ix_user_account_suspended",
+        "user_account",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "audit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -743,6 +750,19 @@ def upgrade() -> None:
             "search_licenses",
             "search_text",
         ],
+        postgresql_where=sa.text("NOT hidden"),
+    )
+    op.create_index(
+        "ix_profile_search_order_tag_mask",
+        "profile",
+        [
+            "search_location_id",
+            sa.literal_column("level DESC"),
+            sa.literal_column("rating_tenths DESC"),
+            "user_id",
+        ],
+        unique=False,
+        postgresql_include=["tag_mask"],
         postgresql_where=sa.text("NOT hidden"),
     )
     op.create_index(
@@ -1781,6 +1801,12 @@ def downgrade() -> None:
     )
     op.drop_index("ix_profile_search_tags", table_name="profile", postgresql_using="gin")
     op.drop_index(
+        "ix_profile_search_order_tag_mask",
+        table_name="profile",
+        postgresql_include=["tag_mask"],
+        postgresql_where=sa.text("NOT hidden"),
+    )
+    op.drop_index(
         "ix_profile_search_order",
         table_name="profile",
         postgresql_include=[
@@ -1872,6 +1898,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entry_subject_id"), table_name="audit_entry")
     op.drop_index(op.f("ix_audit_entry_created_at_id"), table_name="audit_entry")
     op.drop_table("audit_entry")
+    op.drop_index(
+        "ix_user_account_suspended",
+        table_name="user_account",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.drop_index(
         "ix_user_account_staff", table_name="user_account", postgresql_where=sa.text("is_staff IS TRUE")
     )

@@ -127,7 +127,9 @@ async def test_visa_requirement_is_withheld_until_holder_applies(crew, employer,
     assert (await get_checklist(job)).licenses[0].state == "verified"
 
 
-async def test_several_people_and_jobs_take_four_queries(runtime, create_user, employer, executed_statements):
+async def test_several_people_and_jobs_take_three_queries(
+    runtime, create_user, employer, executed_statements
+):
     user_ids = [(await create_user()).id for _ in range(3)]
     job_ids = [UUID((await create_job(employer))["id"]) for _ in range(2)]
 
@@ -136,4 +138,4 @@ async def test_several_people_and_jobs_take_four_queries(runtime, create_user, e
         executed_statements.clear()
         checklists = await build_checklists(uow, viewer_id=employer.id, user_ids=user_ids, jobs=jobs)
 
-    assert (len(checklists), len(executed_statements)) == (6, 4)
+    assert (len(checklists), len(executed_statements)) == (6, 3)
