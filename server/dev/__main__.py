@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 import os
 import sys
 
@@ -46,6 +47,8 @@ def main() -> None:
     environment = DevEnvironment(database_url)
     environment.app.state.dev_environment = environment
     environment.app.include_router(routes.router)
+    # APScheduler warns about each run that it skips while /dev/reset pauses the tasks.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
     port = int(os.environ.get("PORT", DEFAULT_PORT))
     uvicorn.run(environment.app, host="0.0.0.0", port=port, log_level="warning", proxy_headers=False)
 
