@@ -1,12 +1,13 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useBottomInset } from '../context/BottomInsetContext';
 import { createStyles, useTheme } from '../context/ThemeContext';
 import { useIsOnline } from '../stores/connectivity';
 import Divider from './Divider';
 import EmptyState from './EmptyState';
+import LoadingIndicator from './LoadingIndicator';
 import Note from './Note';
 import QueryPlaceholder from './QueryPlaceholder';
 import SkeletonCard from './SkeletonCard';
@@ -42,7 +43,7 @@ export default function QueryList({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, spacing } = useTheme();
+  const { spacing } = useTheme();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom =
@@ -80,10 +81,7 @@ export default function QueryList({
   }
 
   function renderFooter() {
-    if (query.isFetchingNextPage)
-      return (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
-      );
+    if (query.isFetchingNextPage) return <LoadingIndicator style={styles.spinner} />;
     if (query.isFetchNextPageError) return renderRetryNote(t('common.loadMoreFailed'), query.fetchNextPage);
     return items.length > 0 && !query.hasNextPage ? footer : null;
   }

@@ -39,7 +39,6 @@ export default function CodeInput({ value, onChange, invalid }) {
       </View>
       <TextInput
         autoFocus
-        caretHidden
         aria-label={t('auth.code.label')}
         autoComplete="one-time-code"
         inputMode="numeric"

@@ -7,6 +7,9 @@ import { isOutboxEntry } from './messageRows';
 
 const TEXT_COLORS = { sent: 'onPrimary', removed: 'textTertiary' };
 
+// A screen reader's double tap opens the menu that otherwise takes a long press.
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
 function getAppearance(row, isOwn) {
   if (row.removed) return 'removed';
   if (isOutboxEntry(row)) return row.errorCode ? 'failed' : 'queued';
@@ -27,6 +30,8 @@ export default function MessageBubble({ row, isOwn, onSelect }) {
       disabled={row.removed}
       onPress={appearance === 'failed' ? onSelect : undefined}
       onLongPress={onSelect}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onSelect}
       style={[styles.bubble, isOwn ? styles.ownCorner : styles.peerCorner, styles[appearance]]}
     >
       <Text color={TEXT_COLORS[appearance]}>{row.removed ? t('chat.removed') : row.body}</Text>

@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../Icon';
 import Text from '../Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 /** @param {{error?: string, hint?: string, style?: object}} props An `error` replaces the `hint`. */
 export default function FieldMessage({ error, hint, style }) {
+  useErrorAnnouncement(error);
+
   if (error) {
     return (
       <View accessible role="alert" aria-live="polite" style={[styles.error, style]}>

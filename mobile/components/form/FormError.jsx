@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Note from '../Note';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 /**
  * The error of a failed save that belongs to no field.
@@ -15,6 +16,7 @@ export default function FormError({ control, summary = false }) {
   const { errors } = useFormState({ control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
   const message = errors.root?.server?.message ?? (summary && hasFieldErrors ? t('form.checkFields') : null);
+  useErrorAnnouncement(message);
   if (!message) return null;
 
   return (

@@ -16,6 +16,7 @@ import IconButton from '../IconButton';
 import Text from '../Text';
 import DoubleTapGuard from './DoubleTapGuard';
 import Scrim from './Scrim';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const DISMISS_DISTANCE = 80;
 
@@ -33,6 +34,7 @@ export default function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useFocusedInputScroll();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -78,6 +80,7 @@ export default function SheetPanel({
             {header ? <View style={styles.header}>{header}</View> : null}
             {scroll ? (
               <ScrollView
+                ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 style={styles.body}
                 contentContainerStyle={[styles.content, contentStyle]}
