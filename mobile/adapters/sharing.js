@@ -22,14 +22,6 @@ async function shareText(text) {
   await Share.share({ message: text });
 }
 
-/** Shares `text` as a UTF-8 file. A leading byte-order mark is kept. */
-async function shareTextFile({ text, fileName, mimeType }) {
-  const file = getExportFile(fileName);
-  file.create({ overwrite: true });
-  await file.write(new TextEncoder().encode(text));
-  await shareAsync(file.uri, { mimeType });
-}
-
 /** Streams a response to disk and shares it. `url` and `headers` come from `getDownloadRequest`. */
 async function shareDownload({ url, headers, fileName, mimeType }) {
   const file = getExportFile(fileName);
@@ -49,4 +41,4 @@ async function sharePdf({ html, fileName }) {
   await shareAsync(file.uri, { mimeType: 'application/pdf' });
 }
 
-export default { shareText, shareTextFile, shareDownload, sharePdf };
+export default { shareText, shareDownload, sharePdf };

@@ -53,9 +53,6 @@ function downloadBlob(blob, fileName) {
 /** Files become downloads and text goes to the clipboard. A page cannot render a PDF, so it saves the HTML. */
 export const sharing = {
   shareText: (text) => navigator.clipboard.writeText(text),
-  async shareTextFile({ text, fileName, mimeType }) {
-    downloadBlob(new Blob([text], { type: mimeType }), fileName);
-  },
   async shareDownload({ url, headers, fileName }) {
     const response = await fetch(url, { headers }).catch(() => null);
     if (!response?.ok) throw new ApiError({ code: 'download_failed' });

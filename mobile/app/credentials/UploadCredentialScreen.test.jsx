@@ -3,8 +3,8 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 import { createErrorResponse, createPickedFile, renderScreen } from '../../test';
 import UploadCredentialScreen from './UploadCredentialScreen';
 
-it('opens the file picker when the camera is denied', async () => {
-  await renderScreen(UploadCredentialScreen, { permissions: { camera: 'blocked' } });
+it.each(['denied', 'blocked'])('opens the file picker when the camera is %s', async (camera) => {
+  await renderScreen(UploadCredentialScreen, { permissions: { camera } });
   await fireEventAsync.press(screen.getByText('Take a photo'));
   expect(await screen.findByText('document.pdf')).toBeOnTheScreen();
 });

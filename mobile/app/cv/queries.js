@@ -5,12 +5,10 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { fetchDataUrl } from '../../services/api/files';
 import { fetchPublicProfile } from '../../services/api/profiles';
 import { fetchJobHistory, fetchReviews } from '../../services/api/reviews';
+import { truncateFileNamePart } from '../../utils/fileNames';
 import { useCurrentUser } from '../auth/queries';
 import { useCatalog } from '../catalog/queries';
 import { renderCv } from './renderCv';
-
-// Keeps the file name within 255 bytes in any script.
-const MAX_FILE_NAME_CODE_POINTS = 60;
 
 /** Bypasses the cache, so that a certificate that has since expired is never printed as verified. */
 export function useShareCv() {
@@ -32,7 +30,7 @@ export function useShareCv() {
         photoDataUrl: profile.photoUrl ? await fetchDataUrl(profile.photoUrl) : null,
         contacts: includesContact ? [user.email, user.phone] : [],
       };
-      const name = [...profile.name].slice(0, MAX_FILE_NAME_CODE_POINTS).join('');
+      const name = truncateFileNamePart(profile.name);
       await sharing.sharePdf({ html: renderCv(content, catalog), fileName: t('cv.fileName', { name }) });
     },
   });

@@ -73,6 +73,16 @@ it('shows a local notification only after the permission is granted', async () =
   expect(adapters.notifications.showNotification.mock.calls).toEqual([[NOTICE]]);
 });
 
+it('still offers to ask after the permission is denied', async () => {
+  const { adapters } = await renderInbox({ permissions: { notifications: 'denied' } });
+
+  fireEvent.press(await screen.findByText('Turn on'));
+
+  await waitFor(() => expect(adapters.notifications.requestPermission).toHaveBeenCalled());
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(screen.getByText('Turn on')).toBeOnTheScreen();
+});
+
 it('offers the settings when the permission is blocked', async () => {
   const { adapters } = await renderInbox({ permissions: { notifications: 'blocked' } });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/OverlayContext';
 import * as sitesApi from '../../services/api/sites';
+import { truncateFileNamePart } from '../../utils/fileNames';
 import { SITE_LIST_KEY } from './queries';
 
 const FORM_META = { showErrorToast: false };
@@ -98,7 +99,7 @@ export function useExportLog(site) {
     mutationFn: (range) =>
       sharing.shareDownload({
         ...sitesApi.getLogDownloadRequest(site.id, range),
-        fileName: t('sites.log.fileName', { site: site.name, ...range }),
+        fileName: t('sites.log.fileName', { site: truncateFileNamePart(site.name), ...range }),
         mimeType: 'text/csv',
       }),
   });

@@ -142,10 +142,10 @@ describe('LocationField', () => {
     expect(await submitForm()).toEqual({ portCode: 'antibes' });
   });
 
-  it('offers the system settings when location is denied', async () => {
+  it.each(['denied', 'blocked'])('offers the system settings when location is %s', async (location) => {
     const { adapters } = await renderField(LocationField, {
       initialValue: null,
-      permissions: { location: 'blocked' },
+      permissions: { location },
     });
     pressButton('Value');
     pressButton('Use my location');

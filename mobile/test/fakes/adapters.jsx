@@ -116,7 +116,6 @@ export function createFakeAdapters({ permissions = {}, createSocket } = {}) {
     secureStorage: createSecureStorage(),
     sharing: {
       shareText: createAsyncMock(),
-      shareTextFile: createAsyncMock(),
       shareDownload: createAsyncMock(),
       sharePdf: createAsyncMock(),
     },
