@@ -14,7 +14,15 @@ import { usePagedQuery } from '../../services/usePagedQuery';
 
 const MIN_REFETCH_INTERVAL_MS = 15_000;
 const MAX_REFETCH_INTERVAL_MS = 3_600_000;
-const DEPENDENT_QUERY_KEYS = [['contracts', 'list'], ['wallet'], ['reviews'], ['jobs'], ['applications']];
+const DEPENDENT_QUERY_KEYS = [
+  ['contracts', 'list'],
+  ['chat', 'detail'],
+  ['profiles', 'availability'],
+  ['wallet'],
+  ['reviews'],
+  ['jobs'],
+  ['applications'],
+];
 
 /** Refetches the contract and everything that a change to it can affect. */
 export function invalidateContract(queryClient, contractId) {

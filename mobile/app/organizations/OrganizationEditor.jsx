@@ -8,6 +8,7 @@ import {
   Field,
   FormError,
   useDiscardGuard,
+  useFormDraft,
   useValidatedForm,
 } from '../../components/form';
 import OrganizationHero from '../../components/OrganizationHero';
@@ -27,11 +28,13 @@ export default function OrganizationEditor({ organization, header }) {
   const setPhoto = useSetOrganizationPhoto(organization.id);
   const pickPhoto = usePickPhoto(setPhoto.mutate);
   const form = useValidatedForm(organizationSchema, getOrganizationValues(organization));
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const clearDraft = useFormDraft(`organization.${organization.id}`, form);
+  const disableGuard = useDiscardGuard(form.formState.isDirty, clearDraft);
 
   const handleSave = form.handleSubmit(async (details) => {
     try {
       await updateOrganization.mutateAsync(details);
+      clearDraft();
       disableGuard();
       navigation.goBack();
     } catch (error) {

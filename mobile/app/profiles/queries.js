@@ -13,7 +13,7 @@ import { CURRENT_USER_KEY } from '../auth/queries';
 const AVAILABILITY_KEY = ['profiles', 'availability'];
 const PUBLIC_PROFILES_KEY = ['profiles', 'public'];
 // A name change resubmits IDs. Ports, roles and licenses change distances, ranking and checklists.
-const AFFECTED_KEYS = [PUBLIC_PROFILES_KEY, ['credentials'], ['jobs'], ['crew']];
+const AFFECTED_KEYS = [PUBLIC_PROFILES_KEY, ['credentials'], ['jobs'], ['crew'], ['feed']];
 
 export function usePublicProfile(userId) {
   return useQuery({ queryKey: [...PUBLIC_PROFILES_KEY, userId], queryFn: () => fetchPublicProfile(userId) });

@@ -95,3 +95,13 @@ it('has no fee switch for a commercial vessel', async () => {
   expect(screen.getByText(/employer always covers the platform fee/)).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();
 });
+
+it('restores the terms of an offer that was not sent', async () => {
+  await renderComposer({ userId: 'user-tom' });
+  fireEvent.changeText(screen.getByLabelText('Terms'), 'Own cabin');
+  await screen.unmountAsync();
+
+  await renderComposer({ userId: 'user-tom' });
+
+  expect(screen.getByLabelText('Terms')).toHaveDisplayValue('Own cabin');
+});

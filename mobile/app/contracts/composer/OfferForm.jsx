@@ -9,6 +9,7 @@ import {
   SwitchField,
   TextField,
   useDiscardGuard,
+  useFormDraft,
   useValidatedForm,
 } from '../../../components/form';
 import Note from '../../../components/Note';
@@ -59,7 +60,9 @@ export default function OfferForm({ header, kind, recipient, contract, jobs = []
   });
   const { control, formState } = form;
   const values = useWatch({ control });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const draftSubject = contract ? [contract.id, contract.version] : [recipient.id, initialJobId];
+  const clearDraft = useFormDraft(['offer', kind, ...draftSubject].join('.'), form);
+  const disableGuard = useDiscardGuard(formState.isDirty, clearDraft);
   const { scope, sendOffer } = useSendOffer({ kind, recipientId: recipient.id, contract });
   const liveQuote = useLiveQuote(values, scope);
 
@@ -76,6 +79,7 @@ export default function OfferForm({ header, kind, recipient, contract, jobs = []
       applyServerErrors(form, error, { rateMinor: 'rate', organization_not_managed: 'root.server' });
       return;
     }
+    clearDraft();
     disableGuard();
     const isAboveChat = navigation.getState().routes.at(-2)?.name === 'Chat';
     if (kind === 'counter' || isAboveChat) navigation.goBack();

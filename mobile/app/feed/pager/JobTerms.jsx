@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import { createStyles } from '../../../context/ThemeContext';
+import { useFormatDistance } from '../../../stores/preferences';
 import { formatDateRange } from '../../../utils/dates';
 import { formatMoney, formatRate } from '../../../utils/money';
 
@@ -13,6 +14,7 @@ export default function JobTerms({ job, isCompact }) {
   const dayCount = job.startDate === job.endDate ? 1 : job.dayCount;
   const { t } = useTranslation();
   const styles = useStyles();
+  const formatDistance = useFormatDistance();
   const terms = [
     {
       icon: 'cash-outline',
@@ -29,7 +31,10 @@ export default function JobTerms({ job, isCompact }) {
     {
       icon: 'location-outline',
       value: job.location.name,
-      detail: distanceKm === null ? null : t('feed.job.distance', { count: distanceKm }),
+      detail:
+        distanceKm === null
+          ? null
+          : t('feed.job.distance', { count: distanceKm, distance: formatDistance(distanceKm) }),
     },
   ];
 
