@@ -2,29 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import MessageInput from '../../components/MessageInput';
 import Note from '../../components/Note';
+import OnlineButton from '../../components/OnlineButton';
 import { MAX_LONG_TEXT_LENGTH } from '../../config/limits';
 import { setChatDraft, useChatDraft } from '../../stores/chatDrafts';
-import { useIsOnline } from '../../stores/connectivity';
 import { enqueueMessage } from '../../stores/outbox';
 import { countCodePoints } from '../../utils/countCodePoints';
-import { useOnlineAction } from '../../utils/useOnlineAction';
 
 /** @param {{peerId: string}} props */
 export default function Composer({ peerId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const draft = useChatDraft(peerId);
   const body = draft.trim();
   const excessLength = countCodePoints(body) - MAX_LONG_TEXT_LENGTH;
-  const openOfferComposer = useOnlineAction(
-    () => navigation.navigate('OfferComposer', { userId: peerId }),
-    t('contracts.offer.offline'),
-  );
 
   function sendDraft() {
     enqueueMessage({ recipientId: peerId, body });
@@ -39,14 +32,14 @@ export default function Composer({ peerId }) {
         </Note>
       ) : null}
       <View style={styles.row}>
-        <Button
+        <OnlineButton
           round
           size="small"
           variant="secondary"
           icon="document-text-outline"
           label={t('chat.composer.offer')}
-          dimmed={!isOnline}
-          onPress={openOfferComposer}
+          offlineMessage={t('contracts.offer.offline')}
+          onPress={() => navigation.navigate('OfferComposer', { userId: peerId })}
         />
         <MessageInput
           label={t('chat.composer.message')}

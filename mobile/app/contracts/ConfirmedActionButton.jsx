@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import OnlineButton from '../../components/OnlineButton';
 import { useConfirm } from '../../context/OverlayContext';
 import { formatMoney } from '../../utils/money';
 import { getFirstName } from '../../utils/names';
-import OnlineButton from './OnlineButton';
 import { useContractAction } from './queries';
 import { isOfferOpen } from './terms';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import ButtonRow from '../../components/ButtonRow';
+import OnlineButton from '../../components/OnlineButton';
 import ConfirmedActionButton from './ConfirmedActionButton';
-import OnlineButton from './OnlineButton';
 import { useAcceptOffer } from './useAcceptOffer';
 
 /**

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import OnlineButton from '../../components/OnlineButton';
 import { useToast } from '../../context/OverlayContext';
 import { getErrorMessage } from '../../services/errors';
 import { useApplyToJob } from '../applications/queries';
-import OnlineButton from '../contracts/OnlineButton';
 
 /**
  * Applies to an urgent job in one tap.

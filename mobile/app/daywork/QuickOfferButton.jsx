@@ -3,11 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import OnlineButton from '../../components/OnlineButton';
 import { useToast } from '../../context/OverlayContext';
 import { getErrorMessage } from '../../services/errors';
 import { formatMoney } from '../../utils/money';
 import { getFirstName } from '../../utils/names';
-import OnlineButton from '../contracts/OnlineButton';
 import { useProposeOffer } from '../contracts/queries';
 import { trimSeconds } from '../jobs/jobRules';
 

@@ -11,9 +11,9 @@ import {
   useDiscardGuard,
   useValidatedForm,
 } from '../../components/form';
+import OnlineButton from '../../components/OnlineButton';
 import Screen from '../../components/Screen';
 import { MAX_LONG_TEXT_LENGTH, MAX_SEARCH_TAG_COUNT } from '../../config/limits';
-import OnlineButton from '../contracts/OnlineButton';
 import PayFields from '../jobs/form/PayFields';
 import PrimaryRoleField from '../onboarding/PrimaryRoleField';
 import OrganizationField from '../organizations/OrganizationField';

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '../../components/IconButton';
+import MessageIconButton from '../chat/MessageIconButton';
 import ModerationMenu from '../moderation/ModerationMenu';
 import ProfileRow from '../profiles/ProfileRow';
 import { useRemoveConnection } from './useRemoveConnection';
@@ -9,7 +8,6 @@ import { useRemoveConnection } from './useRemoveConnection';
 /** @param {{user: import('../../services/api/schema').ConnectedUser}} props */
 export default function ConnectionRow({ user }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const removeConnection = useRemoveConnection(user);
   const removeAction = {
     label: t('network.remove.connected.label'),
@@ -19,12 +17,7 @@ export default function ConnectionRow({ user }) {
 
   const buttons = (
     <>
-      <IconButton
-        variant="secondary"
-        icon="chatbubble-outline"
-        label={t('network.messageUser', { name: user.name })}
-        onPress={() => navigation.navigate('Chat', { userId: user.id })}
-      />
+      <MessageIconButton user={user} />
       <ModerationMenu targetType="profile" targetId={user.id} author={user} actions={[removeAction]} />
     </>
   );

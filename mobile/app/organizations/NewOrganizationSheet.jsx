@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
-import { applyServerErrors, FormError, useConfirmDiscard, useValidatedForm } from '../../components/form';
+import { applyServerErrors, FormError, useGuardedClose, useValidatedForm } from '../../components/form';
 import Sheet from '../../components/Sheet';
 import { DEFAULT_ORGANIZATION_VALUES, organizationSchema } from './organizationForm';
 import OrganizationFormFields from './OrganizationFormFields';
@@ -16,7 +16,6 @@ import { useCreateOrganization } from './queries';
  */
 export default function NewOrganizationSheet({ onCreated, onClose }) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const createOrganization = useCreateOrganization();
   const form = useValidatedForm(organizationSchema, DEFAULT_ORGANIZATION_VALUES);
   const { isDirty, isSubmitting } = form.formState;
@@ -30,9 +29,7 @@ export default function NewOrganizationSheet({ onCreated, onClose }) {
     }
   });
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   const footer = (
     <>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
+import OnlineButton from '../../components/OnlineButton';
 import Rating from '../../components/Rating';
 import UserRow from '../../components/UserRow';
 import { joinDetails } from '../../utils/text';
 import { useCatalog } from '../catalog/queries';
 import MessageIconButton from '../chat/MessageIconButton';
-import OnlineButton from '../contracts/OnlineButton';
 import ShortlistButton from './ShortlistButton';
 import ShortlistNote from './ShortlistNote';
 

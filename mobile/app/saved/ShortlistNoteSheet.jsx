@@ -9,7 +9,7 @@ import {
   createTextRule,
   FormError,
   TextField,
-  useConfirmDiscard,
+  useGuardedClose,
   useValidatedForm,
 } from '../../components/form';
 import QueryView from '../../components/QueryView';
@@ -30,7 +30,6 @@ const noteSchema = object({ note: createTextRule(MAX_NOTE_LENGTH) });
 export default function ShortlistNoteSheet({ crew, onClose }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const query = useShortlistNote(crew.id);
   const updateNote = useUpdateShortlistNote(crew.id);
   const removeFromShortlist = useRemoveFromShortlist();
@@ -47,9 +46,7 @@ export default function ShortlistNoteSheet({ crew, onClose }) {
     updateNote.mutateAsync(details).then(onClose, (error) => applyServerErrors(form, error)),
   );
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   async function handleRemove() {
     const question = {

@@ -7,7 +7,7 @@ import {
   FormError,
   PhoneField,
   TextField,
-  useConfirmDiscard,
+  useGuardedClose,
   useValidatedForm,
 } from '../../components/form';
 import Note from '../../components/Note';
@@ -43,7 +43,6 @@ export default function VisitorFormSheet({ siteId, visitor, initialName = '', on
   const saveVisitor = useSaveVisitor(siteId, visitor?.id);
   const archiveVisitor = useArchiveVisitor(siteId);
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const verifiedTypes = visitor?.documents.filter(({ verified }) => verified).map(({ type }) => type) ?? [];
 
@@ -68,9 +67,7 @@ export default function VisitorFormSheet({ siteId, visitor, initialName = '', on
     if (isConfirmed) archiveVisitor.mutate(visitor.id, { onSuccess: onClose });
   }
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   const footer = (
     <>

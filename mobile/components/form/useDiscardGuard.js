@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../context/OverlayContext';
 
-/** @returns {() => Promise<boolean>} Asks whether to discard unsaved input, such as before closing a sheet. */
-export function useConfirmDiscard() {
+function useConfirmDiscard() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return () =>
@@ -41,4 +40,12 @@ export function useDiscardGuard(isDirty, onDiscard) {
   return useCallback(() => {
     isDisabledRef.current = true;
   }, []);
+}
+
+/** Returns the close handler of a sheet with a form. While `isDirty`, it asks before it calls `onClose`. */
+export function useGuardedClose(isDirty, onClose) {
+  const confirmDiscard = useConfirmDiscard();
+  return async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
 }

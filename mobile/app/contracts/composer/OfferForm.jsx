@@ -13,13 +13,13 @@ import {
   useValidatedForm,
 } from '../../../components/form';
 import Note from '../../../components/Note';
+import OnlineButton from '../../../components/OnlineButton';
 import Screen from '../../../components/Screen';
 import UserRow from '../../../components/UserRow';
 import { MAX_LONG_TEXT_LENGTH } from '../../../config/limits';
 import { getFirstName } from '../../../utils/names';
 import { useCurrentUser } from '../../auth/queries';
 import { useManagedOrganizations } from '../../organizations/queries';
-import OnlineButton from '../OnlineButton';
 import {
   EMPTY_VALUES,
   getContractValues,

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ButtonRow from '../../../components/ButtonRow';
+import OnlineButton from '../../../components/OnlineButton';
 import Text from '../../../components/Text';
 import { formatMoney } from '../../../utils/money';
 import ConfirmedActionButton from '../ConfirmedActionButton';
-import OnlineButton from '../OnlineButton';
 import FundSheet from './FundSheet';
 import ReplacementButton from './ReplacementButton';
 import StatementSheet from './StatementSheet';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/Card';
-import IconButton from '../../../components/IconButton';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import UserRow from '../../../components/UserRow';
+import MessageIconButton from '../../chat/MessageIconButton';
 
 /** @param {{contract: import('./status').ContractDetail}} props */
 export default function ContractLinks({ contract }) {
@@ -20,14 +20,7 @@ export default function ContractLinks({ contract }) {
         avatarSize={40}
         subtitle={t(contract.viewerRole === 'crew' ? 'contracts.roles.employer' : 'contracts.roles.crew')}
         onPress={() => navigation.navigate('PublicProfile', { userId: otherParty.id })}
-        action={
-          <IconButton
-            variant="secondary"
-            icon="chatbubble-outline"
-            label={t('contracts.links.message', { name: otherParty.name })}
-            onPress={() => navigation.navigate('Chat', { userId: otherParty.id })}
-          />
-        }
+        action={<MessageIconButton user={otherParty} />}
       />
       {contract.canRenew ? (
         <ListRow

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import Note from '../../../components/Note';
+import OnlineButton from '../../../components/OnlineButton';
 import Sheet from '../../../components/Sheet';
 import { usePaymentSpinner } from '../../../context/OverlayContext';
 import { getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
-import OnlineButton from '../OnlineButton';
 import PriceBreakdown from '../PriceBreakdown';
 import { useContractAction } from '../queries';
 import { countDays, getLatestOffer } from '../terms';

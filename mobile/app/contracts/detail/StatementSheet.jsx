@@ -7,15 +7,15 @@ import {
   FormError,
   longTextRule,
   TextField,
-  useConfirmDiscard,
+  useGuardedClose,
   useValidatedForm,
 } from '../../../components/form';
+import OnlineButton from '../../../components/OnlineButton';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { MAX_LONG_TEXT_LENGTH } from '../../../config/limits';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
-import OnlineButton from '../OnlineButton';
 import { useContractAction } from '../queries';
 
 const schema = object({ statement: longTextRule.required(createMessage('contracts.statement.required')) });
@@ -27,7 +27,6 @@ const schema = object({ statement: longTextRule.required(createMessage('contract
  */
 export default function StatementSheet({ contract, isReply, onClose }) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const mutation = useContractAction(contract.id, { showErrorToast: false });
   const form = useValidatedForm(schema, { statement: '' });
   const { isDirty, isSubmitting } = form.formState;
@@ -42,9 +41,7 @@ export default function StatementSheet({ contract, isReply, onClose }) {
     }
   });
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   const footer = (
     <>

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { mixed, object } from 'yup';
 
-import Button from '../../../components/Button';
 import {
   applyServerErrors,
   createMessage,
@@ -16,11 +15,10 @@ import {
   useValidatedForm,
 } from '../../../components/form';
 import Header from '../../../components/Header';
+import OnlineButton from '../../../components/OnlineButton';
 import ProgressBar from '../../../components/ProgressBar';
 import Screen from '../../../components/Screen';
 import { MAX_LONG_TEXT_LENGTH } from '../../../config/limits';
-import { useIsOnline } from '../../../stores/connectivity';
-import { useOnlineAction } from '../../../utils/useOnlineAction';
 import { useCreatePost } from '../mutations';
 import AudienceField from './AudienceField';
 import PhotoField from './PhotoField';
@@ -37,7 +35,6 @@ const schema = object({
 export default function NewPostScreen({ navigation, route }) {
   const communityId = route.params?.communityId ?? null;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [clientId] = useState(() => randomUUID());
   const [uploadProgress, setUploadProgress] = useState(null);
   const createPost = useCreatePost(setUploadProgress);
@@ -47,7 +44,7 @@ export default function NewPostScreen({ navigation, route }) {
   // Closing keeps the text as a draft, so only a photo can be lost.
   const disableGuard = useDiscardGuard(useWatch({ control, name: 'photo' }) !== null, clearDraft);
 
-  const submitPost = form.handleSubmit(async (details) => {
+  const handlePost = form.handleSubmit(async (details) => {
     setUploadProgress(details.photo ? 0 : null);
     try {
       await createPost.mutateAsync({ ...details, clientId });
@@ -59,7 +56,6 @@ export default function NewPostScreen({ navigation, route }) {
       applyServerErrors(form, error, { file: 'photo' });
     }
   });
-  const handlePost = useOnlineAction(submitPost, t('feed.composer.offlineToast'));
 
   const footer = (
     <>
@@ -67,9 +63,9 @@ export default function NewPostScreen({ navigation, route }) {
       {uploadProgress === null ? null : (
         <ProgressBar progress={uploadProgress} label={t('feed.composer.uploading')} />
       )}
-      <Button
+      <OnlineButton
         label={t('feed.composer.submit')}
-        dimmed={!isOnline}
+        offlineMessage={t('feed.composer.offlineToast')}
         loading={formState.isSubmitting}
         onPress={handlePost}
       />

@@ -10,7 +10,7 @@ import {
   shortTextRule,
   TextField,
   useCatalogOptions,
-  useConfirmDiscard,
+  useGuardedClose,
   useValidatedForm,
 } from '../../../components/form';
 import Sheet from '../../../components/Sheet';
@@ -42,15 +42,12 @@ const schema = object({
  */
 export default function EarlierVesselSheet({ vessel, onSave, onClose }) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const roleOptions = useCatalogOptions('roles');
   const { control, formState, handleSubmit } = useValidatedForm(schema, { ...EMPTY_VESSEL, ...vessel });
   const { isDirty } = formState;
   const yearProps = { control, inputMode: 'numeric', maxLength: 4 };
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

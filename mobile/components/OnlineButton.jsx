@@ -1,6 +1,6 @@
-import Button from '../../components/Button';
-import { useIsOnline } from '../../stores/connectivity';
-import { useOnlineAction } from '../../utils/useOnlineAction';
+import { useIsOnline } from '../stores/connectivity';
+import { useOnlineAction } from '../utils/useOnlineAction';
+import Button from './Button';
 
 /**
  * A `Button` that is dimmed while offline, when a press only shows `offlineMessage`.
