@@ -4,6 +4,9 @@ import { isAccessError, isConnectionError } from './api/ApiError';
 
 const MAX_CONNECTION_RETRIES = 2;
 
+/** The options of a query whose result is kept only while a component shows it. */
+export const UNCACHED_OPTIONS = { gcTime: 0, meta: { persist: false } };
+
 // With the default, a timer, the second tap of a double tap can arrive before `isPending` disables its button.
 notifyManager.setScheduler(queueMicrotask);
 

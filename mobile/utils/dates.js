@@ -1,4 +1,5 @@
 import {
+  addDays,
   differenceInCalendarDays,
   differenceInMinutes,
   format,
@@ -24,6 +25,16 @@ function parseDate(value) {
 /** Returns the local `YYYY-MM-DD` date of `value`. */
 export function toCalendarDate(value) {
   return format(parseDate(value), 'yyyy-MM-dd');
+}
+
+/** Returns the `YYYY-MM-DD` date that is `dayCount` days after `date`. */
+export function shiftDate(date, dayCount) {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Counts the days from `startDate` through `endDate`. */
+export function countDays(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
 /** Returns today's local `YYYY-MM-DD` date by the server clock. */

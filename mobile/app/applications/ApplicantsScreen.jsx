@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import SkeletonUserCard from '../../components/SkeletonUserCard';
 import Text from '../../components/Text';
 import { formatDateRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { useJob } from '../jobs/queries';
 import ApplicantButtons from './ApplicantButtons';
 import ApplicantCard from './ApplicantCard';
@@ -36,7 +37,10 @@ export default function ApplicantsScreen({ navigation, route }) {
               {job.title}
             </Text>
           }
-          subtitle={`${formatDateRange(job.startDate, job.endDate)} · ${t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions })}`}
+          subtitle={joinDetails(
+            formatDateRange(job.startDate, job.endDate),
+            t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions }),
+          )}
           onPress={() => navigation.navigate('JobDetail', { jobId })}
           style={styles.job}
         />

@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { createStyles } from '../../context/ThemeContext';
 import { formatDateRange } from '../../utils/dates';
 import { formatMoney, formatRate } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import ContractStatePill from './ContractStatePill';
 import { formatOfferHeading } from './terms';
 
@@ -41,7 +42,7 @@ export default function ClosedOfferCard({ contract, offer }) {
         )}
       </View>
       <Text variant="bodySmall" color="textTertiary" style={styles.summary}>
-        {summaryParts.join(' · ')}
+        {joinDetails(...summaryParts)}
       </Text>
       {isSuperseded ? (
         <Button

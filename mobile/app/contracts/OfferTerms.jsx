@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/Text';
-import { formatDateRange } from '../../utils/dates';
+import { countDays, formatDateRange } from '../../utils/dates';
 import { formatMoney, formatRate } from '../../utils/money';
 import ChangedValue from './ChangedValue';
-import { countDays, formatQuantity } from './terms';
+import { formatQuantity } from './terms';
 import ValueRow from './ValueRow';
 
 /** A quantity that follows from the dates or the rate unit is not listed as a change of its own. */

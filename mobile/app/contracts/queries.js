@@ -9,6 +9,7 @@ import {
   proposeOffer,
   sendContractAction,
 } from '../../services/api/contracts';
+import { UNCACHED_OPTIONS } from '../../services/queryClient';
 import { getServerNow } from '../../services/serverClock';
 import { usePagedQuery } from '../../services/usePagedQuery';
 
@@ -64,8 +65,7 @@ export function useOfferOptions({ recipientId, jobId }) {
     queryFn: () => fetchOfferOptions({ recipientId, jobId }),
     enabled: Boolean(recipientId),
     // The form is prefilled from the first result, so it must not come from the cache.
-    gcTime: 0,
-    meta: { persist: false },
+    ...UNCACHED_OPTIONS,
   });
 }
 
@@ -76,8 +76,7 @@ export function useQuote(details) {
     queryFn: () => fetchQuote(details),
     enabled: details !== null,
     placeholderData: details ? keepPreviousData : undefined,
-    gcTime: 0,
-    meta: { persist: false },
+    ...UNCACHED_OPTIONS,
   });
 }
 

@@ -1,5 +1,3 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
-
 import i18n from '../../locales';
 import { formatDateRange } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
@@ -17,11 +15,6 @@ export function isOfferOpen({ state }) {
 /** Returns the offer that an open counter-offer replaced. */
 export function getCounteredOffer(contract) {
   return isOfferOpen(contract) ? contract.offers.at(-2) : undefined;
-}
-
-/** Counts the days from `startDate` through `endDate`. */
-export function countDays(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
 /** Formats as "5 days". */

@@ -12,6 +12,7 @@ import UserName from '../../components/UserName';
 import Waves from '../../components/Waves';
 import { createStyles } from '../../context/ThemeContext';
 import { getAvatarTint } from '../../utils/avatars';
+import { joinDetails } from '../../utils/text';
 import { useCatalog } from '../catalog/queries';
 import LocationMeta from '../search/LocationMeta';
 
@@ -44,7 +45,7 @@ export default function CrewCard({ member, style, children }) {
       <View style={styles.text}>
         <UserName user={member} variant="body" weight="semibold" align="center" numberOfLines={2} />
         <Text variant="meta" color="textSecondary" align="center" numberOfLines={2}>
-          {member.roles.slice(0, MAX_ROLE_COUNT).map(getRoleLabel).join(' · ')}
+          {joinDetails(...member.roles.slice(0, MAX_ROLE_COUNT).map(getRoleLabel))}
         </Text>
         <LocationMeta location={member.location} distanceKm={member.distanceKm} numberOfLines={1} />
         {children}

@@ -6,11 +6,10 @@ import {
   fetchUrgentJobDefaults,
   publishUrgentJob,
 } from '../../services/api/daywork';
+import { UNCACHED_OPTIONS } from '../../services/queryClient';
 import { invalidateJobQueries } from '../jobs/queries';
 
-// These results depend on the time of day, so a cached one would be wrong.
-const UNCACHED_OPTIONS = { gcTime: 0, meta: { persist: false } };
-
+/** The defaults depend on the time of day, so cached ones would be wrong. */
 export function useUrgentJobDefaults() {
   return useQuery({
     queryKey: ['daywork', 'defaults'],

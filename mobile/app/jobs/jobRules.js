@@ -2,6 +2,7 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import i18n from '../../locales';
 import { getToday } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 
 /** @typedef {import('../../services/api/schema').JobSummary} JobSummary */
 
@@ -29,7 +30,7 @@ export function getImminentStart({ startDate }) {
 export function formatJobPoster({ organization, employer }) {
   if (!organization) return employer.name;
   const { name, lengthMeters } = organization;
-  return lengthMeters ? `${name} · ${i18n.t('organizations.length', { meters: lengthMeters })}` : name;
+  return joinDetails(name, lengthMeters && i18n.t('organizations.length', { meters: lengthMeters }));
 }
 
 /** Converts the API's `HH:mm:ss` to `HH:mm`. */

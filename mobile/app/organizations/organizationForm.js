@@ -1,8 +1,7 @@
 import { object } from 'yup';
 
 import { createIntegerRule, createMessage, shortTextRule } from '../../components/form';
-
-const MAX_LENGTH_METERS = 500;
+import { MAX_LENGTH_METERS } from '../../config/limits';
 
 export const ORGANIZATION_KINDS = ['vessel', 'company'];
 export const VESSEL_TYPES = [

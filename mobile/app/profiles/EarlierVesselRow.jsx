@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import { joinDetails } from '../../utils/text';
 import { useCatalog } from '../catalog/queries';
 
 /** @param {{vessel: import('../../services/api/schema').EarlierVessel}} props Other props go to `ListRow`. */
@@ -18,7 +19,7 @@ export default function EarlierVesselRow({ vessel, ...rowProps }) {
     <ListRow
       leading={<IconTile icon="boat-outline" tone="neutral" />}
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       {...rowProps}
     />
   );

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { fetchAllItems } from '../../services/api/fetchAllItems';
 import { fetchMyJobs } from '../../services/api/jobs';
 import { fetchCrewPicks, fetchJobPicks } from '../../services/api/recommendations';
 import { useFilteredList } from '../search/queries';
@@ -14,11 +15,10 @@ export function useCrewPicks(jobId, params, options) {
   return useFilteredList(['jobs', 'crewPicks', jobId], fetchList, params, options);
 }
 
-async function fetchAllOpenJobs(cursor) {
-  const { items, nextCursor } = await fetchMyJobs({ state: 'open', cursor });
-  return nextCursor ? [...items, ...(await fetchAllOpenJobs(nextCursor))] : items;
+function fetchAllOpenJobs() {
+  return fetchAllItems((cursor) => fetchMyJobs({ state: 'open', cursor }));
 }
 
 export function useAllOpenJobs(options) {
-  return useQuery({ queryKey: ['jobs', 'allOpen'], queryFn: () => fetchAllOpenJobs(), ...options });
+  return useQuery({ queryKey: ['jobs', 'allOpen'], queryFn: fetchAllOpenJobs, ...options });
 }

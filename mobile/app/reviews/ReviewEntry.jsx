@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Stars from '../../components/Stars';
 import Text from '../../components/Text';
 import UserRow from '../../components/UserRow';
+import { joinDetails } from '../../utils/text';
 import ModerationMenu from '../moderation/ModerationMenu';
 
 /** @param {{review: import('../../services/api/schema').ReviewSummary}} props */
@@ -17,9 +18,7 @@ export default function ReviewEntry({ review }) {
       <UserRow
         user={author}
         avatarSize={36}
-        subtitle={[review.organizationName, format(parseISO(review.createdAt), 'MMM\u00A0yyyy')]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails(review.organizationName, format(parseISO(review.createdAt), 'MMM\u00A0yyyy'))}
         action={
           <ModerationMenu
             targetType="review"

@@ -23,6 +23,7 @@ import Text from '../../components/Text';
 import { MAX_REVIEW_LENGTH } from '../../config/limits';
 import { useToast } from '../../context/OverlayContext';
 import { formatDateRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { useCreateReview } from './queries';
 import StarsField from './StarsField';
 
@@ -85,7 +86,7 @@ export default function ReviewForm({ contractId, reviews }) {
           {t(`reviews.prompt.${subjectRole}Question`, { name: subject.name })}
         </Text>
         <Text variant="bodySmall" color="textSecondary" align="center">
-          {`${title} · ${formatDateRange(startDate, endDate)}`}
+          {joinDetails(title, formatDateRange(startDate, endDate))}
         </Text>
       </View>
       <StarsField control={control} name="stars" label={t('reviews.prompt.rating')} />

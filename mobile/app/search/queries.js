@@ -1,18 +1,18 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { fetchResultCount, searchCrew, searchJobs } from '../../services/api/search';
+import { UNCACHED_OPTIONS } from '../../services/queryClient';
 import { usePagedQuery } from '../../services/usePagedQuery';
 
 const SEARCH_FUNCTIONS = { jobs: searchJobs, crew: searchCrew };
-// Each keystroke and each tap in the Filters sheet is a new query, which would fill the offline cache.
-const TRANSIENT_OPTIONS = { gcTime: 0, meta: { persist: false } };
 
 /** Pages through `fetchList`, which takes the search `params` and a cursor. */
 export function useFilteredList(keyPrefix, fetchList, params, options) {
   return usePagedQuery({
     queryKey: [...keyPrefix, params],
     fetchPage: (cursor) => fetchList({ ...params, cursor }),
-    ...(params.q && TRANSIENT_OPTIONS),
+    // Each keystroke is a new query, which would fill the offline cache.
+    ...(params.q && UNCACHED_OPTIONS),
     ...options,
   });
 }
@@ -28,7 +28,7 @@ export function useResultCount(kind, params, options) {
     queryKey: [kind, 'count', params],
     queryFn: () => fetchResultCount(kind, params),
     placeholderData: keepPreviousData,
-    ...TRANSIENT_OPTIONS,
+    ...UNCACHED_OPTIONS,
     ...options,
   });
 }

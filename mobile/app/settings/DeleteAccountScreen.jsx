@@ -15,12 +15,12 @@ const EFFECT_ICONS = { erased: 'trash-outline', closed: 'close-circle-outline', 
 
 export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const confirm = useConfirm();
   const statusQuery = useDeletionStatus();
   const deleteAccount = useDeleteAccount();
 
   async function handleDelete() {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirm({
       title: t('settings.deletion.confirmTitle'),
       message: t('settings.deletion.irreversible'),
       confirmLabel: t('settings.deletion.confirm'),

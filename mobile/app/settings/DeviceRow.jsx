@@ -11,12 +11,12 @@ import { useSignOutDevice } from './queries';
 /** @param {{device: import('../../services/api/schema').SignedInDevice}} props */
 export default function DeviceRow({ device }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const confirm = useConfirm();
   const signOutDevice = useSignOutDevice();
   const name = device.deviceName || t('settings.devices.unnamed');
 
   async function handleSignOut() {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirm({
       title: t('settings.devices.confirmTitle', { name }),
       message: t('settings.devices.confirmMessage'),
       confirmLabel: t('app.signOut'),

@@ -7,13 +7,13 @@ import { useSignOut } from '../auth/queries';
 
 export default function SignOutButton() {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const confirm = useConfirm();
   const unsentCount = useUnsentMessageCount();
   const signOut = useSignOut();
 
   async function handlePress() {
     const hasUnsentMessages = unsentCount > 0;
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirm({
       title: t('settings.signOut.title'),
       message: hasUnsentMessages
         ? t('settings.signOut.unsent', { count: unsentCount })

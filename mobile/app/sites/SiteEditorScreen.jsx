@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
@@ -12,6 +11,7 @@ import {
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { useUserId } from '../../stores/session';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 import OrganizationField from '../organizations/OrganizationField';
 import { useSaveSite } from './mutations';
 import RolesField from './RolesField';
@@ -24,7 +24,7 @@ function getFormValues(site, defaultRoles) {
   return {
     name: site?.name ?? '',
     organizationId: site?.organization?.id ?? null,
-    timeZone: site?.timeZone ?? getCalendars()[0].timeZone,
+    timeZone: site?.timeZone ?? getDeviceTimeZone(),
     rules: (site?.rules ?? ['']).map((text) => ({ text })),
     roles: site?.roles ?? defaultRoles,
     newRole: '',

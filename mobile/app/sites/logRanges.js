@@ -1,10 +1,8 @@
-import { parseISO, subDays } from 'date-fns';
-
-import { toCalendarDate } from '../../utils/dates';
+import { shiftDate } from '../../utils/dates';
 
 /** Returns the inclusive range of `dayCount` days that ends on `today`. */
 export function getRecentRange(today, dayCount) {
-  return { start: toCalendarDate(subDays(parseISO(today), dayCount - 1)), end: today };
+  return { start: shiftDate(today, 1 - dayCount), end: today };
 }
 
 export function isSameRange(first, second) {

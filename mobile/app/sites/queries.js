@@ -1,13 +1,12 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import * as sitesApi from '../../services/api/sites';
+import { UNCACHED_OPTIONS } from '../../services/queryClient';
 import { getServerNow } from '../../services/serverClock';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { useIsOnline } from '../../stores/connectivity';
 
 export const SITE_LIST_KEY = ['sites', 'list'];
-
-const UNCACHED_OPTIONS = { gcTime: 0, meta: { persist: false } };
 
 function getVisitorKey(siteId, visitorId) {
   return ['sites', siteId, 'visitor', visitorId];

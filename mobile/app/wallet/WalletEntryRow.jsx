@@ -12,6 +12,7 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import UserRow from '../../components/UserRow';
 import { formatDateRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { describeEntry } from './describeEntry';
 import EntryTransactions from './EntryTransactions';
 
@@ -80,9 +81,7 @@ export default function WalletEntryRow({ entry, mode }) {
         <UserRow
           user={counterparty}
           avatarSize={40}
-          subtitle={[organization?.name, formatDateRange(entry.startDate, entry.endDate)]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails(organization?.name, formatDateRange(entry.startDate, entry.endDate))}
         />
         <Divider />
         <EntryTransactions contractId={entry.id} />

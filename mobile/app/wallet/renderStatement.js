@@ -3,6 +3,7 @@ import { formatDate, formatDateRange, getToday } from '../../utils/dates';
 import { buildHtml } from '../../utils/html';
 import { formatMoney } from '../../utils/money';
 import { renderBrand, renderPrintDocument } from '../../utils/printDocument';
+import { joinDetails } from '../../utils/text';
 import { STATEMENT_STYLES } from './statementStyles';
 
 const t = i18n.getFixedT(null, null, 'wallet.statement');
@@ -24,7 +25,7 @@ function renderAmountCells(amounts, columns) {
 }
 
 function renderLine(line, columns) {
-  const parties = [line.organizationName, line.counterpartyName].filter(Boolean).join(' · ');
+  const parties = joinDetails(line.organizationName, line.counterpartyName);
   return buildHtml`<tr>
     <td class="date">${formatDate(line.settledOn, { year: true })}</td>
     <td>

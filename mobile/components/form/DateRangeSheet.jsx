@@ -1,8 +1,7 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateRange } from '../../utils/dates';
+import { countDays, formatDateRange } from '../../utils/dates';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Sheet from '../Sheet';
@@ -13,7 +12,7 @@ function describeSelection(selection, t) {
   if (!selection) return t('form.date.chooseFirstDay');
   const { start, end } = selection;
   if (!end) return t('form.date.chooseLastDay');
-  const count = differenceInCalendarDays(parseISO(end), parseISO(start)) + 1;
+  const count = countDays(start, end);
   return t('form.date.dayCount', { range: formatDateRange(start, end), count });
 }
 

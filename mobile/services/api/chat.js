@@ -3,28 +3,33 @@ import { apiClient } from './client';
 
 /** @returns {Promise<{items: import('./schema').ConversationSummary[], nextCursor: string | null}>} */
 export async function fetchConversations({ filter, query, cursor }) {
-  return (await apiClient.get('/conversations', { params: { filter, query, cursor } })).data;
+  const response = await apiClient.get('/conversations', { params: { filter, query, cursor } });
+  return response.data;
 }
 
 /** @returns {Promise<{items: import('./schema').UserSummary[], nextCursor: string | null}>} */
 export async function fetchRecipients({ query, cursor }) {
-  return (await apiClient.get('/conversations/recipients', { params: { query, cursor } })).data;
+  const response = await apiClient.get('/conversations/recipients', { params: { query, cursor } });
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').ConversationPeer>} */
 export async function fetchConversationPeer(conversationId) {
-  return (await apiClient.get(`/conversations/${conversationId}`)).data;
+  const response = await apiClient.get(`/conversations/${conversationId}`);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').ConversationDetail>} */
 export async function fetchConversation(peerId) {
-  return (await apiClient.get(`/conversations/with/${peerId}`)).data;
+  const response = await apiClient.get(`/conversations/with/${peerId}`);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').ChatMessage[]>} The messages below `beforeSequence`, newest first. */
 export async function fetchMessages(peerId, { beforeSequence, limit }) {
   const params = { cursor: beforeSequence, limit };
-  return (await apiClient.get(`/conversations/with/${peerId}/messages`, { params })).data.items;
+  const response = await apiClient.get(`/conversations/with/${peerId}/messages`, { params });
+  return response.data.items;
 }
 
 export async function markConversationRead({ peerId, sequence }) {

@@ -2,27 +2,32 @@ import { apiClient } from './client';
 
 /** @returns {Promise<{items: import('./schema').NotificationSummary[], nextCursor: string | null}>} */
 export async function fetchNotifications(cursor) {
-  return (await apiClient.get('/notifications', { params: { cursor } })).data;
+  const response = await apiClient.get('/notifications', { params: { cursor } });
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').UnreadCounts>} */
 export async function fetchUnreadCounts() {
-  return (await apiClient.get('/me/unread-counts')).data;
+  const response = await apiClient.get('/me/unread-counts');
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').UnreadCounts>} */
 export async function markNotificationRead(notificationId) {
-  return (await apiClient.post(`/notifications/${notificationId}/read`)).data;
+  const response = await apiClient.post(`/notifications/${notificationId}/read`);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').UnreadCounts>} */
 export async function markAllNotificationsRead() {
-  return (await apiClient.post('/notifications/read')).data;
+  const response = await apiClient.post('/notifications/read');
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').UnreadCounts>} */
 export async function markSubjectRead(subjectId) {
-  return (await apiClient.post('/notifications/read', undefined, { params: { subjectId } })).data;
+  const response = await apiClient.post('/notifications/read', undefined, { params: { subjectId } });
+  return response.data;
 }
 
 export async function registerPushToken(token) {

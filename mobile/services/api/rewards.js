@@ -2,17 +2,20 @@ import { apiClient } from './client';
 
 /** @returns {Promise<import('./schema').Rewards>} */
 export async function fetchRewards() {
-  return (await apiClient.get('/me/rewards')).data;
+  const response = await apiClient.get('/me/rewards');
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').PublicRewards>} */
 export async function fetchPublicRewards(userId) {
-  return (await apiClient.get(`/users/${userId}/rewards`)).data;
+  const response = await apiClient.get(`/users/${userId}/rewards`);
+  return response.data;
 }
 
 /** @returns {Promise<{items: import('./schema').XpEventSummary[], nextCursor: string | null}>} */
 export async function fetchXpEvents(cursor) {
-  return (await apiClient.get('/me/xp-events', { params: { cursor } })).data;
+  const response = await apiClient.get('/me/xp-events', { params: { cursor } });
+  return response.data;
 }
 
 export async function recordStreakDay(timeZone) {
@@ -21,5 +24,6 @@ export async function recordStreakDay(timeZone) {
 
 /** @returns {Promise<import('./schema').Celebrations>} */
 export async function claimCelebrations() {
-  return (await apiClient.post('/me/celebrations/claim')).data;
+  const response = await apiClient.post('/me/celebrations/claim');
+  return response.data;
 }

@@ -1,25 +1,19 @@
+import { MAX_PAGE_SIZE } from '../../config/limits';
 import { apiClient, getDownloadRequest } from './client';
-
-const MAX_PAGE_SIZE = 100;
+import { fetchAllItems } from './fetchAllItems';
 
 async function fetchBody(path, params) {
-  return (await apiClient.get(path, { params })).data;
+  const response = await apiClient.get(path, { params });
+  return response.data;
 }
 
-async function fetchAllItems(path) {
-  const items = [];
-  let cursor = null;
-  do {
-    const page = await fetchBody(path, { cursor, limit: MAX_PAGE_SIZE });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
+function fetchWholeList(path) {
+  return fetchAllItems((cursor) => fetchBody(path, { cursor, limit: MAX_PAGE_SIZE }));
 }
 
 /** @returns {Promise<import('./schema').SiteDetail[]>} */
 export function fetchSites() {
-  return fetchAllItems('/sites');
+  return fetchWholeList('/sites');
 }
 
 /**
@@ -27,12 +21,14 @@ export function fetchSites() {
  * @returns {Promise<import('./schema').SiteDetail>}
  */
 export async function createSite(details) {
-  return (await apiClient.post('/sites', details)).data;
+  const response = await apiClient.post('/sites', details);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').SiteDetail>} */
 export async function updateSite(siteId, details) {
-  return (await apiClient.put(`/sites/${siteId}`, details)).data;
+  const response = await apiClient.put(`/sites/${siteId}`, details);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').PageUserSummary>} */
@@ -74,12 +70,14 @@ export function fetchVisitor(siteId, visitorId) {
  * @returns {Promise<import('./schema').VisitorDetail>}
  */
 export async function createVisitor(siteId, details) {
-  return (await apiClient.post(`/sites/${siteId}/visitors`, details)).data;
+  const response = await apiClient.post(`/sites/${siteId}/visitors`, details);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').VisitorDetail>} */
 export async function updateVisitor(siteId, visitorId, details) {
-  return (await apiClient.put(`/sites/${siteId}/visitors/${visitorId}`, details)).data;
+  const response = await apiClient.put(`/sites/${siteId}/visitors/${visitorId}`, details);
+  return response.data;
 }
 
 export async function archiveVisitor(siteId, visitorId) {
@@ -92,17 +90,18 @@ export async function restoreVisitor(siteId, visitorId) {
 
 /** @returns {Promise<import('./schema').ExpectedVisitor[]>} */
 export function fetchExpectedVisitors(siteId) {
-  return fetchAllItems(`/sites/${siteId}/expected-visitors`);
+  return fetchWholeList(`/sites/${siteId}/expected-visitors`);
 }
 
 /** @returns {Promise<import('./schema').VisitorDetail>} */
 export async function registerExpectedVisitor(siteId, contractId) {
-  return (await apiClient.post(`/sites/${siteId}/expected-visitors/${contractId}/register`)).data;
+  const response = await apiClient.post(`/sites/${siteId}/expected-visitors/${contractId}/register`);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').OpenCheckIn[]>} */
 export function fetchOpenCheckIns(siteId) {
-  return fetchAllItems(`/sites/${siteId}/open-check-ins`);
+  return fetchWholeList(`/sites/${siteId}/open-check-ins`);
 }
 
 /** @returns {Promise<import('./schema').PageCheckInSummary>} */
@@ -121,12 +120,14 @@ export function fetchCheckIn(siteId, checkInId) {
  * @returns {Promise<import('./schema').CheckInSummary>}
  */
 export async function checkInVisitor(siteId, request) {
-  return (await apiClient.post(`/sites/${siteId}/check-ins`, request)).data;
+  const response = await apiClient.post(`/sites/${siteId}/check-ins`, request);
+  return response.data;
 }
 
 /** @returns {Promise<import('./schema').CheckInSummary>} */
 export async function checkOutVisitor(siteId, checkInId) {
-  return (await apiClient.post(`/sites/${siteId}/check-ins/${checkInId}/check-out`)).data;
+  const response = await apiClient.post(`/sites/${siteId}/check-ins/${checkInId}/check-out`);
+  return response.data;
 }
 
 export function getLogDownloadRequest(siteId, range) {

@@ -18,6 +18,7 @@ import Screen from '../../../components/Screen';
 import UserRow from '../../../components/UserRow';
 import { MAX_LONG_TEXT_LENGTH } from '../../../config/limits';
 import { getFirstName } from '../../../utils/names';
+import { joinDetails } from '../../../utils/text';
 import { useCurrentUser } from '../../auth/queries';
 import { useManagedOrganizations } from '../../organizations/queries';
 import {
@@ -109,11 +110,7 @@ export default function OfferForm({ header, kind, recipient, contract, jobs = []
     >
       <UserRow
         user={recipient}
-        subtitle={
-          contract
-            ? [contract.title, organization?.name].filter(Boolean).join(' · ')
-            : t('contracts.composer.expiry')
-        }
+        subtitle={contract ? joinDetails(contract.title, organization?.name) : t('contracts.composer.expiry')}
         style={styles.recipient}
       />
       {initialJobId && !initialJob ? (

@@ -6,6 +6,7 @@ import IconTile from '../../../components/IconTile';
 import OrganizationThumbnail from '../../../components/OrganizationThumbnail';
 import { useUserId } from '../../../stores/session';
 import { formatDateRange } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import OrganizationField from '../../organizations/OrganizationField';
 import { getJobValues } from './offerForm';
 
@@ -28,9 +29,7 @@ export default function ScopeFields({ form, jobs }) {
     ...jobs.map((job) => ({
       value: job.id,
       label: job.title,
-      description: [job.organization?.name, formatDateRange(job.startDate, job.endDate)]
-        .filter(Boolean)
-        .join(' · '),
+      description: joinDetails(job.organization?.name, formatDateRange(job.startDate, job.endDate)),
       leading: <OrganizationThumbnail organization={job.organization} fallbackId={job.id} size={40} />,
     })),
     {

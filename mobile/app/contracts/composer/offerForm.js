@@ -1,4 +1,4 @@
-import { addDays, addMonths, parseISO, subDays } from 'date-fns';
+import { addMonths, parseISO, subDays } from 'date-fns';
 import { boolean, object, string } from 'yup';
 
 import {
@@ -12,8 +12,8 @@ import {
   longTextRule,
   shortTextRule,
 } from '../../../components/form';
-import { getToday, toCalendarDate } from '../../../utils/dates';
-import { countDays, getLatestOffer } from '../terms';
+import { countDays, getToday, shiftDate, toCalendarDate } from '../../../utils/dates';
+import { getLatestOffer } from '../terms';
 
 /** @typedef {'new'|'counter'|'renew'|'rehire'} OfferKind */
 
@@ -54,10 +54,6 @@ export const EMPTY_VALUES = {
   employerCoversFee: false,
   terms: '',
 };
-
-function shiftDate(date, dayCount) {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
-}
 
 function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;

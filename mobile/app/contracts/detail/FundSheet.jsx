@@ -4,12 +4,12 @@ import Note from '../../../components/Note';
 import OnlineButton from '../../../components/OnlineButton';
 import Sheet from '../../../components/Sheet';
 import { usePaymentSpinner } from '../../../context/OverlayContext';
-import { getToday } from '../../../utils/dates';
+import { countDays, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
 import PriceBreakdown from '../PriceBreakdown';
 import { useContractAction } from '../queries';
-import { countDays, getLatestOffer } from '../terms';
+import { getLatestOffer } from '../terms';
 
 /**
  * Shows the fee breakdown before the employer pays.

@@ -16,6 +16,7 @@ import {
 } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
+import { joinDetails } from '../../../utils/text';
 import { useNow } from '../../../utils/useNow';
 import { getCountdownPeriod, getLatestTransfer, getStatusKey } from './status';
 
@@ -64,7 +65,7 @@ export default function StatusCard({ contract }) {
               {getStatusText('title')}
             </Text>
             <Text variant="meta" color="textSecondary">
-              {[contract.title, formatDateRange(contract.startDate, contract.endDate)].join(' · ')}
+              {joinDetails(contract.title, formatDateRange(contract.startDate, contract.endDate))}
             </Text>
           </View>
         </View>

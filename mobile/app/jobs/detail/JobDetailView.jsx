@@ -9,6 +9,7 @@ import Text from '../../../components/Text';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { createStyles, useTheme } from '../../../context/ThemeContext';
 import { useIsOnline } from '../../../stores/connectivity';
+import { joinDetails } from '../../../utils/text';
 import ApplicationStatusCard from '../../applications/ApplicationStatusCard';
 import { useCurrentUser } from '../../auth/queries';
 import UrgentStrip from '../../daywork/UrgentStrip';
@@ -61,7 +62,7 @@ export default function JobDetailView({ job, onRefresh }) {
               {job.title}
             </Text>
             <Text variant="bodySmall" color="textSecondary">
-              {`${formatJobPoster(job)} · ${positions}`}
+              {joinDetails(formatJobPoster(job), positions)}
             </Text>
           </View>
           <JobFacts weekday job={job} />

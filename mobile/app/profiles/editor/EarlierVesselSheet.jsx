@@ -14,10 +14,10 @@ import {
   useValidatedForm,
 } from '../../../components/form';
 import Sheet from '../../../components/Sheet';
+import { MAX_LENGTH_METERS } from '../../../config/limits';
 import { getServerNow } from '../../../services/serverClock';
 
 const MIN_YEAR = 1950;
-const MAX_LENGTH_METERS = 500;
 const EMPTY_VESSEL = { name: '', role: '', lengthMeters: '', startYear: '', endYear: '' };
 
 const yearMessage = createMessage('profiles.vessels.invalidYear');
