@@ -18,7 +18,6 @@ const DEVICE_IMPORTS = {
     '@sentry/react-native',
     'expo-camera',
     'expo-clipboard',
-    'expo-device',
     'expo-document-picker',
     'expo-file-system',
     'expo-haptics',

@@ -1,13 +1,5 @@
 export { expect } from '@playwright/test';
-export {
-  advanceClock,
-  createApiClient,
-  getServerDate,
-  readSignInCode,
-  resetServer,
-  runScheduler,
-  setEscrowMode,
-} from './api';
+export { advanceClock, getServerDate, readSignInCode, resetServer, runScheduler, setEscrowMode } from './api';
 export { captureScreen } from './captureScreen';
 export { test } from './fixtures';
 export { getSeededUser } from './seededSessions';

@@ -1,6 +1,6 @@
 import { createUserSummary } from './factories';
 
-export const MESSAGES_ROUTE = 'GET /conversations/with/user-tom/messages';
+const MESSAGES_ROUTE = 'GET /conversations/with/user-tom/messages';
 
 /** A text message from Tom. */
 export function createMessage(sequence, overrides) {

@@ -1,4 +1,3 @@
 export * from './factories';
-export { createErrorResponse, createNetworkFailure, createResponse, installFakeApi } from './fakes/api';
-export { createFakeSocketServer } from './fakes/socket';
+export { createErrorResponse, createNetworkFailure } from './fakes/api';
 export { renderScreen } from './renderScreen';

@@ -2,8 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchCatalog } from '../../services/api/catalog';
 
-const EMPTY_CATALOG = { roles: [], licenses: [], ports: [], currencies: [] };
-
 function findByCode(entries, code) {
   return entries.find((entry) => entry.code === code);
 }
@@ -11,11 +9,8 @@ function findByCode(entries, code) {
 function addLookups(catalog) {
   return {
     ...catalog,
-    isLoaded: catalog !== EMPTY_CATALOG,
-    getRole: (code) => findByCode(catalog.roles, code),
     getLicense: (code) => findByCode(catalog.licenses, code),
     getPort: (code) => findByCode(catalog.ports, code),
-    getCurrency: (code) => findByCode(catalog.currencies, code),
     getRoleLabel: (code) => findByCode(catalog.roles, code)?.label ?? code,
     getLicenseLabel: (code) => findByCode(catalog.licenses, code)?.label ?? code,
   };
@@ -28,5 +23,5 @@ export function useCatalogQuery() {
 
 /** Returns the catalog's lists and their look-ups by code. It is loaded before any signed-in screen renders. */
 export function useCatalog() {
-  return useCatalogQuery().data ?? addLookups(EMPTY_CATALOG);
+  return useCatalogQuery().data;
 }

@@ -1,5 +1,4 @@
 import { TAB_ICONS } from './routes';
-import { signedInScreens } from './screens';
 
 const MENU_SECTIONS = [
   ['Feed', 'Jobs', 'Crew', 'Messages'].map((routeName) => ({ routeName, icon: TAB_ICONS[routeName] })),
@@ -25,7 +24,5 @@ const MENU_SECTIONS = [
 
 /** Returns the side menu's links for `mode`, grouped into sections. */
 export function getMenuSections(mode) {
-  return MENU_SECTIONS.map((links) =>
-    links.filter((link) => link.routeName in signedInScreens && (link.mode ?? mode) === mode),
-  ).filter((links) => links.length > 0);
+  return MENU_SECTIONS.map((links) => links.filter((link) => (link.mode ?? mode) === mode));
 }

@@ -10,5 +10,5 @@ export const TAB_ICONS = {
 };
 
 export const TABS_ROUTE_NAME = 'Tabs';
-export const TAB_ROUTE_NAMES = Object.keys(TAB_ICONS).filter((name) => name in signedInScreens);
+export const TAB_ROUTE_NAMES = Object.keys(TAB_ICONS);
 export const STACK_ROUTE_NAMES = Object.keys(signedInScreens).filter((name) => !(name in TAB_ICONS));

@@ -16,7 +16,6 @@ import profiles from '../profiles/screens';
 import reviews from '../reviews/screens';
 import rewards from '../rewards/screens';
 import saved from '../saved/screens';
-import search from '../search/screens';
 import settings from '../settings/screens';
 import sites from '../sites/screens';
 import wallet from '../wallet/screens';
@@ -44,7 +43,6 @@ export const signedInScreens = {
   ...reviews,
   ...rewards,
   ...saved,
-  ...search,
   ...settings,
   ...sites,
   ...wallet,

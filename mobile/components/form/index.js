@@ -13,7 +13,6 @@ export { default as ChoiceField } from './ChoiceField';
 export { default as DateField } from './DateField';
 export { default as DateRangeField } from './DateRangeField';
 export { default as DateRangeSheet } from './DateRangeSheet';
-export { default as DateSheet } from './DateSheet';
 export { default as Field } from './Field';
 export { default as FieldMessage } from './FieldMessage';
 export { default as FieldRow } from './FieldRow';
