@@ -1,6 +1,7 @@
 """Providers that record and print what they would send, and a clock that can be moved."""
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -50,13 +51,20 @@ class PushNotice:
 class FakePushService:
     def __init__(self) -> None:
         self.notices: list[PushNotice] = []
-        self.tokens: dict[str, UUID] = {}
+        self.session_ids_by_token: dict[str, UUID] = {}
 
     async def send(self, user_id: UUID, title: str, body: str, data: dict[str, str | None]) -> None:
         self.notices.append(PushNotice(user_id=user_id, title=title, body=body))
 
-    async def register_token(self, user_id: UUID, token: str) -> None:
-        self.tokens[token] = user_id
+    async def register_token(self, user_id: UUID, token: str, *, session_id: UUID) -> None:
+        self.session_ids_by_token[token] = session_id
+
+    async def unregister_tokens(self, session_ids: Collection[UUID]) -> None:
+        self.session_ids_by_token = {
+            token: session_id
+            for token, session_id in self.session_ids_by_token.items()
+            if session_id not in session_ids
+        }
 
 
 class OffsetClock:

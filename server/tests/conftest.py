@@ -100,6 +100,7 @@ async def clean_state(runtime, providers, clock):
     providers.mail.messages.clear()
     providers.sms.messages.clear()
     providers.push.notices.clear()
+    providers.push.session_ids_by_token.clear()
     providers.realtime.events.clear()
     providers.escrow.reset_state()
 

@@ -7,7 +7,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 
 from fairlead.auth.models import AuthSession, SessionSocket, User
 from fairlead.auth.schemas import SessionToken
@@ -68,6 +68,12 @@ async def authenticate_session(uow: UnitOfWork, session_id: UUID) -> Viewer:
     )
 
 
+async def delete_sessions(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> None:
+    """Delete the matching sessions, and their push tokens after the commit."""
+    session_ids = await uow.session.scalars(delete(AuthSession).where(*conditions).returning(AuthSession.id))
+    uow.run_after_commit(partial(uow.runtime.providers.push.unregister_tokens, session_ids.all()))
+
+
 async def revoke_sessions(uow: UnitOfWork, *, user_id: UUID, session_id: UUID | None = None) -> None:
     """Revoke one session of `user_id`, or all when `session_id` is None, and disconnect their sockets."""
     conditions = [AuthSession.user_id == user_id]
@@ -79,4 +85,4 @@ async def revoke_sessions(uow: UnitOfWork, *, user_id: UUID, session_id: UUID | 
         select(SessionSocket.socket_id).join(AuthSession).where(*conditions)
     )
     uow.run_after_commit(partial(uow.runtime.providers.realtime.disconnect_sockets, socket_ids.all()))
-    await uow.session.execute(delete(AuthSession).where(*conditions))
+    await delete_sessions(uow, *conditions)

@@ -40,4 +40,4 @@ async def get_unread_counts(uow: UnitOfWorkDep, viewer: ViewerDep) -> UnreadCoun
 
 @router.put("/me/push-token", status_code=204)
 async def register_push_token(uow: UnitOfWorkDep, viewer: ViewerDep, body: PushTokenInput) -> None:
-    await service.register_push_token(uow, user_id=viewer.id, token=body.token)
+    await service.register_push_token(uow, user_id=viewer.id, session_id=viewer.session_id, token=body.token)

@@ -58,8 +58,10 @@ def push_notification(uow: UnitOfWork, notification: Notification) -> None:
     uow.run_after_commit(partial(send_push, user_id, notification.title, notification.body, data))
 
 
-async def register_push_token(uow: UnitOfWork, *, user_id: UUID, token: str) -> None:
-    uow.run_after_commit(partial(uow.runtime.providers.push.register_token, user_id, token))
+async def register_push_token(uow: UnitOfWork, *, user_id: UUID, session_id: UUID, token: str) -> None:
+    uow.run_after_commit(
+        partial(uow.runtime.providers.push.register_token, user_id, token, session_id=session_id)
+    )
 
 
 async def delete_user_notifications(uow: UnitOfWork, user_id: UUID) -> None:

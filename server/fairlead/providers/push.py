@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from typing import Protocol
 from uuid import UUID
 
@@ -8,7 +9,11 @@ class PushService(Protocol):
     async def send(self, user_id: UUID, title: str, body: str, data: dict[str, str | None]) -> None:
         """Show a notice on the devices of `user_id`. `data` tells the app what a tap opens."""
 
-    async def register_token(self, user_id: UUID, token: str) -> None: ...
+    async def register_token(self, user_id: UUID, token: str, *, session_id: UUID) -> None:
+        """Deliver to the device with `token`, replacing any earlier registration of that token."""
+
+    async def unregister_tokens(self, session_ids: Collection[UUID]) -> None:
+        """Stop delivering to the tokens that `session_ids` registered."""
 
 
 class SocketPushService:
@@ -20,5 +25,8 @@ class SocketPushService:
     async def send(self, user_id: UUID, title: str, body: str, data: dict[str, str | None]) -> None:
         await self.realtime.emit_event([user_id], "push:notice", {"title": title, "body": body, "data": data})
 
-    async def register_token(self, user_id: UUID, token: str) -> None:
+    async def register_token(self, user_id: UUID, token: str, *, session_id: UUID) -> None:
         """Discard `token`: this service addresses a device by its socket and stores no identifier."""
+
+    async def unregister_tokens(self, session_ids: Collection[UUID]) -> None:
+        """There is nothing to delete, and a revoked session's sockets are disconnected."""

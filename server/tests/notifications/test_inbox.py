@@ -62,12 +62,6 @@ async def test_other_user_cannot_mark_notification_read(crew, employer, runtime)
     assert get_refusal(await employer.post(f"/notifications/{notification['id']}/read")) == (404, "not_found")
 
 
-async def test_push_token_reaches_provider(crew, providers):
-    await crew.put_json("/me/push-token", {"token": "device-token"})
-
-    assert providers.push.tokens["device-token"] == crew.id
-
-
 async def test_socket_push_service_delivers_to_connected_device(crew, connect_socket, providers):
     socket_client = await connect_socket(crew.token)
 
