@@ -1,9 +1,9 @@
 """When each timer and reminder of a contract is due. Dates are read in the contract's time zone."""
 
-from datetime import UTC, date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
+from datetime import datetime, timedelta
 
 from fairlead.contracts.models import Contract, ContractState
+from fairlead.core.clock import get_day_end, get_day_start
 
 OFFER_TTL = timedelta(hours=72)
 # Without this floor, same-day work could not be funded.
@@ -24,14 +24,6 @@ REMINDER_LEAD_TIMES = {
     ContractState.IN_PROGRESS: [timedelta(days=13, hours=12), timedelta(days=7), timedelta(days=1)],
     ContractState.SUBMITTED: [timedelta(hours=24)],
 }
-
-
-def get_day_start(day: date, time_zone: str) -> datetime:
-    return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
-
-
-def get_day_end(day: date, time_zone: str) -> datetime:
-    return get_day_start(day + timedelta(days=1), time_zone)
 
 
 def calculate_deadline(contract: Contract) -> datetime | None:

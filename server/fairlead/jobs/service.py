@@ -1,14 +1,13 @@
 """Every change to a job. Lists are in listings.py and the detail is in detail.py."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 
 from fairlead.catalog.models import Location
 from fairlead.catalog.service import resolve_location
-from fairlead.core.clock import get_local_date
+from fairlead.core.clock import get_day_end, get_local_date
 from fairlead.core.errors import NotFoundError
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
@@ -97,11 +96,7 @@ async def apply_job_input(uow: UnitOfWork, job: Job, details: JobInput) -> None:
     job.employer_covers_fee = details.employer_covers_fee or bool(organization and organization.commercial)
     job.location_id = location.id
     job.search_text = build_search_text(job, location, organization)
-    job.ends_at = (
-        datetime.combine(details.end_date + timedelta(days=1), time.min, ZoneInfo(time_zone))
-        if details.end_date
-        else None
-    )
+    job.ends_at = get_day_end(details.end_date, time_zone) if details.end_date else None
     if is_publishing:
         job.state = JobState.OPEN
         job.published_at = uow.now

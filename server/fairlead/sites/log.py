@@ -1,11 +1,12 @@
 """The check-ins that began in a date range, as pages and as CSV."""
 
 from collections.abc import AsyncIterator
-from datetime import datetime, time, timedelta
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, select
 
+from fairlead.core.clock import get_day_end, get_day_start
 from fairlead.core.csv_export import BYTE_ORDER_MARK, format_csv_rows
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.runtime import Runtime
@@ -22,11 +23,10 @@ EXPORT_BATCH_SIZE = 1000
 def build_range_condition(site: Site, log_range: LogRange) -> ColumnElement[bool]:
     if log_range.end < log_range.start:
         raise InvalidLogRangeError(f"end={log_range.end} is before start={log_range.start}", field="end")
-    midnight = time(tzinfo=ZoneInfo(site.time_zone))
     return and_(
         CheckIn.site_id == site.id,
-        CheckIn.in_at >= datetime.combine(log_range.start, midnight),
-        CheckIn.in_at < datetime.combine(log_range.end + timedelta(days=1), midnight),
+        CheckIn.in_at >= get_day_start(log_range.start, site.time_zone),
+        CheckIn.in_at < get_day_end(log_range.end, site.time_zone),
     )
 
 

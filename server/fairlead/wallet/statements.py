@@ -1,13 +1,12 @@
 from collections.abc import Sequence
-from datetime import date, datetime, time
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from fairlead.auth.models import Mode
 from fairlead.contracts.models import Contract
-from fairlead.core.clock import get_local_date
+from fairlead.core.clock import get_day_end, get_day_start, get_local_date
 from fairlead.core.errors import InvalidInputError
 from fairlead.core.money import Currency
 from fairlead.core.unit_of_work import UnitOfWork
@@ -58,10 +57,8 @@ async def get_statement(
             is_party(user_id, mode),
             EscrowTransaction.kind.in_([TransactionKind.RELEASE] if is_crew else SETTLEMENT_KINDS),
             EscrowTransaction.state == TransferState.SUCCEEDED,
-            EscrowTransaction.resolved_at.between(
-                datetime.combine(start_date, time.min, ZoneInfo(time_zone)),
-                datetime.combine(end_date, time.max, ZoneInfo(time_zone)),
-            ),
+            EscrowTransaction.resolved_at >= get_day_start(start_date, time_zone),
+            EscrowTransaction.resolved_at < get_day_end(end_date, time_zone),
         )
         .order_by(EscrowTransaction.resolved_at, EscrowTransaction.id)
     )
