@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, exists, or_
 
 from fairlead.account.erasure import erase_user
 from fairlead.account.errors import EscrowUnsettledError
@@ -16,6 +16,7 @@ from fairlead.contracts.models import (
     ContractState,
 )
 from fairlead.contracts.service import perform_action
+from fairlead.core.database import count_rows
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction, TransactionKind
 from fairlead.escrow.queries import has_pending_hold
@@ -48,10 +49,8 @@ async def get_deletion_status(uow: UnitOfWork, *, user_id: UUID) -> DeletionStat
         has_pending_hold(Contract.id),
         is_owed_to(user_id),
     )
-    result = await uow.session.execute(
-        select(func.count(Contract.id)).where(has_party(user_id), is_unsettled)
-    )
-    return DeletionStatus(unsettled_contract_count=result.scalar_one())
+    contract_count = await count_rows(uow.session, has_party(user_id), is_unsettled)
+    return DeletionStatus(unsettled_contract_count=contract_count)
 
 
 def get_closing_action(contract: Contract, user_id: UUID) -> ContractAction:

@@ -4,9 +4,21 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, Index, MetaData, Text, any_, literal
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    Index,
+    MetaData,
+    Text,
+    any_,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 from uuid_utils.compat import uuid7
 
@@ -87,3 +99,8 @@ def is_among(column: Any, values: Collection[Any]) -> ColumnElement[bool]:
     """Unlike IN, this binds one array, so the statement is the same for any number of `values`."""
     condition: ColumnElement[bool] = column == any_(literal(list(values), ARRAY(column.type)))
     return condition
+
+
+async def count_rows(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    """Count the rows of the one table to which `conditions` refer."""
+    return (await session.scalars(select(func.count()).where(*conditions))).one()

@@ -10,6 +10,7 @@ from fairlead.catalog.entries import ROLES
 from fairlead.catalog.models import Location
 from fairlead.catalog.service import resolve_location
 from fairlead.core.clock import get_local_date
+from fairlead.core.database import count_rows
 from fairlead.core.money import RateUnit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.daywork.audience import LIMIT_WINDOW, list_audience
@@ -116,5 +117,5 @@ async def publish_urgent_job(uow: UnitOfWork, *, employer_id: UUID, details: Urg
 
 async def get_fan_out_summary(uow: UnitOfWork, *, employer_id: UUID, job_id: UUID) -> FanOutSummary:
     await get_own_job(uow, employer_id=employer_id, job_id=job_id)
-    result = await uow.session.scalars(select(func.count()).where(DayworkInvitation.job_id == job_id))
-    return FanOutSummary(job_id=job_id, notified_count=result.one())
+    notified_count = await count_rows(uow.session, DayworkInvitation.job_id == job_id)
+    return FanOutSummary(job_id=job_id, notified_count=notified_count)

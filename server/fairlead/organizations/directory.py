@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, exists, func, select
 
+from fairlead.core.database import count_rows
 from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.text import match_search_text
@@ -97,13 +98,10 @@ async def get_organization_detail(
     row = await get_visible_organization(uow, viewer_id=viewer_id, organization_id=organization_id)
     owner_id = row.Organization.owner_id
     managers = await load_managers(uow, row.Organization, viewer_id)
-    follower_counts = await uow.session.scalars(
-        select(func.count()).where(Follow.organization_id == organization_id)
-    )
     return OrganizationDetail(
         **dict(build_listing(row)),
         flag=row.Organization.flag,
-        follower_count=follower_counts.one(),
+        follower_count=await count_rows(uow.session, Follow.organization_id == organization_id),
         owner_id=owner_id if owner_id in managers else None,
         managers=sorted(managers.values(), key=lambda manager: (manager.id != owner_id, manager.name)),
     )

@@ -4,11 +4,12 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement
 
 from fairlead.catalog.entries import LICENSES, expand_licenses
 from fairlead.contracts.models import Contract, ContractState
 from fairlead.core.clock import get_local_date
+from fairlead.core.database import count_rows
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.models import Credential
 from fairlead.credentials.queries import PRIVATE_CODES, list_verified_credentials, load_hidden_codes
@@ -34,8 +35,7 @@ def build_verified_licenses(credentials: Iterable[Credential]) -> list[VerifiedL
 
 
 async def count_completed_contracts(uow: UnitOfWork, is_party: ColumnElement[bool]) -> int:
-    statement = select(func.count()).where(is_party, Contract.state == ContractState.COMPLETED)
-    return (await uow.session.scalars(statement)).one()
+    return await count_rows(uow.session, is_party, Contract.state == ContractState.COMPLETED)
 
 
 async def get_hidden_codes(uow: UnitOfWork, *, viewer_id: UUID, user_id: UUID) -> frozenset[str]:

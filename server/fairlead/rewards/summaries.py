@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 
 from fairlead.auth.models import User
+from fairlead.core.database import count_rows
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.moderation.visibility import require_visible_user
@@ -44,7 +45,7 @@ async def get_rewards(uow: UnitOfWork, user_id: UUID) -> Rewards:
     profile = await uow.session.get_one(Profile, user_id)
     metrics = await load_badge_metrics(uow, profile)
     earned_times = await load_earned_times(uow, user_id)
-    joined = await uow.session.execute(select(func.count()).where(User.referred_by_id == user_id))
+    joined_count = await count_rows(uow.session, User.referred_by_id == user_id)
     has_celebrations = await uow.session.scalar(select(exists().where(Celebration.user_id == user_id)))
     return Rewards(
         **dict(build_level_progress(profile.xp)),
@@ -61,7 +62,7 @@ async def get_rewards(uow: UnitOfWork, user_id: UUID) -> Rewards:
             Unlock(code=code, level=level, xp=calculate_level_xp(level), unlocked=profile.level >= level)
             for code, level in UNLOCK_LEVELS.items()
         ],
-        referrals=Referrals(joined_count=joined.scalar_one(), rewarded_count=metrics[BadgeMetric.REFERRALS]),
+        referrals=Referrals(joined_count=joined_count, rewarded_count=metrics[BadgeMetric.REFERRALS]),
         points_by_reason=POINTS_BY_REASON,
         has_celebrations=has_celebrations,
     )

@@ -3,12 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationInput
 from fairlead.catalog.service import resolve_location
+from fairlead.core.database import count_rows
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.profiles.models import Profile
@@ -68,7 +69,7 @@ async def create_alert(uow: UnitOfWork, *, user_id: UUID, filters: JobFilters) -
         )
         .on_conflict_do_nothing()
     )
-    alert_count = (await uow.session.scalars(select(func.count()).where(JobAlert.user_id == user_id))).one()
+    alert_count = await count_rows(uow.session, JobAlert.user_id == user_id)
     if alert_count > MAX_ALERTS_PER_USER:
         raise AlertLimitError(f"user_id={user_id} already has {MAX_ALERTS_PER_USER} alerts")
     result = await uow.session.execute(

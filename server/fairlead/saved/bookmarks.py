@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
+from fairlead.core.database import count_rows
 from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.unit_of_work import UnitOfWork
@@ -30,7 +31,7 @@ async def get_bookmarks(uow: UnitOfWork, user_id: UUID) -> Bookmarks:
 
 async def enforce_bookmark_limit(uow: UnitOfWork, is_in_list: ColumnElement[bool]) -> None:
     """Call this after the insertion, which the error rolls back."""
-    row_count = (await uow.session.scalars(select(func.count()).where(is_in_list))).one()
+    row_count = await count_rows(uow.session, is_in_list)
     if row_count > MAX_BOOKMARK_COUNT:
         raise BookmarkLimitError(f"row_count={row_count} exceeds {MAX_BOOKMARK_COUNT}")
 

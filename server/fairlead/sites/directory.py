@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, Select, and_, func, select
 
+from fairlead.core.database import count_rows
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.text import match_search_text, normalize_text
 from fairlead.core.unit_of_work import UnitOfWork
@@ -64,9 +65,8 @@ async def list_frequent_values(uow: UnitOfWork, statement: Select[str]) -> list[
 
 async def get_filter_options(uow: UnitOfWork, site: Site) -> VisitorFilterOptions:
     is_listed = and_(Visitor.site_id == site.id, Visitor.archived_at.is_(None))
-    count_result = await uow.session.execute(select(func.count()).where(is_listed))
     return VisitorFilterOptions(
-        visitor_count=count_result.scalar_one(),
+        visitor_count=await count_rows(uow.session, is_listed),
         companies=await list_frequent_values(uow, select(Visitor.company).where(is_listed)),
         services=await list_frequent_values(uow, select(Visitor.service).where(is_listed)),
         document_types=await list_frequent_values(

@@ -2,12 +2,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 
-from fairlead.admin.counts.service import count_rows
 from fairlead.admin.users.schemas import AccountCredential, AccountDetail, AccountFilter, AccountSummary
 from fairlead.admin.users.summaries import build_account_summary, load_account_summaries, select_accounts
 from fairlead.auth.models import User
 from fairlead.contracts.access import has_party
 from fairlead.contracts.models import FUNDED_STATES, Contract, ContractState
+from fairlead.core.database import count_rows
 from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.text import match_search_text
@@ -55,8 +55,10 @@ async def get_account_detail(uow: UnitOfWork, user_id: UUID) -> AccountDetail:
     return AccountDetail(
         account=accounts[user_id],
         credentials=await list_account_credentials(uow, user_id),
-        job_count=await count_rows(uow, Job.employer_id == user_id, Job.state != JobState.DRAFT),
-        completed_contract_count=await count_rows(uow, is_party, Contract.state == ContractState.COMPLETED),
-        funded_contract_count=await count_rows(uow, is_party, Contract.state.in_(FUNDED_STATES)),
-        report_count=await count_rows(uow, Report.author_id == user_id),
+        job_count=await count_rows(uow.session, Job.employer_id == user_id, Job.state != JobState.DRAFT),
+        completed_contract_count=await count_rows(
+            uow.session, is_party, Contract.state == ContractState.COMPLETED
+        ),
+        funded_contract_count=await count_rows(uow.session, is_party, Contract.state.in_(FUNDED_STATES)),
+        report_count=await count_rows(uow.session, Report.author_id == user_id),
     )
