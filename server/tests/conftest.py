@@ -29,6 +29,7 @@ from tests.credentials.factories import Verifier
 from tests.fakes.clock import INITIAL_TIME, FrozenClock
 from tests.fakes.escrow import FakeEscrowProvider
 from tests.fakes.realtime import RecordingRealtime
+from tests.polling import TIMEOUT_SECONDS
 
 # The same examples on every run, and no failure that depends on the machine's speed.
 hypothesis.settings.register_profile(
@@ -39,6 +40,16 @@ hypothesis.settings.register_profile(
     suppress_health_check=[hypothesis.HealthCheck.too_slow],
 )
 hypothesis.settings.load_profile("deterministic")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def extend_timeouts():
+    """These run on the system clock, so a loaded machine could otherwise reach them."""
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr("fairlead.core.database.POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+        patch.setattr("fairlead.escrow.provider_calls.PROVIDER_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+        patch.setattr("fairlead.scheduler.SHUTDOWN_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+        yield
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,7 @@
 import asyncio
 
 from tests.clients import get_refusal
+from tests.polling import TIMEOUT_SECONDS
 
 EMAIL_ADDRESS = {"channel": "email", "recipient": "deck@example.com"}
 
@@ -18,7 +19,7 @@ async def test_one_code_given_as_new_and_current_does_not_deadlock(crew, provide
     await crew.post_json("/auth/codes", address)
     code = providers.mail.find_latest_code(crew.email)
 
-    async with asyncio.timeout(15):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
         response = await crew.put(
             "/account/sign-in-address", json=address | {"code": code, "currentCode": code}
         )

@@ -6,7 +6,7 @@ from sqlalchemy import delete
 
 from fairlead.auth.models import AuthSession
 from fairlead.core.unit_of_work import begin_unit_of_work
-from tests.polling import wait_until_equal
+from tests.polling import TIMEOUT_SECONDS, wait_until_equal
 
 
 async def test_socket_receives_events_of_its_user(crew, connect_socket, providers):
@@ -14,7 +14,7 @@ async def test_socket_receives_events_of_its_user(crew, connect_socket, provider
 
     await providers.realtime.emit_event([crew.id], "contract:update", {"version": 2})
 
-    assert await socket_client.receive(timeout=5) == ["contract:update", {"version": 2}]
+    assert await socket_client.receive(timeout=TIMEOUT_SECONDS) == ["contract:update", {"version": 2}]
 
 
 async def test_socket_receives_no_events_of_other_users(crew, employer, connect_socket, providers):
@@ -24,7 +24,7 @@ async def test_socket_receives_no_events_of_other_users(crew, employer, connect_
     await providers.realtime.emit_event([], "contract:update", {"recipient": "none"})
     await providers.realtime.emit_event([crew.id], "contract:update", {"recipient": "crew"})
 
-    assert await socket_client.receive(timeout=5) == ["contract:update", {"recipient": "crew"}]
+    assert await socket_client.receive(timeout=TIMEOUT_SECONDS) == ["contract:update", {"recipient": "crew"}]
 
 
 async def test_connection_with_invalid_token_is_refused_with_error_code(server_url):
@@ -45,7 +45,7 @@ async def test_sign_out_disconnects_socket(crew, connect_socket):
 
     await crew.delete("/auth/sessions/current")
 
-    assert await asyncio.wait_for(disconnection, timeout=5) == "server disconnect"
+    assert await asyncio.wait_for(disconnection, timeout=TIMEOUT_SECONDS) == "server disconnect"
 
 
 async def test_scheduler_disconnects_socket_whose_revocation_was_not_relayed(

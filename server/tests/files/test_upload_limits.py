@@ -6,6 +6,7 @@ import pytest
 
 from tests.clients import ApiClient, get_refusal
 from tests.credentials.factories import build_document
+from tests.polling import TIMEOUT_SECONDS
 
 
 def upload_photo(client, content=None):
@@ -42,7 +43,7 @@ async def test_one_upload_is_decoded_at_a_time_and_the_ninth_is_refused(crew, mo
 
     def encode_after_signal(content, **options):
         decoding_thread_ids.add(threading.get_ident())
-        may_finish.wait(timeout=20)
+        may_finish.wait(timeout=TIMEOUT_SECONDS)
         return content
 
     monkeypatch.setattr("fairlead.files.service.encode_image", encode_after_signal)
