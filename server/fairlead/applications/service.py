@@ -161,7 +161,10 @@ async def mark_application_offered(uow: UnitOfWork, *, job_id: UUID, crew_id: UU
 
 
 async def mark_application_declined(uow: UnitOfWork, *, job_id: UUID, crew_id: UUID) -> None:
-    """Decline the application of `crew_id`, if there is one, without a notice."""
+    """Decline the application of `crew_id` without a notice, unless there is none or it is withdrawn."""
     await uow.session.execute(
-        update(Application).filter_by(job_id=job_id, crew_id=crew_id).values(state=ApplicationState.DECLINED)
+        update(Application)
+        .filter_by(job_id=job_id, crew_id=crew_id)
+        .where(Application.state.in_(ACTIVE_STATES))
+        .values(state=ApplicationState.DECLINED)
     )

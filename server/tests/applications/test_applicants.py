@@ -1,6 +1,7 @@
 import pytest
 
 from tests.clients import get_refusal
+from tests.contracts.factories import create_disputed_contract, perform_action
 from tests.jobs.factories import create_application, list_notification_titles
 
 
@@ -62,3 +63,12 @@ async def test_only_employer_manages_applicants(crew, unrelated_user, job, appli
     )
 
     assert get_refusal(response) == (404, "not_found")
+
+
+async def test_refunded_dispute_does_not_restore_a_withdrawn_application(employer, crew, staff, job):
+    await create_application(crew, job)
+    await crew.post_json(f"/jobs/{job['id']}/applications/withdraw")
+
+    await perform_action(staff, await create_disputed_contract(employer, crew, jobId=job["id"]), "refund")
+
+    assert (await employer.get_json(f"/jobs/{job['id']}/applications"))["items"] == []
