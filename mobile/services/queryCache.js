@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { hashKey } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 
 import { isAccessError } from './api/ApiError';
 import { createCappedStorage } from './cappedStorage';
 
 const KEY_PREFIX = 'cache.';
-/** Increment it when a release cannot render the responses that earlier releases stored. */
-const CACHE_VERSION = '1';
 // Android's AsyncStorage holds 6 MB, which the outbox and the drafts share.
 const MAX_TOTAL_BYTES = 3_000_000;
 const MAX_VALUE_BYTES = 600_000;
@@ -43,7 +42,8 @@ export function persistQueries({ queryClient, userId, onStorageError }) {
   });
   const persister = createQueryPersister({
     prefix,
-    buster: CACHE_VERSION,
+    // A release may be unable to render the responses that an earlier one stored.
+    buster: Constants.expoConfig?.version,
     maxAge: Infinity,
     serialize: serializeQuery,
     storage,
@@ -67,7 +67,12 @@ export function persistQueries({ queryClient, userId, onStorageError }) {
   return { restored: restoreQueries(), stop };
 }
 
+function isPinnedKey(storageKey) {
+  return PINNED_QUERY_KEYS.some((queryKey) => storageKey.endsWith(hashKey(queryKey)));
+}
+
+/** Removes every stored query except the account and the catalog, which an offline start needs. */
 export async function removeStoredQueries() {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX) && !isPinnedKey(key)));
 }

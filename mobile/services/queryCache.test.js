@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { ApiError } from './api/ApiError';
-import { persistQueries } from './queryCache';
+import { persistQueries, removeStoredQueries } from './queryCache';
 import { createQueryClient } from './queryClient';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 
 async function startClient(userId = 'user-a') {
   await flushPromises();
@@ -88,4 +91,20 @@ it.each([
   });
 
   expect((await startClient()).getQueryData(['job'])).toBe(expectedData);
+});
+
+it('does not restore the queries of an earlier app version', async () => {
+  (await startClient()).setQueryData(['jobs'], ['Deckhand']);
+  Constants.expoConfig.version = '1.1.0';
+
+  expect((await startClient()).getQueryData(['jobs'])).toBeUndefined();
+});
+
+it('keeps the current user when the stored queries are removed', async () => {
+  (await startClient()).setQueryData(['me'], { id: 'user-a' });
+  await flushPromises();
+
+  await removeStoredQueries();
+
+  expect((await startClient()).getQueryData(['me'])).toEqual({ id: 'user-a' });
 });
