@@ -12,6 +12,7 @@ import uvicorn
 from dev import routes
 from dev.database import create_database_if_missing, drop_database, get_database_url
 from dev.environment import DevEnvironment
+from dev.logs import configure_plain_tracebacks
 from dev.seed import seed_empty_database
 from fairlead.schema import migrate_database
 
@@ -38,6 +39,7 @@ def main() -> None:
     parser.add_argument("--recreate", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
 
+    configure_plain_tracebacks()
     database_url = get_database_url()
     prepare_database(database_url, recreate=arguments.recreate)
     if not arguments.no_seed:

@@ -19,6 +19,7 @@ from dev.database import (
     replace_database_name,
 )
 from dev.fakes import FakeMailSender, FakePushService, FakeSmsSender
+from dev.logs import configure_plain_tracebacks
 from fairlead.core.settings import Settings
 from fairlead.main import create_app
 from fairlead.providers.protocols import Providers
@@ -40,6 +41,8 @@ hypothesis.settings.register_profile(
     suppress_health_check=[hypothesis.HealthCheck.too_slow],
 )
 hypothesis.settings.load_profile("deterministic")
+
+configure_plain_tracebacks()
 
 
 @pytest.fixture(scope="session", autouse=True)
