@@ -5,7 +5,7 @@ function captureWithResponse(urlPattern, handleRoute, options) {
   return captureScreen({
     ...options,
     user: 'maya',
-    path: '/rewards',
+    path: '/profile',
     states: false,
     beforeLoad: (page) => page.route(urlPattern, handleRoute),
   });

@@ -9,6 +9,7 @@ import { createHiddenUser } from './users';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots/output');
 const IDLE_MS = 400;
+const IDLE_TIMEOUT_MS = 60_000;
 const REQUEST_COUNT_CHANGES = { request: 1, requestfinished: -1, requestfailed: -1 };
 
 /**
@@ -62,7 +63,13 @@ function trackRequests(page, { hasPendingRequests = false }) {
   }
   return () => {
     recordActivity(0);
-    return expect.poll(isIdle, { message: 'the page stops sending requests', intervals: [100] }).toBe(true);
+    return expect
+      .poll(isIdle, {
+        message: 'the page stops sending requests',
+        intervals: [100],
+        timeout: IDLE_TIMEOUT_MS,
+      })
+      .toBe(true);
   };
 }
 
@@ -86,7 +93,7 @@ async function loadScreen(openScreen, screen, variant = {}) {
       await variant.beforeLoad?.(newPage);
     },
   });
-  await page.locator('#root [role], #root button').first().waitFor({ state: 'attached' });
+  await page.locator('#root button').first().waitFor({ state: 'attached', timeout: IDLE_TIMEOUT_MS });
   await waitUntilIdle();
   if (screen.steps) {
     await screen.steps(page, user);

@@ -42,7 +42,8 @@ export default function ListRow({
   ...contentProps
 }) {
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TWO_ACCESSORIES;
-  const isStacked = useIsLargeText() || (isNarrow && Boolean(action));
+  const isCrowded = useIsLargeText() || (isNarrow && Boolean(action));
+  const isStacked = isCrowded && trailing?.type !== Icon;
   const Content = contentProps.onPress ? Touchable : View;
   const titleProps = compact ? { variant: 'body', weight: 'medium' } : { variant: 'label' };
   const trailingBlock = trailing ? (

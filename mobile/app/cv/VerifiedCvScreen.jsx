@@ -11,7 +11,6 @@ import ListRow from '../../components/ListRow';
 import Note from '../../components/Note';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import SkeletonPage from '../../components/SkeletonPage';
 import Switch from '../../components/Switch';
 import Text from '../../components/Text';
 import { joinDetails } from '../../utils/text';
@@ -52,9 +51,7 @@ export default function VerifiedCvScreen() {
           </Text>
         </View>
       </HeroCard>
-      <QueryView query={profileQuery} skeleton={<SkeletonPage />}>
-        {(profile) => <CvContentsCard profile={profile} />}
-      </QueryView>
+      <QueryView query={profileQuery}>{(profile) => <CvContentsCard profile={profile} />}</QueryView>
       <Card divided>
         <ListRow
           title={t('cv.includeContact')}

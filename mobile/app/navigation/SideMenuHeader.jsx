@@ -32,7 +32,7 @@ export default function SideMenuHeader({ onProfilePress }) {
         <Touchable role="link" onPress={onProfilePress} style={styles.identity}>
           <Avatar user={{ id, ...profile }} size={56} />
           <View style={styles.name}>
-            <UserName user={profile} variant="title" />
+            <UserName user={profile} variant="title" numberOfLines={2} />
             <Text variant="meta" color="textSecondary" numberOfLines={1}>
               {t('navigation.roleAndPort', { role: getRoleLabel(profile.roles[0]), port: port.name })}
             </Text>

@@ -5,6 +5,7 @@ import Header from '../../components/Header';
 import Note from '../../components/Note';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonRow from '../../components/SkeletonRow';
 import DeviceRow from './DeviceRow';
 import { useDevices } from './queries';
 
@@ -21,6 +22,11 @@ export default function DevicesScreen() {
           </Card>
         )}
         footer={<Note icon="shield-checkmark-outline">{t('settings.devices.note')}</Note>}
+        skeleton={
+          <Card divided>
+            <SkeletonRow tile />
+          </Card>
+        }
         empty={{ icon: 'phone-portrait-outline', title: t('settings.devices.empty') }}
       />
     </Screen>

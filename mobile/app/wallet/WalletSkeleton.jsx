@@ -18,9 +18,9 @@ export default function WalletSkeleton() {
         </View>
       </Card>
       <Card divided>
-        <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
+        <SkeletonRow tile />
+        <SkeletonRow tile />
+        <SkeletonRow tile />
       </Card>
     </>
   );
