@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -17,6 +18,7 @@ from fairlead.notifications.service import notify_user
 from fairlead.profiles.summaries import load_user_summaries
 
 COMMENT_RATE_LIMIT = RateLimit("comments per user", max_count=200, window_minutes=60)
+RETRY_WINDOW = timedelta(minutes=10)
 
 
 async def build_comment_details(uow: UnitOfWork, comments: Sequence[Comment]) -> list[CommentDetail]:
@@ -43,9 +45,22 @@ async def list_comments(
     )
 
 
+async def find_retried_comment(
+    uow: UnitOfWork, *, author_id: UUID, post_id: UUID, text: str
+) -> Comment | None:
+    """Return the identical comment of an earlier request, whose response may have been lost."""
+    return await uow.session.scalar(
+        select(Comment)
+        .filter_by(post_id=post_id, author_id=author_id, text=text)
+        .where(Comment.created_at > uow.now - RETRY_WINDOW)
+    )
+
+
 async def create_comment(uow: UnitOfWork, *, author_id: UUID, post_id: UUID, text: str) -> CommentDetail:
     await uow.enforce_rate_limit(COMMENT_RATE_LIMIT, author_id)
     post = await get_readable_post(uow, viewer_id=author_id, post_id=post_id, lock=True)
+    if retried_comment := await find_retried_comment(uow, author_id=author_id, post_id=post_id, text=text):
+        return (await build_comment_details(uow, [retried_comment]))[0]
     comment = Comment(post_id=post_id, author_id=author_id, text=text, created_at=uow.now)
     uow.session.add(comment)
     await uow.session.flush()

@@ -94,6 +94,16 @@ async def test_a_user_outside_the_audience_cannot_report(crew, unrelated_user, n
     assert (await send_report(unrelated_user, "comment", comment["id"])).status_code == 404
 
 
+async def test_staff_view_of_a_reported_photo_is_audited(crew, staff, network_post):
+    await send_report(crew, "post", network_post["id"])
+    [report] = await list_reports(staff)
+
+    await staff.get(report["contentPhotoUrl"].removeprefix("/api"))
+
+    entries = (await staff.get_json("/admin/audit-entries"))["items"]
+    assert [entry["action"] for entry in entries] == ["report.view_photo"]
+
+
 async def test_only_staff_read_the_photo_of_a_report(crew, staff, network_post):
     await send_report(crew, "post", network_post["id"])
     [report] = await list_reports(staff)

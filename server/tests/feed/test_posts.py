@@ -85,6 +85,12 @@ async def test_a_comment_notifies_the_author_of_the_post(crew, employer, post):
     assert "Maya Lindqvist commented on your post" in await list_notification_titles(employer)
 
 
+async def test_a_retried_comment_is_stored_once(crew, employer, post):
+    await asyncio.gather(create_comment(crew, post), create_comment(crew, post))
+
+    assert await get_counts(employer, post) == (0, 1)
+
+
 async def test_the_author_of_a_post_deletes_any_comment_on_it(crew, employer, post):
     comment = await create_comment(crew, post)
 

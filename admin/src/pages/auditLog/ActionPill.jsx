@@ -11,6 +11,7 @@ const LABEL_AND_TONE_BY_ACTION = {
   'report.dismiss': ['Dismissed report', 'primary'],
   'report.remove_content': ['Removed content', 'danger'],
   'report.suspend_user': ['Removed content', 'danger'],
+  'report.view_photo': ['Viewed reported photo', 'neutral'],
   'transfer.confirm': ['Confirmed payment', 'success'],
   'transfer.correct_account': ['Corrected bank details', 'warning'],
   'transfer.download_again': ['Downloaded export again', 'neutral'],

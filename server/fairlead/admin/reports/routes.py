@@ -22,8 +22,9 @@ async def list_reports(
 
 
 @router.get("/{report_id}/photo", response_class=FileResponse)
-async def download_reported_photo(uow: UnitOfWorkDep, report_id: UUID) -> FileResponse:
-    return await build_file_response(uow, await service.get_reported_photo(uow, report_id), cacheable=False)
+async def download_reported_photo(uow: UnitOfWorkDep, staff: StaffDep, report_id: UUID) -> FileResponse:
+    photo = await service.get_reported_photo(uow, staff_id=staff.id, report_id=report_id)
+    return await build_file_response(uow, photo, cacheable=False)
 
 
 @router.post("/{report_id}/resolution", status_code=204)

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from fairlead.admin.reports.schemas import ReportQueueItem
 from fairlead.admin.users.summaries import load_account_summaries
+from fairlead.audit.service import record_audit_entry
 from fairlead.core.errors import NotFoundError
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.unit_of_work import UnitOfWork
@@ -43,9 +44,12 @@ async def list_reports(uow: UnitOfWork, *, state: ReportState, page: PageRequest
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def get_reported_photo(uow: UnitOfWork, report_id: UUID) -> StoredFile:
+async def get_reported_photo(uow: UnitOfWork, *, staff_id: UUID, report_id: UUID) -> StoredFile:
     """A post's photo is private to its audience, so staff read it only through a report."""
-    photo = await uow.session.scalar(select(StoredFile).join(Report).where(Report.id == report_id))
-    if photo is None:
+    report = await uow.session.get(Report, report_id)
+    if report is None or report.content_photo_id is None:
         raise NotFoundError(f"report_id={report_id} has no photo")
-    return photo
+    record_audit_entry(
+        uow, staff_id=staff_id, action="report.view_photo", target_id=report_id, subject_id=report.author_id
+    )
+    return await uow.session.get_one(StoredFile, report.content_photo_id)
