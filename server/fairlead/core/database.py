@@ -22,6 +22,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 from uuid_utils.compat import uuid7
 
+from fairlead.core.pool import FairPool
+
 POOL_SIZE = 15
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 10
@@ -80,6 +82,7 @@ def create_database_engine(
             "command_timeout": timeout_seconds,
             "server_settings": PLANNER_SETTINGS,
         },
+        poolclass=FairPool,
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=pre_ping,

@@ -46,6 +46,13 @@ class Job(Base):
             postgresql_include=["id", "employer_id", "ends_at", "tag_mask", "role_tags", "license_tags"],
             postgresql_where=text("state = 'open'"),
         ),
+        # Half the size, for a search that only counts tags.
+        Index(
+            "ix_job_open_tag_mask",
+            "location_id",
+            postgresql_include=["id", "employer_id", "ends_at", "tag_mask"],
+            postgresql_where=text("state = 'open'"),
+        ),
         build_trigram_index("search_text"),
         Index(
             "ix_job_open_tags",

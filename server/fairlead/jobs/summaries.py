@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Row, Select, any_, select
 
 from fairlead.catalog.models import Location
 from fairlead.catalog.schemas import LocationSummary
-from fairlead.core.database import is_among
+from fairlead.core.parameters import IDS
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.jobs.schemas import JobSummary
@@ -14,6 +14,7 @@ from fairlead.profiles.coordinates import ORIGIN_DISTANCE_KM, Coordinates, round
 from fairlead.profiles.summaries import load_user_summaries
 
 SELECT_JOB_ROWS = select(Job, Location, ORIGIN_DISTANCE_KM).join_from(Job, Location)
+SELECT_JOB_ROWS_BY_ID = SELECT_JOB_ROWS.where(Job.id == any_(IDS))
 
 
 def select_job_rows(origin: Coordinates) -> Select[Job, Location, float]:
@@ -51,5 +52,7 @@ async def load_job_summaries(
     """Load the summaries of `job_ids` in at most three queries. The caller has checked their visibility."""
     if not job_ids:
         return {}
-    result = await uow.session.execute(select_job_rows(origin).where(is_among(Job.id, job_ids)))
+    result = await uow.session.execute(
+        SELECT_JOB_ROWS_BY_ID, {"ids": list(job_ids), **origin.build_parameters()}
+    )
     return {summary.id: summary for summary in await build_job_summaries(uow, result.all())}

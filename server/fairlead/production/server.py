@@ -19,6 +19,8 @@ BANKING_POOL_SIZE = 3
 REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 15
 # Longer than a proxy's idle timeout, so that the proxy never reuses a connection that is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# The default of 700 collects many times within one request, while its objects are still in use.
+GC_ALLOCATION_THRESHOLD = 20_000
 SECURITY_HEADERS = [
     ("Strict-Transport-Security", "max-age=31536000"),
     ("Referrer-Policy", "no-referrer"),
@@ -58,6 +60,7 @@ def run_server(configuration: Configuration) -> None:
     app = create_production_app(configuration)
     # A full collection that scans the start-up objects pauses requests for over 100 ms.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         RequestLogMiddleware(app),
         host=settings.host,

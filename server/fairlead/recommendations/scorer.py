@@ -1,6 +1,7 @@
 """The logistic model of a hire. It serves both directions: jobs for crew, and crew for a job."""
 
 from datetime import datetime
+from math import fsum
 from operator import mul
 
 from sqlalchemy import select
@@ -34,7 +35,7 @@ def calculate_contributions(features: Features, weights: Features) -> Features:
 
 def calculate_score(features: Features, weights: Features) -> float:
     """Return the log-odds of a hire, without the intercept, which cannot change an order."""
-    return sum(calculate_contributions(features, weights))
+    return fsum(map(mul, features, weights))
 
 
 async def load_weights(uow: UnitOfWork, *, as_of: datetime) -> Features:

@@ -984,6 +984,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_index(
+        "ix_job_open_tag_mask",
+        "job",
+        ["location_id"],
+        unique=False,
+        postgresql_include=["id", "employer_id", "ends_at", "tag_mask"],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
         "ix_job_open_tags",
         "job",
         ["role_tags", "license_tags"],
@@ -1769,6 +1777,12 @@ def downgrade() -> None:
         "ix_job_open_tags",
         table_name="job",
         postgresql_using="gin",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(
+        "ix_job_open_tag_mask",
+        table_name="job",
+        postgresql_include=["id", "employer_id", "ends_at", "tag_mask"],
         postgresql_where=sa.text("state = 'open'"),
     )
     op.drop_index(
