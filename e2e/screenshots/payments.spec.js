@@ -2,7 +2,7 @@ import { captureScreen, test } from '../support';
 
 const STAFF = { admin: true, user: 'rosa' };
 
-for (const view of ['expected', 'queued', 'exported', 'failed']) {
+for (const view of ['expected', 'queued', 'exported', 'failed', 'paid']) {
   test(`admin-payments-${view}`, captureScreen({ ...STAFF, path: `/payments?view=${view}` }));
 }
 test(

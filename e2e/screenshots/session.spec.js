@@ -5,7 +5,7 @@ function captureWithResponse(urlPattern, handleRoute, options) {
   return captureScreen({
     ...options,
     user: 'maya',
-    path: '/profile',
+    path: '/rewards',
     states: false,
     beforeLoad: (page) => page.route(urlPattern, handleRoute),
   });
@@ -16,4 +16,4 @@ function sendMalformedBody(route) {
 }
 
 test('first-load-failed', captureWithResponse('**/api/catalog', failRequest));
-test('crash', captureWithResponse('**/api/catalog', sendMalformedBody, { crashes: true }));
+test('crash', captureWithResponse('**/api/me/rewards', sendMalformedBody, { crashes: true }));

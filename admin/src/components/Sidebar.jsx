@@ -37,7 +37,7 @@ export default function Sidebar({ sections, currentUser }) {
       <div className="flex items-center gap-2 py-1 pl-1">
         <Avatar user={{ id: currentUser.id, name, photoUrl: currentUser.profile?.photoUrl }} size={36} />
         <div className="min-w-0 flex-1">
-          <p className="truncate font-semibold text-on-navy">{name}</p>
+          <p className="truncate font-semibold text-on-navy first-letter:uppercase">{name}</p>
           <p className="truncate text-xs">{currentUser.email}</p>
         </div>
         <IconButton icon={LogOut} label="Sign out" onClick={signOut} />

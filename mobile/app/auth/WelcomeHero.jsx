@@ -10,7 +10,7 @@ import { Backdrop, createStyles } from '../../context/ThemeContext';
 const ART_ASPECT_RATIO = 390 / 580;
 // Fractions of the width: the room left under the text for the yacht, and the water that is cropped.
 const FULL_SCENE = { heightRatio: 0.7, cropRatio: 0 };
-const COMPACT_SCENE = { heightRatio: 0.56, cropRatio: 0.1 };
+const COMPACT_SCENE = { heightRatio: 0.5, cropRatio: 0.1 };
 const MIN_FULL_SCENE_WINDOW_HEIGHT = 780;
 
 export default function WelcomeHero() {

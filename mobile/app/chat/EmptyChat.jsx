@@ -10,11 +10,7 @@ export default function EmptyChat({ conversation }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <SafetyNote conversation={conversation} />
-      <EmptyState
-        icon="chatbubbles-outline"
-        title={t('chat.start.title')}
-        message={t('chat.start.message')}
-      />
+      <EmptyState art="empty-bottle" title={t('chat.start.title')} message={t('chat.start.message')} />
     </ScrollView>
   );
 }

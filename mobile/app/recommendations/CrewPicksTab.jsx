@@ -14,7 +14,7 @@ export default function CrewPicksTab(picksProps) {
   const emptyState = (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
-        icon="sparkles"
+        art="empty-lighthouse"
         title={t('recommendations.noOpenJobs.title')}
         message={t('recommendations.noOpenJobs.message')}
         action={{ label: t('jobs.post'), icon: 'add', onPress: () => navigation.navigate('PostJob') }}

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-const MIN_FIELD_WIDTH = 136;
+const MIN_FIELD_WIDTH = 146;
 
 /** Lays fields side by side, and stacks them when large text leaves too little room. */
 export default function FieldRow({ children }) {

@@ -16,6 +16,7 @@ CONTRACTS = {
     "sipho_season": SeedContract("hugo", "corvina", "sipho", "Relief bosun", -150, -141, 26000),
     "maya_polish": SeedContract("margaux", "yard", "maya", "Hull polishing", -129, -125, 18000),
     "luca_charter": SeedContract("ines", "vesper", "luca", "Charter chef", -120, -114, 38000),
+    "callum_watermaker": SeedContract("tom", "halcyon", "callum", "Watermaker repair", -118, -116, 34000),
     "maya_show": SeedContract(
         "dana", "agency", "maya", "Show crew", -112, -110, 22000, currency=Currency.USD
     ),
@@ -32,6 +33,7 @@ CONTRACTS = {
     "teo_festival": SeedContract("ines", "vesper", "teo", "Tender driver", -33, -29, 25000),
     "maya_delivery": SeedContract("freya", "tern", "maya", "Delivery from Palma", -27, -24, 22000),
     "amara_delivery": SeedContract("freya", "tern", "amara", "Delivery from Palma", -27, -24, 22000),
+    "teo_transfers": SeedContract("tom", "halcyon", "teo", "Guest transfers", -25, -20, 24000),
     "refunded": SeedContract("margaux", "yard", "maya", "Antifouling", -19, -17, 17000, State.REFUNDED),
     "sipho_rig": SeedContract("freya", "tern", "sipho", "Rig check", -18, -16, 26000),
     "declined": SeedContract("tom", "halcyon", "callum", "Relief engineer", -15, -9, 28000, State.DECLINED),

@@ -10,7 +10,7 @@ import PagerStatus from './PagerStatus';
 import { useHeaderInset } from './useHeaderInset';
 import { usePagerPosition } from './usePagerPosition';
 
-const HEADER_FADE_HEIGHT = 72;
+const HEADER_FADE_HEIGHT = 20;
 
 /** @param {{query: ReturnType<typeof import('../queries').useFeed>}} props */
 export default function FeedPager({ query }) {

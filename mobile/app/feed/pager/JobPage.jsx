@@ -27,12 +27,13 @@ export default function JobPage({ job, ...frameProps }) {
   const navigation = useNavigation();
   const { getLicenseLabel } = useCatalog();
   const isCompact = frameProps.height <= MAX_COMPACT_HEIGHT;
+  const illustrationFadeHeight = isCompact ? 32 : 56;
   const buttonSize = isCompact ? 'small' : 'regular';
 
   return (
     <PageFrame
-      hero={<JobPicture organization={organization} fadeHeight={isCompact ? 32 : 170} />}
-      fadeHeight={isCompact ? 32 : 80}
+      hero={<JobPicture organization={organization} />}
+      fadeHeight={organization?.photoUrl ? 0 : illustrationFadeHeight}
       {...frameProps}
     >
       <View style={isCompact ? styles.compactSummary : styles.summary}>

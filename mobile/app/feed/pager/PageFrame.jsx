@@ -7,7 +7,7 @@ import { createStyles } from '../../../context/ThemeContext';
 import NavyFade from './NavyFade';
 import { useHeaderInset } from './useHeaderInset';
 
-const HEADER_FADE_CLEARANCE = 20;
+const HEADER_FADE_CLEARANCE = 4;
 const HINT_ICONS = { next: 'chevron-up', end: 'checkmark-done' };
 
 /**

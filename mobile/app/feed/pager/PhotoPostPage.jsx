@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import RemoteImage from '../../../components/RemoteImage';
 import ExpandableText from '../ExpandableText';
 import PostActions from '../PostActions';
+import NavyFade from './NavyFade';
 import PageFrame from './PageFrame';
 import PostByline from './PostByline';
+import { useHeaderInset } from './useHeaderInset';
 
 /**
  * A portrait photo fills the page above the caption. Any other is shown whole, over a blurred copy.
@@ -15,6 +17,7 @@ import PostByline from './PostByline';
  */
 export default function PhotoPostPage({ post, ...frameProps }) {
   const { t } = useTranslation();
+  const headerInset = useHeaderInset();
   const [isPortrait, setIsPortrait] = useState(true);
 
   const hero = (
@@ -29,6 +32,7 @@ export default function PhotoPostPage({ post, ...frameProps }) {
         onLoad={({ source }) => setIsPortrait(source.height > source.width)}
         style={StyleSheet.absoluteFill}
       />
+      <NavyFade edge="top" solidHeight={headerInset - 12} fadeHeight={64} style={styles.fade} />
     </>
   );
 
@@ -42,5 +46,6 @@ export default function PhotoPostPage({ post, ...frameProps }) {
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', top: 0, right: 0, left: 0 },
   blurred: { opacity: 0.5 },
 });
