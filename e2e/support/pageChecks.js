@@ -45,6 +45,7 @@ export function findOverflowingText(elements) {
   }
 
   return elements
+    .filter((element) => element.isConnected)
     .filter((element) => element.firstChild?.nodeType === Node.TEXT_NODE && !element.matches('textarea'))
     .filter((element) => axes.some((axis) => isOverflowing(element, axis)))
     .map((element) => `overflowing text: ${element.textContent}`);
@@ -85,6 +86,7 @@ export function findUnreachableControls(elements, insets) {
   }
 
   return elements
+    .filter((element) => element.isConnected)
     .filter((element) => roles.includes(element.role) || element.matches('a, button, input, textarea'))
     .flatMap((element) => {
       const { width, height, top, bottom } = element.getBoundingClientRect();
