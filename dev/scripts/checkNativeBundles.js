@@ -40,7 +40,9 @@ function checkBundle(platform) {
   if (sizeMb > MAX_BUNDLE_MB) {
     throw new Error(`the bundle of platform=${platform} is ${sizeMb} MB; the limit is ${MAX_BUNDLE_MB} MB`);
   }
-  console.log(`${platform}: ${sizeMb.toFixed(1)} MB, ${projectPaths.length} project files, none from a dev or test directory`);
+  console.log(
+    `${platform}: ${sizeMb.toFixed(1)} MB, ${projectPaths.length} project files, none from a dev or test directory`,
+  );
 }
 
 exportBundles();

@@ -1,7 +1,12 @@
 import path from 'node:path';
 
 import { createUser, expect, signInThroughScreens, test as baseTest } from '../support';
-import { createAcceptedContract, getContractPath, getStatePill, getTransactionRow } from '../support/contracts';
+import {
+  createAcceptedContract,
+  getContractPath,
+  getStatePill,
+  getTransactionRow,
+} from '../support/contracts';
 import { APP_URL } from '../support/environment';
 import { recordBankTransfer } from '../support/payments';
 import ProductionDeployment from '../support/productionDeployment';
@@ -40,14 +45,22 @@ test('a release funds a contract by a bank transfer that staff confirm', async (
   openAdmin,
 }) => {
   test.slow();
-  const employer = await createUser({ server: deployment, name: 'Tom Hale', role: 'captain', mode: 'employer' });
+  const employer = await createUser({
+    server: deployment,
+    name: 'Tom Hale',
+    role: 'captain',
+    mode: 'employer',
+  });
   const crew = await createUser({ server: deployment });
   const contract = await createAcceptedContract(employer, crew);
   expect((await fetch(`${deployment.serverUrl}/dev/codes?recipient=${crew.email}`)).status).toBe(404);
 
-  const appPage = await openApp(null, '/', { baseURL: deployment.serverUrl, beforeLoad: servePreviewFiles,
-// Chromium asks before a page that Playwright supplied opens a socket to loopback.
-permissions: ['local-network-access'] });
+  const appPage = await openApp(null, '/', {
+    baseURL: deployment.serverUrl,
+    beforeLoad: servePreviewFiles,
+    // Chromium asks before a page that Playwright supplied opens a socket to loopback.
+    permissions: ['local-network-access'],
+  });
   await signInThroughScreens(appPage, employer.email, deployment);
   await expect(appPage.getByRole('tab', { name: 'Profile' })).toBeVisible();
   await appPage.goto(getContractPath(contract));

@@ -15,11 +15,20 @@ jest.mock('../components/Text', () => {
 
 const LISTS = [
   ['GET /search/jobs', JobsScreen, (title) => createJob({ id: title, title })],
-  ['GET /search/crew', CrewScreen, (name) => createUserSummary({ id: name, name, location: ANTIBES, distanceKm: 0 })],
+  [
+    'GET /search/crew',
+    CrewScreen,
+    (name) => createUserSummary({ id: name, name, location: ANTIBES, distanceKm: 0 }),
+  ],
   [
     'GET /conversations',
     ConversationsScreen,
-    (name) => ({ id: name, peer: createUserSummary({ name }), lastMessage: createMessage(1), unreadCount: 0 }),
+    (name) => ({
+      id: name,
+      peer: createUserSummary({ name }),
+      lastMessage: createMessage(1),
+      unreadCount: 0,
+    }),
   ],
 ];
 

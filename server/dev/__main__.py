@@ -14,6 +14,7 @@ from dev.database import create_database_if_missing, drop_database, get_database
 from dev.environment import DevEnvironment
 from dev.logs import configure_plain_tracebacks
 from dev.seed import seed_empty_database
+from fairlead.production.server import KEEP_ALIVE_TIMEOUT_SECONDS
 from fairlead.schema import migrate_database
 
 DEFAULT_PORT = 8000
@@ -52,7 +53,14 @@ def main() -> None:
     # APScheduler warns about each run that it skips while /dev/reset pauses the tasks.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
     port = int(os.environ.get("PORT", DEFAULT_PORT))
-    uvicorn.run(environment.app, host="0.0.0.0", port=port, log_level="warning", proxy_headers=False)
+    uvicorn.run(
+        environment.app,
+        host="0.0.0.0",
+        port=port,
+        log_level="warning",
+        proxy_headers=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+    )
 
 
 if __name__ == "__main__":

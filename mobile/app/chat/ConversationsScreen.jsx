@@ -74,9 +74,7 @@ export default function ConversationsScreen({ navigation }) {
         variant="rows"
         query={conversationsQuery}
         empty={getEmptyState()}
-        renderItem={({ item }) => (
-          <ConversationRow conversation={item} />
-        )}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
       />
       <FloatingButton {...newMessageButton} />
       {isPickingRecipient ? (

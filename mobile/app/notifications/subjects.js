@@ -12,7 +12,8 @@ const SUBJECTS = {
   contract: { icon: 'document-text-outline', tone: 'navy', route: 'ContractDetail', idParam: 'contractId' },
   conversation: { icon: 'chatbubbles-outline', route: 'Chat', idParam: 'conversationId' },
   credentials: {
-    icon: 'ribbon-outline', tone: 'success',
+    icon: 'ribbon-outline',
+    tone: 'success',
     route: 'EditProfile',
     params: { tab: 'credentials' },
     areas: ['credentials', 'profiles', 'me'],
@@ -34,10 +35,22 @@ const SUBJECTS = {
   payout_account: { icon: 'wallet-outline', tone: 'success', route: 'PayoutAccount', areas: ['wallet'] },
   post: { icon: 'chatbox-ellipses-outline', route: 'Post', idParam: 'postId', areas: ['feed'] },
   profile: { icon: 'person-outline', route: 'PublicProfile', idParam: 'userId', areas: ['network', 'feed'] },
-  reviews: { icon: 'star-outline', tone: 'warning', route: 'Reviews', idParam: 'userId', areas: ['reviews', 'me'] },
+  reviews: {
+    icon: 'star-outline',
+    tone: 'warning',
+    route: 'Reviews',
+    idParam: 'userId',
+    areas: ['reviews', 'me'],
+  },
   rewards: { icon: 'trophy-outline', tone: 'warning', route: 'Rewards' },
   site: { icon: 'log-in-outline', route: 'CheckIn', idParam: 'siteId', areas: ['sites'] },
-  urgent_job: { icon: 'flash-outline', tone: 'warning', route: 'JobDetail', idParam: 'jobId', areas: ['jobs'] },
+  urgent_job: {
+    icon: 'flash-outline',
+    tone: 'warning',
+    route: 'JobDetail',
+    idParam: 'jobId',
+    areas: ['jobs'],
+  },
   urgent_responses: { icon: 'flash-outline', tone: 'warning', route: 'UrgentResponses', idParam: 'jobId' },
 };
 

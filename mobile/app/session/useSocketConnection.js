@@ -21,7 +21,9 @@ export function useSocketConnection() {
   useEffect(() => {
     // The server does not replay events, so whatever was fetched without a socket is fetched again.
     const removeConnectListener = addConnectListener(() =>
-      queryClient.invalidateQueries({ predicate: ({ queryKey }) => !AREAS_WITHOUT_EVENTS.includes(queryKey[0]) }),
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => !AREAS_WITHOUT_EVENTS.includes(queryKey[0]),
+      }),
     );
     const closeSocket = openSocket({
       createSocket,

@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { waitUntil } from './waitUntil';
 
-// The end-to-end tests take the first two ports.
-export const SERVER_PORT = Number(process.env.E2E_PORT ?? 8700) + 2;
+// The end-to-end tests take the first four ports, and run at the same time.
+export const SERVER_PORT = Number(process.env.E2E_PORT ?? 8700) + 4;
 
 const directClient = create({ baseURL: `http://127.0.0.1:${SERVER_PORT}`, proxy: false });
 

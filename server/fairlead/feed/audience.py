@@ -28,10 +28,10 @@ def is_readable_by(viewer_id: Any) -> ColumnElement[bool]:
 
 
 async def get_readable_post(uow: UnitOfWork, *, viewer_id: UUID, post_id: UUID, lock: bool = False) -> Post:
-    """`lock` keeps the post from being deleted until the commit, so that a new row can reference it."""
+    """`lock` serializes the requests that add a row to the post, and keeps it from being deleted."""
     statement = select(Post).where(Post.id == post_id, is_readable_by(viewer_id))
     if lock:
-        statement = statement.with_for_update(read=True, key_share=True)
+        statement = statement.with_for_update(key_share=True)
     post = await uow.session.scalar(statement)
     if post is None:
         raise NotFoundError(f"post_id={post_id} does not exist")

@@ -18,7 +18,11 @@ export default function DashboardPage() {
   const query = useQuery({ queryKey: ['dashboard'], queryFn: fetchDashboard });
 
   return (
-    <Page title="Dashboard" subtitle="The marketplace and its money" actions={query.data && <RefreshControl calculatedAt={query.data.calculatedAt} />}>
+    <Page
+      title="Dashboard"
+      subtitle="The marketplace and its money"
+      actions={query.data && <RefreshControl calculatedAt={query.data.calculatedAt} />}
+    >
       <QueryState query={query}>
         {({ counts, signUps, ledgers, invariantCheck }) => (
           <>

@@ -16,7 +16,12 @@ export default function RefreshControl({ calculatedAt }) {
   return (
     <div className="flex items-center gap-3">
       <span className="text-meta text-secondary">Updated {formatDateTime(calculatedAt)}</span>
-      <Button variant="outline" icon={RefreshCw} isLoading={mutation.isPending} onClick={() => mutation.mutate()}>
+      <Button
+        variant="outline"
+        icon={RefreshCw}
+        isLoading={mutation.isPending}
+        onClick={() => mutation.mutate()}
+      >
         Refresh
       </Button>
     </div>
