@@ -48,6 +48,14 @@ const PROPERTIES_MISSING_FROM_HERMES = [
   { property: 'toSorted' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it on every platform.' }));
 
+const RAW_PRESSABLES = [
+  'Pressable',
+  'TouchableHighlight',
+  'TouchableNativeFeedback',
+  'TouchableOpacity',
+  'TouchableWithoutFeedback',
+].map((element) => ({ element, message: 'use components/Touchable, which has a pressed state.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/*.d.ts', 'e2e/**/output/', 'server/']),
   expo,
@@ -80,6 +88,18 @@ module.exports = defineConfig([
       ],
       // `{count && <View />}` renders a bare 0, which throws on iOS and Android.
       'react/jsx-no-leaked-render': 'error',
+    },
+  },
+  {
+    files: ['mobile/**/*.jsx'],
+    // The scrims of the overlays and the side menu have no pressed state.
+    ignores: ['**/Touchable.jsx', '**/Scrim.jsx', '**/SideMenuLayout.jsx'],
+    rules: {
+      'react/forbid-elements': ['error', { forbid: RAW_PRESSABLES }],
+      'react/forbid-component-props': [
+        'error',
+        { forbid: [{ propName: 'onPress', disallowedFor: ['Text'], message: 'Use TextButton.' }] },
+      ],
     },
   },
   {

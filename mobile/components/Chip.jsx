@@ -17,16 +17,18 @@ function getAppearance(selected, removable) {
  * @param {object} props Other props go to `Pressable`.
  * @param {string} props.label
  * @param {boolean} [props.selected]
- * @param {'button'|'radio'|'checkbox'} [props.role] A selected checkbox shows a check mark.
+ * @param {'button'|'radio'|'checkbox'} [props.role]
+ * @param {boolean} [props.checkMark] Replaces `icon` with a check mark while selected. On for a checkbox.
  * @param {string} [props.icon]
  * @param {boolean} [props.dropdown] Adds a chevron.
  * @param {boolean} [props.removable] Adds a cross, and is announced as "Remove {label}".
- * @param {boolean} [props.dense] Narrow padding and no check mark, for a fixed set that fills one row.
+ * @param {boolean} [props.dense] Narrow padding, for a fixed set that fills one row.
  */
 export default function Chip({
   label,
   selected = false,
   role = 'button',
+  checkMark = role === 'checkbox',
   icon,
   dropdown = false,
   removable = false,
@@ -39,7 +41,7 @@ export default function Chip({
   const styles = useStyles();
   const appearance = getAppearance(selected, removable);
   const foreground = FOREGROUNDS[appearance];
-  const leadingIcon = role === 'checkbox' && selected && !dense ? 'checkmark' : icon;
+  const leadingIcon = checkMark && selected ? 'checkmark' : icon;
   const stateProps = role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };
 
   return (

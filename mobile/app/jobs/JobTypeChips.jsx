@@ -16,6 +16,7 @@ export default function JobTypeChips({ label, selectedTypes, multiple = false, o
         {JOB_TYPES.map((type) => (
           <Chip
             dense
+            checkMark={false}
             key={type}
             role={multiple ? 'checkbox' : 'radio'}
             label={t(`jobs.types.${type}`)}

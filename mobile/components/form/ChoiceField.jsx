@@ -39,6 +39,7 @@ export default function ChoiceField({
         {options.map((option) => (
           <Chip
             key={String(option.value)}
+            checkMark
             role={multiple ? 'checkbox' : 'radio'}
             label={option.label}
             icon={option.icon}

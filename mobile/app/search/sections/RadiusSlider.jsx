@@ -7,11 +7,13 @@ import { useTheme } from '../../../context/ThemeContext';
 
 // The last stop removes the limit.
 const STOPS_KM = [5, 10, 25, 50, 100, 250, 500, null];
+const LIGHT_THUMB = require('../../../assets/slider-thumb-light.png');
+const DARK_THUMB = require('../../../assets/slider-thumb-dark.png');
 
 /** @param {{value: number | null, formatValue: (value: number | null) => string, onChange: (value: number | null) => void}} props */
 export default function RadiusSlider({ value, formatValue, onChange }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
 
   return (
     <View>
@@ -25,9 +27,9 @@ export default function RadiusSlider({ value, formatValue, onChange }) {
         value={STOPS_KM.indexOf(value)}
         onValueChange={(index) => onChange(STOPS_KM[index])}
         minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.borderStrong}
-        thumbSize={26}
-        thumbTintColor={colors.primary}
+        maximumTrackTintColor={colors.border}
+        thumbImage={isDark ? DARK_THUMB : LIGHT_THUMB}
+        thumbSize={28}
         style={styles.slider}
       />
       <View aria-hidden style={styles.limits}>
