@@ -15,6 +15,7 @@ from fairlead.core.runtime import Runtime
 from fairlead.core.scheduling import Task
 from fairlead.credentials import tasks as credentials
 from fairlead.escrow import tasks as escrow
+from fairlead.moderation import tasks as moderation
 from fairlead.notifications import tasks as notifications
 from fairlead.profiles import tasks as profiles
 from fairlead.recommendations import tasks as recommendations
@@ -37,6 +38,7 @@ NIGHTLY_TASKS = [
     *auth.NIGHTLY_TASKS,
     *credentials.NIGHTLY_TASKS,
     *escrow.NIGHTLY_TASKS,
+    *moderation.NIGHTLY_TASKS,
     *profiles.NIGHTLY_TASKS,
     *recommendations.NIGHTLY_TASKS,
 ]

@@ -19,6 +19,7 @@ from fairlead.files.models import StoredFile
 from fairlead.files.service import delete_file
 from fairlead.jobs.models import Job, JobState
 from fairlead.jobs.service import remove_job
+from fairlead.moderation.reports import delete_resolved_reports
 from fairlead.notifications.service import delete_user_notifications
 from fairlead.organizations.models import Organization, OrganizationManager
 from fairlead.profiles.models import Profile
@@ -110,6 +111,7 @@ async def erase_user(uow: UnitOfWork, user_id: UUID) -> None:
     await delete_payout_account(uow, user_id)
     await delete_user_rewards(uow, user_id)
     await delete_user_notifications(uow, user_id)
+    await delete_resolved_reports(uow, User.id == user_id)
     await delete_referencing_rows(uow, user_id)
     await replace_profile(uow, user_id)
     for file_id in await uow.session.scalars(select(StoredFile.id).where(StoredFile.owner_id == user_id)):

@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, delete, or_, update
 from sqlalchemy.dialects.postgresql import insert
 
+from fairlead.auth.models import User
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.moderation.errors import DetailsRequiredError, OwnContentError, ReportResolvedError
@@ -53,3 +54,14 @@ async def close_reports_of_target(uow: UnitOfWork, report: Report, outcome: Repo
     if report not in closed_reports:
         raise ReportResolvedError(f"report_id={report.id} is not open")
     return closed_reports
+
+
+async def delete_resolved_reports(uow: UnitOfWork, user_condition: ColumnElement[bool]) -> None:
+    """Delete the resolved reports by or about the users who match `user_condition`.
+
+    An open report stays, so that deleting an account hides nothing from staff.
+    """
+    is_party = or_(Report.author_id == User.id, Report.reporter_id == User.id)
+    await uow.session.execute(
+        delete(Report).where(Report.state != ReportState.OPEN, is_party, user_condition)
+    )
