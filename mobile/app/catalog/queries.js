@@ -13,6 +13,10 @@ function addLookups(catalog) {
     getPort: (code) => findByCode(catalog.ports, code),
     getRoleLabel: (code) => findByCode(catalog.roles, code)?.label ?? code,
     getLicenseLabel: (code) => findByCode(catalog.licenses, code)?.label ?? code,
+    getFullLicenseLabel(code) {
+      const license = findByCode(catalog.licenses, code);
+      return license?.fullLabel ?? license?.label ?? code;
+    },
   };
 }
 

@@ -30,6 +30,8 @@ class Role(TagEntry):
 
 class License(TagEntry):
     label: str
+    # The expansion of an abbreviated label, for rows that have room for it.
+    full_label: str | None = None
     group: str
     validity_months: int | None
     satisfies: list[str]
