@@ -51,6 +51,11 @@ export default function CodeEntryScreen({ receipt: { recipient, resendAt } }) {
     if (digits.length === CODE_LENGTH) submitCode(digits);
   }
 
+  function getMessage() {
+    if (verifyCode.error?.code === 'rate_limited') return t('auth.code.dailyLimit');
+    return error ? getErrorMessage(error) : undefined;
+  }
+
   function handleResend() {
     setCode('');
     verifyCode.reset();
@@ -77,7 +82,7 @@ export default function CodeEntryScreen({ receipt: { recipient, resendAt } }) {
       </View>
       <View style={styles.field}>
         <CodeInput value={code} onChange={handleChange} invalid={isCodeRefusal(error)} />
-        <FieldMessage error={error ? getErrorMessage(error) : undefined} />
+        <FieldMessage error={getMessage()} />
       </View>
       <View style={styles.actions}>
         <ResendButton resendAt={resendAt} disabled={sendCode.isPending} onPress={handleResend} />

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getSessionToken } from '../../stores/session';
+import { endSession, getSessionToken } from '../../stores/session';
 import { recordSentCode } from '../../stores/signIn';
 import { createErrorResponse, createNetworkFailure, renderScreen } from '../../test';
 import SignInScreen from './SignInScreen';
 
-const SESSION = { token: 'token-maya', userId: 'user-maya' };
+const SESSION = { token: 'token-maya', deviceToken: 'device-maya', userId: 'user-maya' };
 
 function createReceipt(ageSeconds = 0) {
   const getTimestamp = (seconds) => new Date(Date.now() + (seconds - ageSeconds) * 1000).toISOString();
@@ -58,6 +58,29 @@ it('submits an autofilled code once, with its leading zeros', async () => {
 
   await waitFor(() => expect(getSessionToken()).toBe('token-maya'));
   expect(api.getRequests('POST /auth/sessions').map(({ body }) => body.code)).toEqual(['004217']);
+});
+
+it('sends the device token of an earlier sign-in with a code request', async () => {
+  recordSentCode('email', createReceipt());
+  const { api } = await renderSignIn({ 'POST /auth/sessions': SESSION, 'POST /auth/codes': createReceipt() });
+  typeCode('004217');
+  const emailInput = await screen.findByLabelText('Email address');
+  act(() => endSession());
+
+  fireEvent.changeText(emailInput, 'maya@example.com');
+  fireEvent.press(screen.getByText('Send me a code'));
+
+  await screen.findByText('Enter your code');
+  expect(api.getRequests('POST /auth/codes')[0].headers.Authorization).toBe('Bearer device-maya');
+});
+
+it('says when and where to try again once the daily attempts are used up', async () => {
+  recordSentCode('email', createReceipt());
+  await renderSignIn({ 'POST /auth/sessions': createErrorResponse('rate_limited', { status: 429 }) });
+
+  typeCode('111111');
+
+  expect(await screen.findByText(/Try again tomorrow, or use a phone/)).toBeOnTheScreen();
 });
 
 it('clears a refused code and says why', async () => {

@@ -1,3 +1,4 @@
+import { getDeviceHeaders, storeDeviceToken } from '../deviceToken';
 import { apiClient } from './client';
 
 /** @returns {Promise<import('./schema').PublicConfig>} */
@@ -11,7 +12,7 @@ export async function fetchConfig() {
  * @returns {Promise<import('./schema').CodeReceipt>}
  */
 export async function requestSignInCode(request) {
-  const response = await apiClient.post('/auth/codes', request);
+  const response = await apiClient.post('/auth/codes', request, { headers: await getDeviceHeaders() });
   return response.data;
 }
 
@@ -20,7 +21,8 @@ export async function requestSignInCode(request) {
  * @returns {Promise<import('./schema').SessionToken>}
  */
 export async function createSession(request) {
-  const response = await apiClient.post('/auth/sessions', request);
+  const response = await apiClient.post('/auth/sessions', request, { headers: await getDeviceHeaders() });
+  await storeDeviceToken(response.data.deviceToken);
   return response.data;
 }
 

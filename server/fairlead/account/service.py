@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 
 from fairlead.account.errors import CurrentCodeRequiredError, RecipientTakenError
 from fairlead.account.schemas import AccountSettings, SignedInDevice, SignInAddressInput
-from fairlead.auth.codes import consume_code, delete_code, verify_code
+from fairlead.auth.codes import consume_primary_code, delete_codes, verify_code
 from fairlead.auth.models import AuthSession, User
 from fairlead.auth.recipients import normalize_recipient
 from fairlead.auth.schemas import Channel
@@ -45,7 +45,7 @@ async def set_sign_in_address(uow: UnitOfWork, *, user_id: UUID, address: SignIn
     """Add or replace the email address or phone number of `user_id`, and alert the earlier address."""
     recipient = normalize_recipient(address.channel, address.recipient)
     # The code is checked first, so that only the owner of `recipient` learns that it has an account.
-    await verify_code(uow, recipient=recipient, code=address.code)
+    await verify_code(uow, recipient=recipient, code=address.code, device_user_id=user_id)
 
     user = await uow.session.get_one(User, user_id)
     # The primary address confirms a new payout account, so a stolen session alone must not displace it.
@@ -54,8 +54,8 @@ async def set_sign_in_address(uow: UnitOfWork, *, user_id: UUID, address: SignIn
             raise CurrentCodeRequiredError(
                 f"changing the primary address of user_id={user_id} needs currentCode"
             )
-        await consume_code(uow, recipient=user.email or user.phone or "", code=address.current_code)
-    await delete_code(uow, recipient)
+        await consume_primary_code(uow, user, address.current_code)
+    await delete_codes(uow, recipient)
 
     uow.run_after_commit(
         partial(send_address_alert, uow.runtime, email=user.email, phone=user.phone, new_recipient=recipient)

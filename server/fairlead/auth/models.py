@@ -65,6 +65,8 @@ class SignInCode(Base):
     __tablename__ = "sign_in_code"
 
     recipient: Mapped[str] = mapped_column(primary_key=True)
+    # Whether the code was requested by a device that has signed in to the recipient's account.
+    is_known_device: Mapped[bool] = mapped_column(primary_key=True, server_default="false")
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

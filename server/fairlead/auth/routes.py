@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from fairlead.auth import codes, referral_codes, service, sessions
-from fairlead.auth.dependencies import AccountDep
+from fairlead.auth.dependencies import AccountDep, DeviceUserIdDep
 from fairlead.auth.schemas import (
     CodeReceipt,
     CodeRequest,
@@ -22,13 +22,15 @@ async def get_public_config(uow: UnitOfWorkDep) -> PublicConfig:
 
 
 @router.post("/auth/codes")
-async def send_code(uow: UnitOfWorkDep, client_address: ClientAddressDep, body: CodeRequest) -> CodeReceipt:
-    return await codes.send_code(uow, body, client_address=client_address)
+async def send_code(
+    uow: UnitOfWorkDep, client_address: ClientAddressDep, device_user_id: DeviceUserIdDep, body: CodeRequest
+) -> CodeReceipt:
+    return await codes.send_code(uow, body, client_address=client_address, device_user_id=device_user_id)
 
 
 @router.post("/auth/sessions")
-async def sign_in(uow: UnitOfWorkDep, body: SignInRequest) -> SessionToken:
-    return await service.sign_in(uow, body)
+async def sign_in(uow: UnitOfWorkDep, device_user_id: DeviceUserIdDep, body: SignInRequest) -> SessionToken:
+    return await service.sign_in(uow, body, device_user_id=device_user_id)
 
 
 @router.delete("/auth/sessions/current", status_code=204)

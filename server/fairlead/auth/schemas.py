@@ -33,6 +33,8 @@ class SignInRequest(CodeRequest):
 
 class SessionToken(ApiModel):
     token: str
+    # The bearer token of later sign-in requests from this device. It grants no access.
+    device_token: str
     user_id: UUID
 
 

@@ -31,9 +31,9 @@ async def get_or_create_user(uow: UnitOfWork, channel: Channel, recipient: str) 
     return (await uow.session.scalars(select(User).where(column == recipient))).one()
 
 
-async def sign_in(uow: UnitOfWork, request: SignInRequest) -> SessionToken:
+async def sign_in(uow: UnitOfWork, request: SignInRequest, *, device_user_id: UUID | None) -> SessionToken:
     recipient = normalize_recipient(request.channel, request.recipient)
-    await consume_code(uow, recipient=recipient, code=request.code)
+    await consume_code(uow, recipient=recipient, code=request.code, device_user_id=device_user_id)
     user = await get_or_create_user(uow, request.channel, recipient)
     if user.suspended_at is not None:
         raise AccountSuspendedError(f"user_id={user.id} is suspended")

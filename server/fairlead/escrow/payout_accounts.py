@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, exists, func, or_, select
 
-from fairlead.auth.codes import consume_code
+from fairlead.auth.codes import consume_primary_code
 from fairlead.auth.models import User
 from fairlead.contracts.models import FUNDED_STATES, Contract, ContractAction, ContractEvent, ContractState
 from fairlead.core.errors import ForbiddenError
@@ -50,7 +50,7 @@ async def save_payout_account(
     if await get_payout_account(uow, user_id) is not None:
         if details.code is None:
             raise CodeRequiredError(f"replacing the payout account of user_id={user_id} needs a code")
-        await consume_code(uow, recipient=user.email or user.phone or "", code=details.code)
+        await consume_primary_code(uow, user, details.code)
         await delete_payout_account(uow, user_id)
 
     result = await uow.runtime.providers.escrow.create_payout_account(bank_details)

@@ -11,9 +11,9 @@ PHONE = "+33639981234"
 def receive_code(anonymous_client, providers):
     """Return an async function that requests a code and returns the body that submits it."""
 
-    async def build_verified_body(channel, recipient):
+    async def build_verified_body(channel, recipient, client=anonymous_client):
         body = {"channel": channel, "recipient": recipient}
-        receipt = await anonymous_client.post_json("/auth/codes", body)
+        receipt = await client.post_json("/auth/codes", body)
         sender = providers.mail if channel == "email" else providers.sms
         return body | {"code": sender.find_latest_code(receipt["recipient"])}
 
@@ -48,7 +48,7 @@ async def test_added_phone_signs_in_to_the_same_account(crew, anonymous_client, 
 
 async def test_changed_email_alerts_the_previous_address(crew, providers, receive_code):
     body = await receive_code("email", "New@Example.com")
-    body["currentCode"] = (await receive_code("email", crew.email))["code"]
+    body["currentCode"] = (await receive_code("email", crew.email, crew))["code"]
 
     await crew.put_json("/account/sign-in-address", body)
 

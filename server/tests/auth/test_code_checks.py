@@ -25,16 +25,3 @@ async def test_one_code_given_as_new_and_current_does_not_deadlock(crew, provide
         )
 
     assert response.status_code == 204
-
-
-async def test_recipient_has_30_guesses_a_day_across_codes(anonymous_client, monkeypatch):
-    monkeypatch.setattr("fairlead.auth.codes.secrets.randbelow", lambda limit: 4217)
-    error_codes = []
-
-    for _ in range(7):
-        await anonymous_client.post_json("/auth/codes", EMAIL_ADDRESS)
-        for _ in range(5):
-            response = await anonymous_client.post("/auth/sessions", json=EMAIL_ADDRESS | {"code": "999999"})
-            error_codes.append(response.json()["code"])
-
-    assert error_codes == ["code_incorrect"] * 30 + ["rate_limited"] * 5

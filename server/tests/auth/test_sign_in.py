@@ -12,12 +12,7 @@ from tests.clients import get_refusal
 EMAIL = "deck@example.com"
 PHONE = "+33639981234"
 
-
-@pytest.fixture(autouse=True)
-def generated_codes(monkeypatch):
-    """Make the generated codes 004217, 004218, and so on."""
-    numbers = iter(range(4217, 5000))
-    monkeypatch.setattr("fairlead.auth.codes.secrets.randbelow", lambda limit: next(numbers))
+pytestmark = pytest.mark.usefixtures("sequential_codes")
 
 
 async def request_code(client, recipient=EMAIL, channel="email"):
