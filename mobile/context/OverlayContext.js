@@ -8,6 +8,20 @@ export function useToast() {
 }
 
 /**
+ * Shows `banner` above the toast while the caller is mounted.
+ *
+ * @param {React.ReactNode} banner
+ */
+export function useBanner(banner) {
+  const { setBanner } = useContext(OverlayContext);
+
+  useEffect(() => {
+    setBanner(banner);
+    return () => setBanner(null);
+  }, [banner, setBanner]);
+}
+
+/**
  * Returns a function that opens a dialog and resolves to whether the user confirmed.
  *
  * @returns {(options: {title: string, message?: string, confirmLabel: string, cancelLabel?: string,

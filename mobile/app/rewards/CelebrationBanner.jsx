@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
@@ -15,14 +14,13 @@ import LevelEmblem from './LevelEmblem';
 const DURATION_MS = 4000;
 
 /**
- * Takes no touches and leaves by itself, so it never interrupts a payment or a review.
+ * Calls `onExpire` after `DURATION_MS` and needs no tap, so it never interrupts a payment or a review.
  *
  * @param {{badge?: import('../../services/api/schema').Badge, level?: number, onExpire: () => void}} props
  */
 export default function CelebrationBanner({ badge, level, onExpire }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { haptics } = useAdapters();
   const caption = t(badge ? 'rewards.celebration.badge' : 'rewards.celebration.level');
   const title = badge ? badge.name : t('rewards.celebration.levelTitle', { level });
@@ -36,7 +34,7 @@ export default function CelebrationBanner({ badge, level, onExpire }) {
 
   return (
     <Backdrop color="navy">
-      <Animated.View entering={FadeInUp} style={[styles.banner, { top: insets.top + 8 }]}>
+      <Animated.View entering={FadeInDown} style={styles.banner}>
         <Waves height={44} />
         <Animated.View entering={ZoomIn.delay(150).springify()}>
           {badge ? <BadgeEmblem badge={badge} /> : <LevelEmblem level={level} size={52} />}
@@ -55,18 +53,14 @@ export default function CelebrationBanner({ badge, level, onExpire }) {
 
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   banner: {
-    position: 'absolute',
-    right: 12,
-    left: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 16,
     paddingVertical: 12,
     overflow: 'hidden',
-    borderRadius: radii.bubble,
+    borderRadius: radii.card,
     backgroundColor: colors.navyRaised,
-    pointerEvents: 'none',
     ...shadows.floating,
   },
   text: { flex: 1 },

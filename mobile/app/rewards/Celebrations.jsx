@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useBanner } from '../../context/OverlayContext';
 import CelebrationBanner from './CelebrationBanner';
 import { useClaimCelebrations, useRewards } from './queries';
 
-/** Shows each new badge and level in turn. The server hands each one to a single device, once. */
+/** Shows each new badge and level in turn. The server returns each one to a single device, once. */
 export default function Celebrations() {
   const [queue, setQueue] = useState([]);
   const { data: rewards, dataUpdatedAt } = useRewards();
@@ -17,12 +18,7 @@ export default function Celebrations() {
   }, [claimCelebrations, dataUpdatedAt, rewards]);
 
   const [celebration] = queue;
-  if (!celebration) return null;
-  return (
-    <CelebrationBanner
-      key={celebration.badge?.code ?? celebration.level}
-      {...celebration}
-      onExpire={showNext}
-    />
-  );
+  const key = celebration?.badge?.code ?? celebration?.level;
+  useBanner(celebration ? <CelebrationBanner key={key} {...celebration} onExpire={showNext} /> : null);
+  return null;
 }

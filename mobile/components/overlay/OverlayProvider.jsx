@@ -5,6 +5,7 @@ import { OverlayContext } from '../../context/OverlayContext';
 import ConfirmDialog from './ConfirmDialog';
 import PaymentSpinner from './PaymentSpinner';
 import Toast from './Toast';
+import ToastStack from './ToastStack';
 
 const CONFIRMATION_LAYER_ID = 'confirmation';
 
@@ -31,14 +32,15 @@ function createLayerActions(setLayers) {
 }
 
 /**
- * Draws sheets, dialogs, the toast and the payment spinner above `children`. Screen readers reach only
- * the top layer. Mount it inside every provider that the content of a sheet reads.
+ * Draws sheets, dialogs, the banner, the toast and the payment spinner above `children`. Screen readers
+ * reach only the top layer. Mount it inside every provider that the content of a sheet reads.
  *
  * @param {{children: React.ReactNode}} props
  */
 export default function OverlayProvider({ children }) {
   // `[id, content]` pairs, from bottom to top.
   const [layers, setLayers] = useState([]);
+  const [banner, setBanner] = useState(null);
   const [toast, setToast] = useState(null);
   const [toastAnchorY, setToastAnchorY] = useState(null);
   const [spinnerLabel, setSpinnerLabel] = useState(null);
@@ -47,6 +49,7 @@ export default function OverlayProvider({ children }) {
       ...createLayerActions(setLayers),
       showToast: (message, { tone = 'info' } = {}) => setToast({ message, tone }),
       hideToast: () => setToast(null),
+      setBanner,
       setToastAnchorY,
       setSpinnerLabel,
     }),
@@ -69,7 +72,10 @@ export default function OverlayProvider({ children }) {
             {content}
           </View>
         ))}
-        {toast ? <Toast toast={toast} anchorY={toastAnchorY} onExpire={actions.hideToast} /> : null}
+        <ToastStack anchorY={toastAnchorY}>
+          {banner}
+          {toast ? <Toast toast={toast} onExpire={actions.hideToast} /> : null}
+        </ToastStack>
         {spinnerLabel === null ? null : <PaymentSpinner label={spinnerLabel} />}
       </View>
     </OverlayContext>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { createStyles } from '../../context/ThemeContext';
@@ -16,10 +16,9 @@ const ICONS = {
 /**
  * @param {object} props
  * @param {{message: string, tone: keyof typeof ICONS}} props.toast
- * @param {number|null} props.anchorY The window coordinate of the top of the bottom bar.
  * @param {() => void} props.onExpire
  */
-export default function Toast({ toast, anchorY, onExpire }) {
+export default function Toast({ toast, onExpire }) {
   const styles = useStyles();
 
   useEffect(() => {
@@ -29,27 +28,16 @@ export default function Toast({ toast, anchorY, onExpire }) {
   }, [toast, onExpire]);
 
   return (
-    <View style={[styles.container, { height: anchorY ?? '90%' }]}>
-      <Animated.View accessible role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
-        <Icon name={ICONS[toast.tone]} color="accent" />
-        <Text variant="bodySmall" color="onNavy" style={styles.message}>
-          {toast.message}
-        </Text>
-      </Animated.View>
-    </View>
+    <Animated.View accessible role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
+      <Icon name={ICONS[toast.tone]} color="accent" />
+      <Text variant="bodySmall" color="onNavy" style={styles.message}>
+        {toast.message}
+      </Text>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
-  container: {
-    position: 'absolute',
-    top: 0,
-    right: spacing.gutter,
-    left: spacing.gutter,
-    justifyContent: 'flex-end',
-    paddingBottom: 12,
-    pointerEvents: 'none',
-  },
   toast: {
     minHeight: 52,
     flexDirection: 'row',
