@@ -5,9 +5,26 @@ import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
+import Skeleton from '../../components/Skeleton';
+import SkeletonRow from '../../components/SkeletonRow';
 import BadgeRow from './BadgeRow';
 import { groupBadges } from './groupBadges';
 import { useRewards } from './queries';
+
+const SKELETON_ROW_KEYS = [1, 2, 3, 4, 5, 6];
+
+function BadgeSectionSkeleton() {
+  return (
+    <>
+      <Skeleton width="30%" height={22} />
+      <Card divided>
+        {SKELETON_ROW_KEYS.map((key) => (
+          <SkeletonRow key={key} />
+        ))}
+      </Card>
+    </>
+  );
+}
 
 function BadgeSection({ title, badges }) {
   if (badges.length === 0) return null;
@@ -28,7 +45,7 @@ export default function BadgesScreen() {
   const query = useRewards();
   return (
     <Screen scroll header={<Header title={t('rewards.badges.title')} />} onRefresh={query.refetch}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<BadgeSectionSkeleton />}>
         {(rewards) =>
           Object.entries(groupBadges(rewards.badges)).map(([group, badges]) => (
             <BadgeSection key={group} title={t(`rewards.badges.groups.${group}`)} badges={badges} />

@@ -7,13 +7,16 @@ import BadgeHighlightsCard from './BadgeHighlightsCard';
 import EarningCard from './EarningCard';
 import { useRewards } from './queries';
 import ReferralCard from './ReferralCard';
+import RewardsSkeleton from './RewardsSkeleton';
 import StreakCard from './StreakCard';
 import UnlocksCard from './UnlocksCard';
 import XpSummary from './XpSummary';
+import XpSummarySkeleton from './XpSummarySkeleton';
 
 export default function RewardsScreen() {
   const { t } = useTranslation();
   const query = useRewards();
+  const summaryPlaceholder = query.isLoading ? <XpSummarySkeleton /> : null;
 
   return (
     <Screen
@@ -21,11 +24,11 @@ export default function RewardsScreen() {
       onRefresh={query.refetch}
       header={
         <Header leading="menu" tone="navy" title={t('rewards.title')}>
-          {query.data ? <XpSummary rewards={query.data} /> : null}
+          {query.data ? <XpSummary rewards={query.data} /> : summaryPlaceholder}
         </Header>
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RewardsSkeleton />}>
         {({ streak, badges, unlocks, referrals, pointsByReason }) => (
           <>
             <StreakCard streak={streak} dailyXp={pointsByReason.streak} />
