@@ -1,3 +1,5 @@
+import './nativeDefaults.css';
+
 import { registerRootComponent } from 'expo';
 import App from 'fairlead-mobile/app/App';
 import { setServerUrl } from 'fairlead-mobile/services/api/client';
