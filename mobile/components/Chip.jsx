@@ -41,7 +41,7 @@ export default function Chip({
   const styles = useStyles();
   const appearance = getAppearance(selected, removable);
   const foreground = FOREGROUNDS[appearance];
-  const leadingIcon = checkMark && selected ? 'checkmark' : icon;
+  const leadingIcon = checkMark && selected ? 'checkmark-sharp' : icon;
   const stateProps = role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };
 
   return (

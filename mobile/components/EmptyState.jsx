@@ -14,6 +14,7 @@ const TEXT_WIDTH = 310;
  * @param {string} props.title
  * @param {string} [props.message]
  * @param {string} [props.art] The name of an `Illustration`.
+ * @param {boolean} [props.compact] Halves the illustration, as a short window does.
  * @param {string} [props.icon] Replaces the illustration, for errors and small areas.
  * @param {string} [props.tone] The tone of `icon`.
  * @param {object} [props.action] Props of the primary `Button`.
@@ -23,6 +24,7 @@ export default function EmptyState({
   title,
   message,
   art = 'empty',
+  compact = false,
   icon,
   tone,
   action,
@@ -31,7 +33,7 @@ export default function EmptyState({
 }) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_ART;
+  const isCompact = compact || height / fontScale < MIN_HEIGHT_FOR_FULL_ART;
   return (
     <View style={[styles.container, style]}>
       {icon ? (

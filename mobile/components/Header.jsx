@@ -15,7 +15,7 @@ import Waves from './Waves';
 const LEADING_BUTTONS = {
   menu: { icon: 'menu-outline', labelKey: 'common.openMenu' },
   back: { icon: 'arrow-back', labelKey: 'common.back' },
-  close: { icon: 'close', labelKey: 'common.close' },
+  close: { icon: 'close-outline', labelKey: 'common.close' },
 };
 
 /**

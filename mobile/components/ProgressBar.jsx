@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
 import { useTheme } from '../context/ThemeContext';
@@ -12,6 +12,14 @@ import { useTheme } from '../context/ThemeContext';
  */
 export default function ProgressBar({ progress, label, height = 6, color = 'primary', style }) {
   const { colors } = useTheme();
+  // The library ends the fill in a straight edge; this disc rounds it.
+  const capStyle = {
+    left: `${progress * 100}%`,
+    width: height,
+    marginLeft: -height / 2,
+    borderRadius: height / 2,
+    backgroundColor: colors[color],
+  };
   return (
     <View
       accessible
@@ -31,7 +39,13 @@ export default function ProgressBar({ progress, label, height = 6, color = 'prim
         borderRadius={height / 2}
         color={colors[color]}
         unfilledColor={colors.border}
-      />
+      >
+        {progress > 0 ? <View style={[styles.cap, capStyle]} /> : null}
+      </Bar>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cap: { position: 'absolute', top: 0, bottom: 0 },
+});

@@ -16,6 +16,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 // Leaves room under a focused input for its error message.
 const FOCUSED_INPUT_MARGIN = 48;
+const FOOTER_PADDING = 12;
 
 /**
  * The frame of every screen: header, offline banner, body and sticky footer.
@@ -51,13 +52,16 @@ export default function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const screenInset = hasTabBar ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : screenInset;
+  const footerInset = Math.max(screenInset, FOOTER_PADDING);
+  // The keyboard covers the home bar, so it can also cover the space that is reserved for it.
+  const keyboardOverlap = footer ? footerInset - FOOTER_PADDING : screenInset;
   const handleBodyLayout = useToastAnchor(bodyInset);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={!scroll}
-      keyboardVerticalOffset={-screenInset}
+      keyboardVerticalOffset={-keyboardOverlap}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <View style={header?.props.tone === 'overlay' ? styles.floatingHeader : null}>
@@ -70,7 +74,7 @@ export default function Screen({
             {scroll ? (
               <KeyboardAwareScrollView
                 ref={scrollRef}
-                bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+                bottomOffset={footerHeight + FOOTER_PADDING + FOCUSED_INPUT_MARGIN}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}
                 contentContainerStyle={[styles.scrollContainer, { paddingBottom: bodyInset }]}
@@ -90,8 +94,8 @@ export default function Screen({
       {footer ? (
         <KeyboardStickyView
           enabled={scroll}
-          offset={{ opened: screenInset }}
-          style={[styles.footer, { paddingBottom: screenInset }]}
+          offset={{ opened: keyboardOverlap }}
+          style={[styles.footer, { paddingBottom: footerInset }]}
         >
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -112,5 +116,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   scrollContent: { flexGrow: 1, gap: spacing.cardGap, padding: spacing.gutter },
   formContent: { gap: spacing.fieldGap },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-  footerContent: { gap: 8, paddingHorizontal: spacing.gutter, paddingVertical: 12 },
+  footerContent: { gap: 8, padding: FOOTER_PADDING, paddingHorizontal: spacing.gutter, paddingBottom: 0 },
 }));

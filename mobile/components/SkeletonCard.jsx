@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import Card from './Card';
+import Divider from './Divider';
 import Skeleton from './Skeleton';
 
-export default function SkeletonCard() {
+/** @param {{footerHeight?: number}} props Adds a row of this height under a divider. */
+export default function SkeletonCard({ footerHeight }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -25,6 +27,12 @@ export default function SkeletonCard() {
         <Skeleton width={100} height={24} />
         <Skeleton width={80} height={24} />
       </View>
+      {footerHeight ? (
+        <>
+          <Divider />
+          <Skeleton width="55%" height={footerHeight} />
+        </>
+      ) : null}
     </Card>
   );
 }

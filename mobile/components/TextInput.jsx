@@ -42,12 +42,9 @@ export default function TextInput({ value, onChangeText, style, ...inputProps })
 
 const useStyles = createStyles(({ colors, fonts }) => ({
   input: {
-    minWidth: 0,
     padding: 0,
     color: colors.textPrimary,
     fontFamily: fonts.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

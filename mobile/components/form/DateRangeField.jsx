@@ -1,11 +1,14 @@
-import { useWatch } from 'react-hook-form';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import DateField from './DateField';
+import FieldMessage from './FieldMessage';
 import FieldRow from './FieldRow';
 
 /**
- * A start date and an end date side by side, bound to two form fields.
+ * A start date and an end date side by side, bound to two form fields. The error of the end date concerns
+ * both, so it spans the row.
  *
  * @param {object} props
  * @param {import('react-hook-form').Control} props.control
@@ -30,24 +33,35 @@ export default function DateRangeField({
 }) {
   const { t } = useTranslation();
   const start = useWatch({ control, name: startName });
+  const { errors } = useFormState({ control, name: endName });
   return (
-    <FieldRow>
-      <DateField
-        control={control}
-        name={startName}
-        dependentName={endName}
-        label={startLabel ?? t('form.date.start')}
-        minDate={minDate}
-        {...dateFieldProps}
-      />
-      <DateField
-        control={control}
-        name={endName}
-        label={endLabel ?? t('form.date.end')}
-        optional={optionalEnd}
-        minDate={start || minDate}
-        {...dateFieldProps}
-      />
-    </FieldRow>
+    <View style={styles.range}>
+      {' '}
+      <FieldRow>
+        <DateField
+          control={control}
+          name={startName}
+          dependentName={endName}
+          label={startLabel ?? t('form.date.start')}
+          minDate={minDate}
+          {...dateFieldProps}
+        />
+        <DateField
+          control={control}
+          name={endName}
+          label={endLabel ?? t('form.date.end')}
+          optional={optionalEnd}
+          error={null}
+          minDate={start || minDate}
+          {...dateFieldProps}
+        />
+      </FieldRow>
+      <FieldMessage error={get(errors, endName)?.message} style={styles.error} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  range: { gap: 6 },
+  error: { justifyContent: 'flex-end' },
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ export default function StepperField({ control, name, min = 0, max = 9999, onCha
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const { ref: inputRef, value, onChange: setValue } = field;
+  const [isFocused, setIsFocused] = useState(false);
   const { label } = fieldProps;
   const isEmpty = typeof value !== 'number';
 
@@ -36,7 +38,7 @@ export default function StepperField({ control, name, min = 0, max = 9999, onCha
 
   return (
     <Field error={fieldState.error?.message} {...fieldProps}>
-      <InputFrame invalid={fieldState.invalid} style={styles.frame}>
+      <InputFrame focused={isFocused} invalid={fieldState.invalid} style={styles.frame}>
         <IconButton
           icon="remove"
           color="primaryText"
@@ -52,6 +54,8 @@ export default function StepperField({ control, name, min = 0, max = 9999, onCha
           maxLength={String(max).length}
           value={String(value ?? '')}
           onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
         <IconButton
