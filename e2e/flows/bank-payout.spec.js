@@ -32,11 +32,13 @@ test('staff confirm a bank transfer and pay it out to the crew’s account', asy
   await adminPage.getByRole('button', { name: 'To export' }).click();
   const downloadPromise = adminPage.waitForEvent('download');
   await adminPage.getByRole('button', { name: 'Export 1 as CSV' }).click();
+  await adminPage.getByRole('button', { name: 'Download CSV' }).click();
   const csv = await readFile(await (await downloadPromise).path(), 'utf8');
   expect(csv).toContain('Maya Lindqvist,FR1420041010050500013M02606,,,900.00,GBP');
 
   await adminPage.getByRole('button', { name: 'At the bank' }).click();
   await adminPage.getByRole('table').getByRole('button', { name: 'Paid' }).click();
+  await adminPage.getByLabel('Transaction ID of the debit').fill('DB-2210');
   await adminPage.getByRole('button', { name: 'Mark paid' }).click();
   await expect(crewPage.getByText('+£900.00')).toBeVisible();
 });

@@ -68,7 +68,7 @@ test('a release funds a contract by a bank transfer that staff confirm', async (
   await appPage.getByRole('button', { name: 'Pay €1,000.00' }).click();
   await expect(appPage.getByText('GB82 WEST 1234 5698 7654 32')).toBeVisible();
 
-  await deployment.runPython(['-m', 'fairlead', 'create-staff', 'rosa@example.com']);
+  await deployment.runPython(['-m', 'fairlead', 'create-staff', 'rosa@example.com', 'Rosa Whitlock']);
   const adminPage = await openAdmin(null, '/', { baseURL: deployment.serverUrl });
   await adminPage.getByLabel('Staff email').fill('rosa@example.com');
   await adminPage.keyboard.press('Enter');

@@ -42,7 +42,7 @@ class DevEscrowProvider(BankTransferEscrowProvider):
         return await cancel(request)
 
     async def release(
-        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str
+        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str | None
     ) -> TransferResult:
         release = super().release if request.currency is BANK_TRANSFER_CURRENCY else self._fake.release
         return await release(

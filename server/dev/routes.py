@@ -46,6 +46,7 @@ class ResetRequest(ApiModel):
 
 class StaffRequest(ApiModel):
     email: str
+    name: str = "Sam Verity"
 
 
 @router.get("/codes")
@@ -81,4 +82,4 @@ async def reset_environment(environment: EnvironmentDep, body: ResetRequest) -> 
 
 @router.post("/staff")
 async def create_staff_user(uow: UnitOfWorkDep, body: StaffRequest) -> dict[str, UUID]:
-    return {"id": (await create_staff(uow, body.email)).id}
+    return {"id": (await create_staff(uow, body.email, body.name)).id}

@@ -28,7 +28,7 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 
 # The tasks of a group run in order. Groups run independently, so a slow mail server delays no money timer.
 FREQUENT_TASK_GROUPS = [
-    [*auth.FREQUENT_TASKS, *contracts.FREQUENT_TASKS, *escrow.FREQUENT_TASKS],
+    [*auth.FREQUENT_TASKS, *escrow.FREQUENT_TASKS, *contracts.FREQUENT_TASKS],
     saved.FREQUENT_TASKS,
     notifications.FREQUENT_TASKS,
     dashboard.FREQUENT_TASKS,

@@ -2,7 +2,7 @@ import { Ban, ShieldCheck } from 'lucide-react';
 import Pill from './Pill';
 
 export default function AccountStatePill({ account }) {
-  if (account.deletedAt) return <Pill>Deleted</Pill>;
+  if (account.deletedAt) return <Pill>Account deleted</Pill>;
   if (account.suspendedAt)
     return (
       <Pill tone="danger" icon={Ban}>

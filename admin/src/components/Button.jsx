@@ -8,19 +8,27 @@ const CLASSES_BY_VARIANT = {
   outline: 'border border-border-strong',
 };
 
+function ignoreClick(event) {
+  event.preventDefault();
+}
+
+/** A loading button ignores clicks instead of being disabled, which would drop the keyboard focus. */
 export default function Button({
   variant = 'primary',
   icon: Icon,
   isLoading = false,
   disabled,
   className,
+  onClick,
   children,
   ...buttonProps
 }) {
   return (
     <button
       type="button"
-      disabled={disabled || isLoading}
+      disabled={disabled}
+      aria-disabled={isLoading || undefined}
+      onClick={isLoading ? ignoreClick : onClick}
       className={clsx(
         'inline-flex h-11 items-center justify-center gap-1.5 rounded-xl px-3.5 font-semibold whitespace-nowrap enabled:hover:brightness-95 enabled:active:brightness-90 motion-safe:enabled:active:scale-98',
         disabled ? 'bg-surface-muted text-tertiary' : CLASSES_BY_VARIANT[variant],
@@ -28,7 +36,11 @@ export default function Button({
       )}
       {...buttonProps}
     >
-      {isLoading ? <LoaderCircle size={18} className="animate-spin" /> : Icon && <Icon size={18} />}
+      {isLoading ? (
+        <LoaderCircle size={18} className="motion-safe:animate-spin" />
+      ) : (
+        Icon && <Icon size={18} />
+      )}
       {children}
     </button>
   );

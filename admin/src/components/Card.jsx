@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 
 /** `isFlush` removes the padding, for content that reaches the edges. */
-export default function Card({ title, isFlush = false, className, children }) {
+export default function Card({ title, isFlush = false, className, children, ...sectionProps }) {
   return (
     <section
       className={clsx(
@@ -9,6 +9,7 @@ export default function Card({ title, isFlush = false, className, children }) {
         isFlush ? 'overflow-hidden' : 'p-4',
         className,
       )}
+      {...sectionProps}
     >
       {title && <h2 className={clsx('text-base font-semibold', isFlush ? 'p-4' : 'mb-2')}>{title}</h2>}
       {children}

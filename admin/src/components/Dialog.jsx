@@ -17,7 +17,7 @@ export default function Dialog({ title, onClose, children }) {
       ref={showModal}
       aria-labelledby={titleId}
       onCancel={onClose}
-      className="m-auto w-120 rounded-3xl bg-surface-raised p-6 text-text shadow-floating backdrop:bg-scrim"
+      className="m-auto w-120 rounded-3xl bg-surface-raised p-6 text-left text-text normal-nums shadow-floating backdrop:bg-scrim"
     >
       <div className="-mt-2 -mr-2 mb-2 flex items-center justify-between gap-3">
         <h2 id={titleId} className="text-xl font-bold tracking-tight wrap-anywhere">

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import toast from 'react-hot-toast';
-import { getErrorMessage } from '../services/errors';
+import { getErrorMessage, isStaleItemError } from '../services/errors';
 import Button from './Button';
 import Dialog from './Dialog';
 import ErrorMessage from './ErrorMessage';
@@ -25,6 +25,12 @@ export default function FormDialog({
     mutationFn: onConfirm,
     onSuccess: () => {
       toast.success(successMessage);
+      onClose();
+    },
+    onError: (error) => {
+      // The refetch removes a stale item together with its dialog, so the message must outlive both.
+      if (!isStaleItemError(error)) return;
+      toast.error(getErrorMessage(error));
       onClose();
     },
   });

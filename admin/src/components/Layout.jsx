@@ -4,9 +4,9 @@ import { Outlet } from 'react-router-dom';
 import { signOut, useCurrentUser } from '../services/auth';
 import Button from './Button';
 import EmptyState from './EmptyState';
-import LoadingState from './LoadingState';
 import QueryState from './QueryState';
 import Sidebar from './Sidebar';
+import PageSkeleton from './skeletons/PageSkeleton';
 
 export default function Layout({ sections }) {
   const currentUserQuery = useCurrentUser();
@@ -27,7 +27,14 @@ export default function Layout({ sections }) {
   }
 
   return (
-    <QueryState query={currentUserQuery}>
+    <QueryState
+      query={currentUserQuery}
+      skeleton={
+        <div className="h-dvh border-navy lg:border-l-[14.5rem]">
+          <PageSkeleton />
+        </div>
+      }
+    >
       {(currentUser) => (
         <div className="flex min-h-dvh flex-col lg:h-dvh lg:flex-row">
           <a
@@ -38,7 +45,7 @@ export default function Layout({ sections }) {
           </a>
           <Sidebar sections={sections} currentUser={currentUser} />
           <main id="main" className="flex min-w-0 flex-1 flex-col">
-            <Suspense fallback={<LoadingState />}>
+            <Suspense fallback={<PageSkeleton />}>
               <Outlet />
             </Suspense>
           </main>

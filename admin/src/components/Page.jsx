@@ -1,3 +1,5 @@
+import OfflineBanner from './OfflineBanner';
+
 /** A page's header and scrolling body. `actions` go at the right of the header. */
 export default function Page({ title, subtitle, actions, children }) {
   return (
@@ -10,6 +12,7 @@ export default function Page({ title, subtitle, actions, children }) {
         </div>
         {actions}
       </header>
+      <OfflineBanner />
       <div className="relative flex min-h-0 flex-1 flex-col gap-4 overflow-y-auto px-6 pt-4 pb-6">
         {children}
       </div>

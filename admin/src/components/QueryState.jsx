@@ -2,15 +2,23 @@ import { CloudAlert, RotateCw } from 'lucide-react';
 import { getErrorMessage } from '../services/errors';
 import Button from './Button';
 import EmptyState from './EmptyState';
-import LoadingState from './LoadingState';
 
 /**
  * Renders the loading, error or empty state of `query`, and otherwise `children(query.data)`.
  *
- * @param {{query: object, empty?: {icon?: Function, title: string, message: string}, children: Function}} props
+ * @param {object} props
+ * @param {import('react').ReactNode} props.skeleton A placeholder with the layout of the loaded content.
+ * @param {{icon?: Function, title: string, message: string}} [props.empty]
  */
-export default function QueryState({ query, empty, children }) {
-  if (query.isPending) return <LoadingState />;
+export default function QueryState({ query, skeleton, empty, children }) {
+  if (query.isPending) {
+    return (
+      <>
+        <span role="status" aria-label="Loading" className="sr-only" />
+        {skeleton}
+      </>
+    );
+  }
 
   if (query.isLoadingError) {
     return (

@@ -9,7 +9,7 @@ import Waves from './Waves';
 
 export default function Sidebar({ sections, currentUser }) {
   const counts = useQueueCounts();
-  const name = currentUser.profile?.name ?? currentUser.email.split('@')[0];
+  const name = currentUser.staffName ?? currentUser.email;
 
   return (
     <aside className="relative isolate flex shrink-0 flex-wrap items-center justify-between gap-x-3 gap-y-6 bg-navy p-3 text-on-navy-muted **:outline-accent lg:w-58 lg:flex-col lg:flex-nowrap lg:items-stretch">
@@ -37,8 +37,10 @@ export default function Sidebar({ sections, currentUser }) {
       <div className="flex items-center gap-2 py-1 pl-1">
         <Avatar user={{ id: currentUser.id, name, photoUrl: currentUser.profile?.photoUrl }} size={36} />
         <div className="min-w-0 flex-1">
-          <p className="truncate font-semibold text-on-navy first-letter:uppercase">{name}</p>
-          <p className="truncate text-xs">{currentUser.email}</p>
+          <p title={currentUser.email} className="truncate font-semibold text-on-navy">
+            {name}
+          </p>
+          <p className="text-xs">Verifier</p>
         </div>
         <IconButton icon={LogOut} label="Sign out" onClick={signOut} />
       </div>

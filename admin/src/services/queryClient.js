@@ -5,7 +5,11 @@ notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: (failureCount, error) => !error.response && failureCount < 1 },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failureCount, error) => !error.response && failureCount < 1,
+    },
     mutations: { networkMode: 'always' },
   },
   // A decision changes its queue, the sidebar counts and the audit log, and a refused one means that they are stale.

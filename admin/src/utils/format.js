@@ -1,4 +1,5 @@
-import { format, formatDistanceStrict, parseISO } from 'date-fns';
+import { differenceInMinutes, format, formatDistanceStrict, parseISO } from 'date-fns';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { getServerNow } from '../services/client';
 
 /** Formats a calendar date or a timestamp as "15 Apr 2032". */
@@ -12,7 +13,15 @@ export function formatDateTime(isoText) {
 
 /** Formats the time since `isoText` as "19 hours". */
 export function formatAge(isoText) {
-  return formatDistanceStrict(parseISO(isoText), getServerNow());
+  return formatDistanceStrict(parseISO(isoText), getServerNow(), { roundingMethod: 'floor' });
+}
+
+/** Formats the time since `isoText` as "5 min", "19 h" or "3 d". */
+export function formatShortAge(isoText) {
+  const minuteCount = Math.max(differenceInMinutes(getServerNow(), parseISO(isoText)), 1);
+  if (minuteCount < minutesInHour) return `${minuteCount} min`;
+  if (minuteCount < minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h`;
+  return `${Math.floor(minuteCount / minutesInDay)} d`;
 }
 
 export function formatMoney(amountMinor, currency) {

@@ -10,10 +10,11 @@ from dev.seed.wallet import build_example_iban
 from fairlead.admin.payments import service as payments
 from fairlead.banking.schemas import IncomingTransferInput
 from fairlead.contracts.models import ContractState
+from fairlead.contracts.tasks import reconcile_pending_transactions
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, TransactionKind
 from fairlead.escrow.service import find_active_transaction
-from fairlead.escrow.tasks import check_money_invariant
+from fairlead.escrow.tasks import check_money_invariant, retry_failed_settlements
 from fairlead.providers.bank_details import BankDetails
 
 # FUNDED only requests the hold: it stays pending until staff confirm the transfer.
@@ -21,6 +22,7 @@ build_seed = partial(SeedContract, state=ContractState.FUNDED, currency=BANK_TRA
 
 COMPLETED_CONTRACTS = {
     "payout_paid": build_seed("freya", "tern", "callum", "Engine room survey", -24, -22, 30000),
+    "payout_returned": build_seed("margaux", "yard", "sean", "Generator service", -14, -12, 24000),
     "payout_failed": build_seed("freya", "tern", "kiri", "Hull inspection dive", -6, -5, 26000),
     "payout_exported": build_seed("margaux", "yard", "elodie", "Topcoat repairs", -5, -3, 19000),
     "payout_queued": build_seed("freya", "tern", "marta", "Passage cook", -5, -2, 21000),
@@ -70,6 +72,18 @@ async def export_payout(context: SeedContext, key: str) -> UUID:
     return release.id
 
 
+async def complete_payout(context: SeedContext, key: str) -> UUID:
+    transfer_id = await export_payout(context, key)
+    async with context.begin_unit_of_work() as uow:
+        await payments.mark_transfer_paid(
+            uow,
+            staff_id=context.users["rosa"],
+            transfer_id=transfer_id,
+            bank_transaction_id=f"DB{transfer_id.hex[-10:].upper()}",
+        )
+    return transfer_id
+
+
 async def seed_payments(context: SeedContext) -> None:
     staff_id = context.users["rosa"]
     for key, seed in COMPLETED_CONTRACTS.items():
@@ -78,9 +92,17 @@ async def seed_payments(context: SeedContext) -> None:
         for state in (ContractState.IN_PROGRESS, ContractState.SUBMITTED, ContractState.COMPLETED):
             await advance_contract(context, seed, context.contracts[key], state)
 
-    paid_id = await export_payout(context, "payout_paid")
+    await complete_payout(context, "payout_paid")
+    returned_id = await complete_payout(context, "payout_returned")
+    context.set_local_time(-7, 10, 20)
     async with context.begin_unit_of_work() as uow:
-        await payments.mark_transfer_paid(uow, staff_id=staff_id, transfer_id=paid_id)
+        await payments.mark_transfer_returned(
+            uow,
+            staff_id=staff_id,
+            transfer_id=returned_id,
+            bank_transaction_id="RT4471902",
+            note="Account closed",
+        )
     failed_id = await export_payout(context, "payout_failed")
     async with context.begin_unit_of_work() as uow:
         await payments.mark_transfer_failed(
@@ -92,4 +114,6 @@ async def seed_payments(context: SeedContext) -> None:
         context.contracts[key] = await seed_contract(context, seed)
     await record_credit(context, "transfer_short", UNPAID_CONTRACTS["transfer_short"], shortfall_minor=1500)
     context.set_time_ago()
+    await retry_failed_settlements(context.environment.runtime)
+    await reconcile_pending_transactions(context.environment.runtime)
     await check_money_invariant(context.environment.runtime)

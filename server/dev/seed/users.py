@@ -37,7 +37,7 @@ REFERRER_KEYS = {"jonas": "maya", "noor": "maya", "ben": "sipho"}
 async def seed_users(context: SeedContext) -> None:
     context.set_time_ago(days=360)
     async with context.begin_unit_of_work() as uow:
-        context.users["rosa"] = (await create_staff(uow, "rosa@example.com")).id
+        context.users["rosa"] = (await create_staff(uow, "rosa@example.com", "Rosa Whitlock")).id
 
     referral_codes: dict[str | None, str | None] = {}
     for index, (key, name, role, port_code, mode) in enumerate(USERS):

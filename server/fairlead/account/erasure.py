@@ -94,7 +94,7 @@ async def replace_profile(uow: UnitOfWork, user_id: UUID) -> None:
 async def anonymize_account(uow: UnitOfWork, user_id: UUID) -> None:
     user = await uow.session.get_one(User, user_id)
     await uow.session.execute(delete(SignInCode).where(SignInCode.recipient.in_([user.email, user.phone])))
-    user.email = user.phone = user.referral_code = user.referred_by_id = None
+    user.email = user.phone = user.staff_name = user.referral_code = user.referred_by_id = None
     user.is_staff = user.email_notices = False
     user.deleted_at = uow.now
     await revoke_sessions(uow, user_id=user_id)

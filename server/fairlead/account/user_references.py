@@ -57,6 +57,7 @@ USER_REFERENCE_POLICIES = [
     ReferencePolicy("offer.author_id", Erasure.KEEP, is_exported=False),
     ReferencePolicy("organization.owner_id", Erasure.CUSTOM),
     ReferencePolicy("organization_manager.user_id", Erasure.DELETE),
+    ReferencePolicy("outgoing_transfer.failed_by_id", Erasure.KEEP, is_exported=False),
     ReferencePolicy("payout_account.user_id", Erasure.CUSTOM),
     ReferencePolicy("post.author_id", Erasure.DELETE),
     ReferencePolicy("post_like.user_id", Erasure.DELETE),

@@ -32,6 +32,8 @@ class User(Base):
     phone: Mapped[str | None] = mapped_column(unique=True)
     mode: Mapped[Mode] = mapped_column(default=Mode.CREW)
     is_staff: Mapped[bool] = mapped_column(default=False)
+    # Shown in the admin app, because staff need no profile.
+    staff_name: Mapped[str | None]
     email_notices: Mapped[bool] = mapped_column(default=True)
     referral_code: Mapped[str | None] = mapped_column(unique=True)
     referred_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"), index=True)

@@ -63,7 +63,8 @@ async def set_suspended(uow: UnitOfWork, *, user_id: UUID, suspended: bool) -> N
         await revoke_sessions(uow, user_id=user_id)
 
 
-async def create_staff(uow: UnitOfWork, email: str) -> User:
+async def create_staff(uow: UnitOfWork, email: str, name: str) -> User:
     user = await get_or_create_user(uow, Channel.EMAIL, normalize_email(email, field="email"))
     user.is_staff = True
+    user.staff_name = name
     return user

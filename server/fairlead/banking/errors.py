@@ -1,4 +1,4 @@
-from fairlead.core.errors import ConflictError
+from fairlead.core.errors import ConflictError, ForbiddenError
 
 
 class BankTransfersUnavailableError(ConflictError):
@@ -19,3 +19,19 @@ class TransferNotQueuedError(ConflictError):
 
 class TransferNotExportedError(ConflictError):
     code = "transfer_not_exported"
+
+
+class TransferNotPaidError(ConflictError):
+    code = "transfer_not_paid"
+
+
+class TransferNotInReviewError(ConflictError):
+    code = "transfer_not_in_review"
+
+
+class SecondReviewerRequiredError(ForbiddenError):
+    code = "second_reviewer_required"
+
+
+class ExportAlreadyProcessedError(ConflictError):
+    code = "export_already_processed"

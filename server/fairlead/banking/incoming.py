@@ -1,15 +1,14 @@
 """Every recorded credit either funds its hold or is queued for return, so none is left without an owner."""
 
-from sqlalchemy.dialects.postgresql import insert
-
-from fairlead.banking.errors import TransferAlreadyRecordedError, TransferOutcomeChangedError
+from fairlead.banking.errors import TransferOutcomeChangedError
 from fairlead.banking.models import BankHold, IncomingTransfer
 from fairlead.banking.outgoing import queue_return
 from fairlead.banking.provider import get_cipher
 from fairlead.banking.schemas import IncomingTransferInput
+from fairlead.banking.statement_lines import save_statement_line
 from fairlead.core.errors import NotFoundError
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.providers.bank_details import remove_separators, validate_bank_details
+from fairlead.providers.bank_details import validate_bank_details
 from fairlead.providers.escrow import FailureReason, TransferState
 
 
@@ -31,25 +30,15 @@ async def apply_credit_to_hold(uow: UnitOfWork, details: IncomingTransferInput) 
 async def record_incoming_transfer(uow: UnitOfWork, details: IncomingTransferInput) -> IncomingTransfer:
     sender = validate_bank_details(details.sender)
     funds_hold = await apply_credit_to_hold(uow, details)
-    credit = await uow.session.scalar(
-        insert(IncomingTransfer)
-        .values(
-            bank_transaction_id=remove_separators(details.bank_transaction_id),
-            hold_id=details.hold_id,
-            funds_hold=funds_hold,
-            amount_minor=details.amount_minor,
-            currency=details.currency,
-            encrypted_sender=get_cipher(uow.runtime).encrypt_details(sender),
-            created_at=uow.now,
-        )
-        .on_conflict_do_nothing(index_elements=[IncomingTransfer.bank_transaction_id])
-        .returning(IncomingTransfer)
+    credit = IncomingTransfer(
+        hold_id=details.hold_id,
+        funds_hold=funds_hold,
+        amount_minor=details.amount_minor,
+        currency=details.currency,
+        encrypted_sender=get_cipher(uow.runtime).encrypt_details(sender),
+        created_at=uow.now,
     )
-    if credit is None:
-        raise TransferAlreadyRecordedError(
-            f"bank_transaction_id={details.bank_transaction_id} is already recorded",
-            field="bankTransactionId",
-        )
+    await save_statement_line(uow, credit, details.bank_transaction_id)
     # Without this check, two staff confirming one credit would fund the hold and also return the money.
     if funds_hold == details.return_to_sender:
         raise TransferOutcomeChangedError(

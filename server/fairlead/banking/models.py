@@ -20,10 +20,15 @@ class OutgoingPurpose(StrEnum):
 
 
 class OutgoingState(StrEnum):
+    # A retry, which cannot be exported until staff confirm that the previous attempt moved no money.
+    IN_REVIEW = "in_review"
     QUEUED = "queued"
     EXPORTED = "exported"
     PAID = "paid"
     FAILED = "failed"
+
+
+UNEXPORTED_STATES = (OutgoingState.IN_REVIEW, OutgoingState.QUEUED)
 
 
 class BankAccount(Base):
@@ -63,7 +68,7 @@ class IncomingTransfer(Base):
     id: Mapped[PrimaryKey]
     # The bank's identifier of the statement line, so that a credit is recorded once.
     bank_transaction_id: Mapped[str] = mapped_column(unique=True)
-    # Null when the credit matches no payment reference.
+    # Null when the credit matches no payment reference, or is an outgoing transfer that came back.
     hold_id: Mapped[UUID | None] = mapped_column(ForeignKey("bank_hold.id"), index=True)
     funds_hold: Mapped[bool]
     amount_minor: Mapped[int]
@@ -85,12 +90,15 @@ class OutgoingTransfer(Base):
             postgresql_where=text("state <> 'failed'"),
         ),
         Index(None, "state", "created_at", "id"),
+        build_trigram_index("reference"),
     )
 
     id: Mapped[PrimaryKey]
-    incoming_transfer_id: Mapped[UUID] = mapped_column(ForeignKey("incoming_transfer.id"))
+    incoming_transfer_id: Mapped[UUID] = mapped_column(ForeignKey("incoming_transfer.id"), index=True)
+    # The failed transfer that this one repeats.
+    previous_attempt_id: Mapped[UUID | None] = mapped_column(ForeignKey("outgoing_transfer.id"))
     purpose: Mapped[OutgoingPurpose]
-    state: Mapped[OutgoingState] = mapped_column(default=OutgoingState.QUEUED)
+    state: Mapped[OutgoingState]
     amount_minor: Mapped[int]
     currency: Mapped[Currency]
     encrypted_recipient: Mapped[bytes]
@@ -98,7 +106,15 @@ class OutgoingTransfer(Base):
     reference: Mapped[str]
     # Shared by the transfers of one CSV file.
     export_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The bank's identifier of the debit on the statement, which is the evidence of one payment.
+    bank_transaction_id: Mapped[str | None] = mapped_column(unique=True)
+    # The credit with which the bank returned this transfer after paying it.
+    return_credit_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("incoming_transfer.id", ondelete="SET NULL")
+    )
     failure_note: Mapped[str | None]
+    # The staff member who recorded the failure.
+    failed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"), index=True)
     created_at: Mapped[datetime]
     exported_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]

@@ -1,28 +1,32 @@
-"""An outgoing transfer moves one way: queued, exported, then paid or failed."""
+"""An outgoing transfer is queued, exported, then paid or failed. A paid one fails if it comes back."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select, update
-from uuid_utils.compat import uuid7
-
-from fairlead.banking.errors import TransferNotExportedError, TransferNotQueuedError
-from fairlead.banking.models import IncomingTransfer, OutgoingPurpose, OutgoingState, OutgoingTransfer
+from fairlead.banking.errors import TransferNotExportedError, TransferNotPaidError, TransferNotQueuedError
+from fairlead.banking.models import (
+    UNEXPORTED_STATES,
+    BankAccount,
+    IncomingTransfer,
+    OutgoingPurpose,
+    OutgoingState,
+    OutgoingTransfer,
+)
 from fairlead.banking.provider import get_cipher
 from fairlead.banking.references import generate_reference
-from fairlead.core.csv_export import BYTE_ORDER_MARK, format_csv_rows
+from fairlead.banking.statement_lines import save_statement_line
 from fairlead.core.errors import ForbiddenError, NotFoundError
-from fairlead.core.money import convert_to_major_units
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.providers.bank_details import BankDetails, validate_bank_details
 
-CSV_HEADER = ("reference", "name", "iban", "account_number", "bank_code", "amount", "currency")
 
-
-def queue_return(uow: UnitOfWork, credit: IncomingTransfer) -> None:
+def queue_return(
+    uow: UnitOfWork, credit: IncomingTransfer, *, previous_attempt_id: UUID | None = None
+) -> None:
     uow.session.add(
         OutgoingTransfer(
             incoming_transfer_id=credit.id,
+            previous_attempt_id=previous_attempt_id,
+            state=OutgoingState.IN_REVIEW if previous_attempt_id else OutgoingState.QUEUED,
             purpose=OutgoingPurpose.RETURN,
             amount_minor=credit.amount_minor,
             currency=credit.currency,
@@ -33,50 +37,6 @@ def queue_return(uow: UnitOfWork, credit: IncomingTransfer) -> None:
     )
 
 
-async def export_transfers(uow: UnitOfWork, transfer_ids: Iterable[UUID]) -> UUID:
-    """Put all of `transfer_ids` in a new export, or none if one of them is not queued. Return its id."""
-    export_id = uuid7()
-    distinct_ids = set(transfer_ids)
-    exported_ids = await uow.session.scalars(
-        update(OutgoingTransfer)
-        .where(OutgoingTransfer.id.in_(distinct_ids), OutgoingTransfer.state == OutgoingState.QUEUED)
-        .values(state=OutgoingState.EXPORTED, export_id=export_id, exported_at=uow.now)
-        .returning(OutgoingTransfer.id)
-    )
-    if skipped_ids := distinct_ids - set(exported_ids):
-        raise TransferNotQueuedError(f"transfer_id={min(skipped_ids)} is not queued")
-    return export_id
-
-
-def build_csv_row(transfer: OutgoingTransfer, recipient: BankDetails) -> tuple[str, ...]:
-    return (
-        transfer.reference,
-        recipient.holder_name,
-        recipient.iban or "",
-        recipient.account_number or "",
-        recipient.bank_code or "",
-        str(convert_to_major_units(transfer.amount_minor, transfer.currency)),
-        transfer.currency,
-    )
-
-
-async def build_export_csv(uow: UnitOfWork, export_id: UUID) -> str:
-    """Return the export's unresolved transfers, so that a repeated download omits paid and failed ones."""
-    cipher = get_cipher(uow.runtime)
-    transfers = await uow.session.scalars(
-        select(OutgoingTransfer)
-        .filter_by(export_id=export_id, state=OutgoingState.EXPORTED)
-        .order_by(OutgoingTransfer.id)
-    )
-    rows = [
-        build_csv_row(transfer, cipher.decrypt_details(transfer.encrypted_recipient))
-        for transfer in transfers
-    ]
-    if not rows:
-        raise NotFoundError(f"export_id={export_id} has no unresolved transfers")
-    return BYTE_ORDER_MARK + format_csv_rows([CSV_HEADER, *rows])
-
-
 async def lock_transfer(uow: UnitOfWork, transfer_id: UUID) -> OutgoingTransfer:
     transfer = await uow.session.get(OutgoingTransfer, transfer_id, with_for_update=True)
     if transfer is None:
@@ -84,36 +44,83 @@ async def lock_transfer(uow: UnitOfWork, transfer_id: UUID) -> OutgoingTransfer:
     return transfer
 
 
-async def resolve_transfer(uow: UnitOfWork, transfer_id: UUID, state: OutgoingState) -> OutgoingTransfer:
+async def lock_exported_transfer(uow: UnitOfWork, transfer_id: UUID) -> OutgoingTransfer:
     transfer = await lock_transfer(uow, transfer_id)
     if transfer.state is not OutgoingState.EXPORTED:
         raise TransferNotExportedError(f"transfer_id={transfer_id} has state={transfer.state}")
-    transfer.state = state
-    transfer.resolved_at = uow.now
     return transfer
 
 
-async def mark_transfer_paid(uow: UnitOfWork, transfer_id: UUID) -> OutgoingTransfer:
-    return await resolve_transfer(uow, transfer_id, OutgoingState.PAID)
+async def record_payment(uow: UnitOfWork, transfer: OutgoingTransfer, bank_transaction_id: str) -> None:
+    transfer.state = OutgoingState.PAID
+    transfer.resolved_at = uow.now
+    await save_statement_line(uow, transfer, bank_transaction_id)
 
 
-async def mark_transfer_failed(uow: UnitOfWork, transfer_id: UUID, note: str) -> OutgoingTransfer:
-    """The ledger retries a failed payout or refund. A return has no ledger row, so it is queued here."""
-    transfer = await resolve_transfer(uow, transfer_id, OutgoingState.FAILED)
+async def record_failure(uow: UnitOfWork, transfer: OutgoingTransfer, *, staff_id: UUID, note: str) -> None:
+    """The ledger retries a failed payout or refund. A return has no ledger row, so it is retried here."""
+    transfer.state = OutgoingState.FAILED
+    transfer.resolved_at = uow.now
     transfer.failure_note = note
+    transfer.failed_by_id = staff_id
     await uow.session.flush()
     if transfer.purpose is OutgoingPurpose.RETURN:
-        queue_return(uow, await uow.session.get_one(IncomingTransfer, transfer.incoming_transfer_id))
+        credit = await uow.session.get_one(IncomingTransfer, transfer.incoming_transfer_id)
+        queue_return(uow, credit, previous_attempt_id=transfer.id)
+
+
+async def mark_transfer_paid(
+    uow: UnitOfWork, transfer_id: UUID, *, bank_transaction_id: str
+) -> OutgoingTransfer:
+    transfer = await lock_exported_transfer(uow, transfer_id)
+    await record_payment(uow, transfer, bank_transaction_id)
     return transfer
+
+
+async def mark_transfer_failed(
+    uow: UnitOfWork, transfer_id: UUID, *, staff_id: UUID, note: str
+) -> OutgoingTransfer:
+    transfer = await lock_exported_transfer(uow, transfer_id)
+    await record_failure(uow, transfer, staff_id=staff_id, note=note)
+    return transfer
+
+
+async def mark_transfer_returned(
+    uow: UnitOfWork, transfer_id: UUID, *, staff_id: UUID, bank_transaction_id: str, note: str
+) -> OutgoingTransfer:
+    """Fail a paid transfer whose money came back as the credit `bank_transaction_id`."""
+    transfer = await lock_transfer(uow, transfer_id)
+    if transfer.state is not OutgoingState.PAID:
+        raise TransferNotPaidError(f"transfer_id={transfer_id} has state={transfer.state}")
+    # With this row, the same credit cannot also be recorded as unmatched and sent out a second time.
+    credit = IncomingTransfer(
+        funds_hold=False,
+        amount_minor=transfer.amount_minor,
+        currency=transfer.currency,
+        encrypted_sender=transfer.encrypted_recipient,
+        created_at=uow.now,
+    )
+    await save_statement_line(uow, credit, bank_transaction_id)
+    transfer.return_credit_id = credit.id
+    await record_failure(uow, transfer, staff_id=staff_id, note=note)
+    return transfer
+
+
+async def has_recipient(uow: UnitOfWork, transfer: OutgoingTransfer, payout_account_ref: str) -> bool:
+    """Return whether `transfer` was addressed to the details stored as `payout_account_ref`."""
+    cipher = get_cipher(uow.runtime)
+    account = await uow.session.get_one(BankAccount, UUID(payout_account_ref))
+    recipient = cipher.decrypt_details(transfer.encrypted_recipient)
+    return recipient == cipher.decrypt_details(account.encrypted_details)
 
 
 async def correct_recipient(uow: UnitOfWork, transfer_id: UUID, details: BankDetails) -> OutgoingTransfer:
-    """Replace the sender's account for a queued refund or return, and for its later retries."""
+    """Replace the sender's account for an unexported refund or return, and for its later retries."""
     ciphertext = get_cipher(uow.runtime).encrypt_details(validate_bank_details(details))
     transfer = await lock_transfer(uow, transfer_id)
     if transfer.purpose is OutgoingPurpose.PAYOUT:
         raise ForbiddenError(f"transfer_id={transfer_id} is a payout; only its owner changes the account")
-    if transfer.state is not OutgoingState.QUEUED:
+    if transfer.state not in UNEXPORTED_STATES:
         raise TransferNotQueuedError(f"transfer_id={transfer_id} has state={transfer.state}")
     credit = await uow.session.get_one(IncomingTransfer, transfer.incoming_transfer_id)
     credit.encrypted_sender = transfer.encrypted_recipient = ciphertext

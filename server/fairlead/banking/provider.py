@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from fairlead.banking.cipher import BankDetailsCipher
 from fairlead.banking.errors import BankTransfersUnavailableError
 from fairlead.banking.models import (
+    UNEXPORTED_STATES,
     BankAccount,
     BankHold,
     IncomingTransfer,
@@ -31,7 +32,8 @@ from fairlead.providers.escrow import (
 
 def build_outgoing_result(transfer: OutgoingTransfer) -> TransferResult:
     if transfer.state is OutgoingState.FAILED:
-        return TransferResult(TransferState.FAILED, transfer.reference, FailureReason.DECLINED)
+        reason = FailureReason.RETURNED if transfer.return_credit_id else FailureReason.DECLINED
+        return TransferResult(TransferState.FAILED, transfer.reference, reason)
     state = TransferState.SUCCEEDED if transfer.state is OutgoingState.PAID else TransferState.PENDING
     return TransferResult(state, transfer.reference)
 
@@ -41,7 +43,7 @@ class BankTransferEscrowProvider:
 
     def __init__(self, settings: BankingSettings, engine: AsyncEngine, clock: Clock) -> None:
         """`engine` must not be the app's: a request holds one of its connections while it calls here."""
-        self.cipher = BankDetailsCipher(settings.bank_encryption_key)
+        self.cipher = BankDetailsCipher(settings.bank_encryption_key, *settings.bank_fallback_keys)
         self.engine = engine
         self._settings = settings
         self._clock = clock
@@ -61,9 +63,11 @@ class BankTransferEscrowProvider:
         return self._build_hold_result(hold)
 
     async def release(
-        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str
+        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str | None
     ) -> TransferResult:
         async with self._sessions.begin() as session:
+            if payout_account_ref is None:
+                return build_outgoing_result(await session.get_one(OutgoingTransfer, request.idempotency_key))
             account = await session.get_one(BankAccount, UUID(payout_account_ref))
             return await self._queue_settlement(
                 session, request, hold_ref, fee_minor=fee_minor, account=account
@@ -132,11 +136,19 @@ class BankTransferEscrowProvider:
         if credit is None:
             return refusal
 
+        previous_attempt_id = await session.scalar(
+            select(OutgoingTransfer.id)
+            .filter_by(incoming_transfer_id=credit.id, state=OutgoingState.FAILED)
+            .order_by(OutgoingTransfer.id.desc())
+            .limit(1)
+        )
         await session.execute(
             insert(OutgoingTransfer)
             .values(
                 id=request.idempotency_key,
                 incoming_transfer_id=credit.id,
+                previous_attempt_id=previous_attempt_id,
+                state=OutgoingState.IN_REVIEW if previous_attempt_id else OutgoingState.QUEUED,
                 purpose=OutgoingPurpose.PAYOUT if account else OutgoingPurpose.REFUND,
                 amount_minor=request.amount_minor,
                 currency=request.currency,
@@ -150,7 +162,7 @@ class BankTransferEscrowProvider:
         if transfer is None:
             # A transfer with another key already has this credit's money.
             return refusal
-        if account and transfer.state is OutgoingState.QUEUED:
+        if account and transfer.state in UNEXPORTED_STATES:
             # A payout follows a change of payout account until it is exported.
             transfer.encrypted_recipient = account.encrypted_details
         return build_outgoing_result(transfer)

@@ -14,16 +14,18 @@ from fairlead.contracts.state_machine import get_timer_action, require_transitio
 from fairlead.contracts.transitions import apply_transition
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.queries import has_pending_hold
-from fairlead.escrow.service import open_hold, open_refund, open_release
+from fairlead.escrow.service import expire_pending_hold, open_hold, open_refund, open_release
 
 
 async def perform_action(uow: UnitOfWork, contract: Contract, action: ContractAction, actor: Actor) -> None:
-    """Apply `action` to the locked `contract`, and open the settlement that its new state calls for."""
+    """Apply `action` to the locked `contract`, and start the escrow call that its new state needs."""
     await apply_transition(uow, contract, action, actor)
     if contract.state is ContractState.COMPLETED:
         process_after_commit(uow, await open_release(uow, contract))
     elif contract.state is ContractState.REFUNDED:
         process_after_commit(uow, await open_refund(uow, contract))
+    elif contract.state is ContractState.CANCELLED and (hold := await expire_pending_hold(uow, contract)):
+        process_after_commit(uow, hold)
 
 
 async def apply_passed_deadline(uow: UnitOfWork, contract: Contract) -> None:

@@ -7,7 +7,7 @@ from fairlead.escrow.models import EscrowTransaction, TransactionKind
 from fairlead.escrow.queries import get_account_holder_id
 from fairlead.notifications.models import NotificationSubject
 from fairlead.notifications.service import notify_user
-from fairlead.providers.escrow import TransferState
+from fairlead.providers.escrow import FailureReason, TransferState
 
 # The title and body for each result. A succeeded hold is announced by the contract's transition.
 RESULT_NOTICES = {
@@ -32,12 +32,33 @@ RESULT_NOTICES = {
         "The bank didn’t accept the {amount} refund for {title}. The money is safe and we’ll try again.",
     ),
 }
+# These replace the notice of a failure, and are sent for every attempt.
+FAILURE_NOTICES: dict[tuple[TransactionKind, FailureReason | None], tuple[str, str]] = {
+    (TransactionKind.HOLD, FailureReason.CANCELLED): (
+        "Don’t send the {amount}",
+        "{title} was cancelled, so its payment is closed. If you’ve already paid, we’ll send the money back.",
+    ),
+    (TransactionKind.RELEASE, FailureReason.RETURNED): (
+        "Your bank sent your payout back",
+        "Your {amount} for {title} is safe. Add your bank details again and we’ll send it.",
+    ),
+    (TransactionKind.REFUND, FailureReason.RETURNED): (
+        "Your bank sent your refund back",
+        "The {amount} for {title} is safe and we’ll try again. If your account has changed, contact support.",
+    ),
+}
+
+
+def select_notice(transaction: EscrowTransaction) -> tuple[str, str] | None:
+    if notice := FAILURE_NOTICES.get((transaction.kind, transaction.failure_reason)):
+        return notice
+    is_repeated_failure = transaction.state is TransferState.FAILED and transaction.attempt_number > 1
+    return None if is_repeated_failure else RESULT_NOTICES.get((transaction.kind, transaction.state))
 
 
 async def notify_result(uow: UnitOfWork, contract: Contract, transaction: EscrowTransaction) -> None:
-    notice = RESULT_NOTICES.get((transaction.kind, transaction.state))
-    is_failure = transaction.state is TransferState.FAILED
-    if notice is None or (is_failure and transaction.attempt_number > 1):
+    notice = select_notice(transaction)
+    if notice is None:
         return
     amount = format_money(transaction.amount_minor, transaction.currency)
     title, body = (template.format(amount=amount, title=contract.title) for template in notice)
@@ -48,7 +69,7 @@ async def notify_result(uow: UnitOfWork, contract: Contract, transaction: Escrow
         subject_id=contract.id,
         title=title,
         body=body,
-        by_email_or_sms=is_failure,
+        by_email_or_sms=transaction.state is TransferState.FAILED,
     )
 
 

@@ -32,7 +32,7 @@ class ProviderResponse:
 async def prepare_call(
     uow: UnitOfWork, transaction: EscrowTransaction
 ) -> Callable[[], Awaitable[TransferResult]] | None:
-    """Return the provider call for `transaction`, or None for a release that has no payout account."""
+    """Return the provider call for `transaction`, or None for a new release that has no payout account."""
     provider = uow.runtime.providers.escrow
     request = TransferRequest(transaction.id, transaction.amount_minor, transaction.currency)
     if transaction.kind is TransactionKind.HOLD:
@@ -51,7 +51,7 @@ async def prepare_call(
         .join(Contract, Contract.crew_id == PayoutAccount.user_id)
         .where(Contract.id == transaction.contract_id)
     )
-    if payout_account_ref is None:
+    if payout_account_ref is None and transaction.provider_ref is None:
         return None
     return partial(
         provider.release,

@@ -27,6 +27,7 @@ def is_awaiting_bank_details() -> ColumnElement[bool]:
     return and_(
         EscrowTransaction.kind == TransactionKind.RELEASE,
         EscrowTransaction.state == TransferState.PENDING,
+        EscrowTransaction.provider_ref.is_(None),
         ~exists().where(PayoutAccount.user_id == Contract.crew_id),
     )
 

@@ -2,14 +2,14 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
-from fairlead.contracts.models import Contract
+from fairlead.contracts.models import Contract, ContractState
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction, TransactionKind
 from fairlead.escrow.notices import notify_result
 from fairlead.escrow.provider_calls import ProviderResponse
-from fairlead.providers.escrow import TransferResult, TransferState
+from fairlead.providers.escrow import FailureReason, TransferResult, TransferState
 
 # The delay after the first, second and later failures of a settlement. The last one repeats.
 RETRY_DELAYS = (timedelta(minutes=15), timedelta(hours=1), timedelta(hours=4), timedelta(hours=24))
@@ -58,9 +58,34 @@ async def record_result(
         return transaction if uow.session.is_modified(transaction) else None
 
     transaction.resolved_at = uow.now
+    if transaction.failure_reason is FailureReason.EXPIRED and contract.state is ContractState.CANCELLED:
+        transaction.failure_reason = FailureReason.CANCELLED
     if transaction.state is TransferState.FAILED and transaction.kind in SETTLEMENT_KINDS:
         transaction.retry_at = uow.now + get_retry_delay(transaction.attempt_number)
     if transaction.state is TransferState.SUCCEEDED and transaction.kind is TransactionKind.RELEASE:
         uow.session.add(build_fee(contract, transaction))
     await notify_result(uow, contract, transaction)
     return transaction
+
+
+async def record_return(uow: UnitOfWork, contract: Contract, settlement: EscrowTransaction) -> None:
+    """Fail `settlement`, whose money came back, and its fee, so that the balance is the whole amount again.
+
+    `settlement` can still be pending. Failing it makes `record_result` ignore a success that is under way.
+    """
+    await uow.session.execute(
+        update(EscrowTransaction)
+        .where(
+            EscrowTransaction.contract_id == contract.id,
+            EscrowTransaction.kind.in_([settlement.kind, TransactionKind.FEE]),
+            EscrowTransaction.state != TransferState.FAILED,
+        )
+        .values(
+            state=TransferState.FAILED,
+            failure_reason=FailureReason.RETURNED,
+            timed_out=False,
+            resolved_at=uow.now,
+        )
+    )
+    await uow.session.refresh(settlement)
+    await notify_result(uow, contract, settlement)

@@ -57,6 +57,16 @@ async def open_hold(uow: UnitOfWork, contract: Contract) -> EscrowTransaction:
     return hold or await insert_transaction(uow, contract, TransactionKind.HOLD, contract.amount_minor)
 
 
+async def expire_pending_hold(uow: UnitOfWork, contract: Contract) -> EscrowTransaction | None:
+    """Return the contract's pending hold, if any, after making its next provider call a cancellation."""
+    hold = await find_active_transaction(uow, contract.id, TransactionKind.HOLD)
+    if hold is None or hold.state is not TransferState.PENDING:
+        return None
+    hold.expires_at = uow.now
+    hold.instructions = None
+    return hold
+
+
 async def open_settlement(
     uow: UnitOfWork, contract: Contract, kind: TransactionKind, amount_minor: int
 ) -> EscrowTransaction:
@@ -79,10 +89,12 @@ async def open_refund(uow: UnitOfWork, contract: Contract) -> EscrowTransaction:
     return await open_settlement(uow, contract, TransactionKind.REFUND, contract.amount_minor)
 
 
-async def retry_settlement(uow: UnitOfWork, failed: EscrowTransaction) -> None:
+async def retry_settlement(uow: UnitOfWork, failed: EscrowTransaction) -> EscrowTransaction:
     """Repeat the locked row `failed` as a new pending row, which has a new idempotency key."""
     failed.retry_at = None
-    if await find_active_transaction(uow, failed.contract_id, *SETTLEMENT_KINDS) is None:
+    retry = await find_active_transaction(uow, failed.contract_id, *SETTLEMENT_KINDS)
+    if retry is None:
         contract = await uow.session.get_one(Contract, failed.contract_id)
         retry = await insert_transaction(uow, contract, failed.kind, failed.amount_minor)
         retry.attempt_number = failed.attempt_number + 1
+    return retry

@@ -1,4 +1,6 @@
 import gc
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 import uvicorn
 from fastapi import FastAPI
@@ -7,6 +9,7 @@ from fairlead.banking.provider import BankTransferEscrowProvider
 from fairlead.core.clock import SystemClock
 from fairlead.core.database import create_database_engine
 from fairlead.core.realtime import MAX_PACKET_BYTES, Realtime
+from fairlead.core.runtime import Runtime
 from fairlead.main import create_app
 from fairlead.production.configuration import Configuration
 from fairlead.production.logs import configure_logging
@@ -51,6 +54,16 @@ def create_production_app(configuration: Configuration) -> FastAPI:
     app = create_app(settings, providers, clock)
     app.state.runtime.exit_stack.push_async_callback(banking_engine.dispose)
     return app
+
+
+@asynccontextmanager
+async def open_runtime(configuration: Configuration) -> AsyncIterator[Runtime]:
+    """Provide the production runtime to a command, without the HTTP server or the scheduler."""
+    runtime: Runtime = create_production_app(configuration).state.runtime
+    try:
+        yield runtime
+    finally:
+        await runtime.engine.dispose()
 
 
 def run_server(configuration: Configuration) -> None:

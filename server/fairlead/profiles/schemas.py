@@ -113,6 +113,7 @@ class CurrentUser(ApiModel):
     mode: Mode
     referral_code: str | None
     is_staff: bool
+    staff_name: str | None
     profile: OwnProfile | None
 
 

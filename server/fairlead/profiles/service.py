@@ -53,6 +53,7 @@ async def get_current_user(uow: UnitOfWork, user_id: UUID) -> CurrentUser:
         mode=user.mode,
         referral_code=user.referral_code,
         is_staff=user.is_staff,
+        staff_name=user.staff_name,
         profile=await build_own_profile(uow, profile) if profile else None,
     )
 

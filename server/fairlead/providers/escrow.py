@@ -16,8 +16,12 @@ class TransferState(StrEnum):
 
 class FailureReason(StrEnum):
     DECLINED = "declined"
-    # A hold was cancelled before its money arrived.
+    # A hold was closed before its money arrived.
     EXPIRED = "expired"
+    # The ledger's name for EXPIRED when the hold was closed because its contract was cancelled.
+    CANCELLED = "cancelled"
+    # The recipient's bank sent a paid release or refund back.
+    RETURNED = "returned"
     # The money that arrived for a hold differed from its amount, and is returned to the sender.
     WRONG_AMOUNT = "wrong_amount"
     # A release or refund named a hold that has no such balance.
@@ -59,7 +63,8 @@ class EscrowProvider(Protocol):
     """Holds, releases and refunds the money of contracts.
 
     A call that repeats an `idempotency_key` moves no more money and returns the current result.
-    A succeeded or failed result is final. TimeoutError means that the outcome is unknown.
+    TimeoutError means that the outcome is unknown. The ledger does not ask again after a succeeded or
+    failed result, so money that comes back later is reported to it with `reverse_settlement`.
     """
 
     async def hold(self, request: TransferRequest) -> TransferResult:
@@ -69,9 +74,12 @@ class EscrowProvider(Protocol):
         """Fail the hold of `request` unless it has succeeded, and return its final result."""
 
     async def release(
-        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str
+        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str | None
     ) -> TransferResult:
-        """Pay the amount out and keep `fee_minor`. Together they must equal the hold."""
+        """Pay the amount out and keep `fee_minor`. Together they must equal the hold.
+
+        `payout_account_ref` is None only in a repeated call, after the account was deleted.
+        """
 
     async def refund(self, request: TransferRequest, *, hold_ref: str) -> TransferResult:
         """Return the whole hold to the account that funded it."""

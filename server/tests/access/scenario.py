@@ -2,9 +2,17 @@
 
 from uuid import UUID, uuid4
 
+from fairlead.banking.models import OutgoingTransfer
 from fairlead.core.unit_of_work import begin_unit_of_work
 from fairlead.credentials.models import Credential
-from tests.banking.factories import create_pending_hold, export_queue, fetch_transfers, record_credit
+from tests.banking.factories import (
+    create_pending_hold,
+    export_queue,
+    fetch_transfers,
+    perform_transfer_action,
+    record_credit,
+    send_export,
+)
 from tests.chat.factories import send_message
 from tests.communities.factories import create_community
 from tests.contracts.factories import create_accepted_contract, create_offer, perform_action
@@ -87,17 +95,28 @@ async def create_contract_rows(employer, crew, staff, vessel):
 
 
 async def create_payment_rows(employer, crew, staff):
-    """Export the payout of the completed contract, and queue the return of an unmatched credit."""
+    """Create an outgoing transfer in each state. All but the exported payout return unmatched credits."""
     await export_queue(staff)
-    await record_credit(staff, None, returnToSender=True)
     [exported_transfer] = await fetch_transfers(staff, "exported")
-    [queued_transfer] = await fetch_transfers(staff, "queued")
+    for _ in range(3):
+        await record_credit(staff, None, returnToSender=True)
+    paid_transfer, failed_transfer, queued_transfer = await fetch_transfers(staff, "queued")
+    await send_export(staff, paid_transfer)
+    await perform_transfer_action(staff, paid_transfer, "paid")
+    await send_export(staff, failed_transfer)
+    await perform_transfer_action(staff, failed_transfer, "failed")
+    # The scenario has one staff member, who could not otherwise approve the retry.
+    async with begin_unit_of_work(staff.runtime) as uow:
+        (await uow.session.get_one(OutgoingTransfer, UUID(failed_transfer["id"]))).failed_by_id = None
+    [retry] = await fetch_transfers(staff, "in_review")
     _, hold_id = await create_pending_hold(employer, crew)
     return {
         "hold_id": hold_id,
         "transfer_id": exported_transfer["id"],
         "export_id": exported_transfer["exportId"],
         "queued_transfer_id": queued_transfer["id"],
+        "paid_transfer_id": paid_transfer["id"],
+        "retry_transfer_id": retry["id"],
     }
 
 

@@ -69,7 +69,7 @@ async def test_hold_pending_for_five_days_cancels_overdue_contract(employer, cre
 
 
 async def test_hold_that_succeeds_after_cancellation_is_refunded(employer, crew, providers, run_scheduler):
-    contract = await create_hold(employer, crew, "pending")
+    contract = await create_hold(employer, crew, "timeout")
     await perform_action(crew, contract, "cancel")
 
     providers.escrow.mode = "succeed"

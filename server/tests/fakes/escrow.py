@@ -85,7 +85,7 @@ class FakeEscrowProvider:
         return self._build_result(hold)
 
     async def release(
-        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str
+        self, request: TransferRequest, *, hold_ref: str, fee_minor: int, payout_account_ref: str | None
     ) -> TransferResult:
         return self._advance_transfer(build_transfer(TransactionKind.RELEASE, request, hold_ref, fee_minor))
 

@@ -16,6 +16,7 @@ const COLUMNS = [
   { header: 'Action', renderCell: (entry) => <ActionPill action={entry.action} /> },
   {
     header: 'Member',
+    hasAvatar: true,
     renderCell: (entry) =>
       entry.subject && (
         <div className="min-w-44">

@@ -8,10 +8,12 @@ import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Field from '../../components/Field';
 import { MAX_NOTE_LENGTH } from '../../components/NoteDialog';
+import Warning from '../../components/Warning';
 import { useCatalog } from '../../services/catalog';
 import { approveCredential, getCredentialFileUrl, rejectCredential } from '../../services/credentials';
 import { getErrorMessage } from '../../services/errors';
 import { useFile } from '../../services/files';
+import { getFirstName } from '../../utils/people';
 import CorrectionFields from './CorrectionFields';
 
 const NOTE_BY_PRESET = {
@@ -80,9 +82,7 @@ export default function DecisionForm({ credential }) {
           )}
         </p>
         {lacksExpiry && (
-          <p className="text-meta font-medium text-warning">
-            This type normally expires. Approved without a date, it stays verified for good.
-          </p>
+          <Warning>This type normally expires. Approved without a date, it stays verified for good.</Warning>
         )}
         {corrections && <CorrectionFields values={corrections} onChange={setCorrections} />}
         <Field
@@ -90,7 +90,7 @@ export default function DecisionForm({ credential }) {
           ref={noteRef}
           label="Note to holder"
           hint="Required to reject"
-          placeholder="Tell them what to fix"
+          placeholder={`Tell ${getFirstName(credential.holder.name)} what to fix`}
           rows={3}
           maxLength={MAX_NOTE_LENGTH}
           value={note}

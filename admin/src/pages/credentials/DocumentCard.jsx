@@ -6,6 +6,7 @@ import { useCatalog } from '../../services/catalog';
 import { getCredentialFileUrl } from '../../services/credentials';
 import { useFile } from '../../services/files';
 import { formatDateTime, formatFileSize } from '../../utils/format';
+import DocumentSkeleton from './DocumentSkeleton';
 import DocumentViewer from './DocumentViewer';
 
 export default function DocumentCard({ credential }) {
@@ -29,7 +30,7 @@ export default function DocumentCard({ credential }) {
         </div>
         <CredentialStatePill credential={credential} />
       </div>
-      <QueryState query={fileQuery}>
+      <QueryState query={fileQuery} skeleton={<DocumentSkeleton />}>
         {(file) => (
           <DocumentViewer file={file} isPdf={isPdf} label={`${label} of ${credential.holder.name}`} />
         )}

@@ -1,7 +1,7 @@
 import { ChevronLeft, ChevronRight, Maximize2, RotateCw, ZoomIn, ZoomOut } from 'lucide-react';
 import { lazy, Suspense, useEffect, useRef, useState } from 'react';
 import IconButton from '../../components/IconButton';
-import LoadingState from '../../components/LoadingState';
+import DocumentSkeleton from './DocumentSkeleton';
 import ImagePage from './ImagePage';
 
 const PdfPage = lazy(() => import('./PdfPage'));
@@ -36,7 +36,7 @@ export default function DocumentViewer({ file, isPdf, label }) {
         tabIndex={0}
         className="grid h-full place-items-center-safe overflow-auto px-4 pt-6 pb-24 -outline-offset-2"
       >
-        <Suspense fallback={<LoadingState />}>
+        <Suspense fallback={<DocumentSkeleton />}>
           {isPdf ? (
             <PdfPage {...pageProps} pageNumber={pageNumber} onPageCount={setPageCount} />
           ) : (

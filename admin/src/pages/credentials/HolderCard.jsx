@@ -4,6 +4,7 @@ import CardSection from '../../components/CardSection';
 import CredentialList from '../../components/CredentialList';
 import DetailList from '../../components/DetailList';
 import QueryState from '../../components/QueryState';
+import DetailListSkeleton from '../../components/skeletons/DetailListSkeleton';
 import { useCatalog } from '../../services/catalog';
 import { useAccountDetail } from '../../services/users';
 import { formatDate } from '../../utils/format';
@@ -29,7 +30,7 @@ export default function HolderCard({ credential }) {
         />
       </CardSection>
       <CardSection title="Other credentials">
-        <QueryState query={detailQuery}>
+        <QueryState query={detailQuery} skeleton={<DetailListSkeleton />}>
           {({ credentials }) => (
             <CredentialList credentials={credentials.filter(({ id }) => id !== credential.id)} />
           )}

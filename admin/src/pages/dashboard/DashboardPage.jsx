@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import { fetchDashboard } from '../../services/dashboard';
+import DashboardSkeleton from './DashboardSkeleton';
 import InvariantBanner from './InvariantBanner';
 import LedgerTable from './LedgerTable';
 import MonthlyBarChart from './MonthlyBarChart';
@@ -23,7 +24,7 @@ export default function DashboardPage() {
       subtitle="The marketplace and its money"
       actions={query.data && <RefreshControl calculatedAt={query.data.calculatedAt} />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DashboardSkeleton />}>
         {({ counts, signUps, ledgers, invariantCheck }) => (
           <>
             <InvariantBanner check={invariantCheck} />

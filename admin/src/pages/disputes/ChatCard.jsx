@@ -1,11 +1,19 @@
 import clsx from 'clsx';
-
 import Card from '../../components/Card';
 import LoadMoreButton from '../../components/LoadMoreButton';
 import QueryState from '../../components/QueryState';
+import SkeletonBlock from '../../components/skeletons/SkeletonBlock';
 import { fetchDisputeMessages } from '../../services/disputes';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { formatCode, formatDateTime } from '../../utils/format';
+
+const SKELETON = (
+  <div className="space-y-2.5 p-4">
+    <SkeletonBlock className="h-13 w-3/5 rounded-2xl" />
+    <SkeletonBlock className="ml-auto h-13 w-1/2 rounded-2xl" />
+    <SkeletonBlock className="h-13 w-2/3 rounded-2xl" />
+  </div>
+);
 
 function describeContractMessage(message, contract) {
   const event = message.kind === 'offer' ? `Offer v${message.offerVersion}` : formatCode(message.systemCode);
@@ -54,7 +62,7 @@ export default function ChatCard({ contract }) {
     <Card isFlush title="Chat" className="flex min-h-72 flex-1 flex-col max-xl:max-h-120">
       {/* The reversed column starts scrolled to the newest message. */}
       <div tabIndex={0} className="flex flex-1 flex-col-reverse overflow-y-auto border-t border-border">
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={SKELETON}>
           {(messages) => (
             <>
               <ol aria-label="Chat" className="mb-auto space-y-2.5 p-4">

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-
 import Card from '../../components/Card';
 import DetailList from '../../components/DetailList';
 import QueryState from '../../components/QueryState';
+import QueueDetailSkeleton from '../../components/skeletons/QueueDetailSkeleton';
 import { fetchDisputeCase } from '../../services/disputes';
 import { formatCode, formatDateTime } from '../../utils/format';
 import ChatCard from './ChatCard';
@@ -20,7 +20,7 @@ export default function DisputeCase({ contract }) {
   });
 
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<QueueDetailSkeleton />}>
       {(dispute) => (
         <>
           <div className={SCROLLING_COLUMN}>

@@ -1,6 +1,5 @@
 import { Scale } from 'lucide-react';
 import { useState } from 'react';
-
 import FilterChips from '../../components/FilterChips';
 import Page from '../../components/Page';
 import Queue from '../../components/Queue';

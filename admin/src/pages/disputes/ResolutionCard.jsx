@@ -1,6 +1,5 @@
 import { Check, Undo2 } from 'lucide-react';
 import { useState } from 'react';
-
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import NoteDialog from '../../components/NoteDialog';

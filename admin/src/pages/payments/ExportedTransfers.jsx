@@ -1,34 +1,26 @@
 import { Landmark } from 'lucide-react';
 import DataTable from '../../components/DataTable';
-import { fetchOutgoingTransfers } from '../../services/payments';
-import { usePagedQuery } from '../../services/usePagedQuery';
-import { buildOutgoingColumns } from './columns';
+import { useOutgoingTransfers } from '../../services/payments';
+import { buildActionColumn, buildOutgoingColumns } from './columns';
 import Toolbar from './Toolbar';
-import TransferActions from './TransferActions';
+import { DOWNLOAD_AGAIN, MARK_FAILED, MARK_PAID } from './transferActions';
 
 const COLUMNS = [
   ...buildOutgoingColumns('Exported'),
-  { header: 'Result', isNumeric: true, renderCell: (transfer) => <TransferActions transfer={transfer} /> },
+  buildActionColumn([DOWNLOAD_AGAIN, MARK_FAILED, MARK_PAID]),
 ];
+const EMPTY_LIST = {
+  icon: Landmark,
+  title: 'Nothing at the bank',
+  message: 'Exported transfers wait here until you mark them paid or failed.',
+};
 
 export default function ExportedTransfers() {
-  const query = usePagedQuery({
-    queryKey: ['payments', 'exported'],
-    fetchPage: (cursor) => fetchOutgoingTransfers({ state: 'exported', cursor }),
-  });
+  const query = useOutgoingTransfers({ state: 'exported' });
   return (
     <>
-      <Toolbar instructions="Record each result once it is on the bank statement. A result cannot be changed." />
-      <DataTable
-        label="Transfers at the bank"
-        query={query}
-        columns={COLUMNS}
-        empty={{
-          icon: Landmark,
-          title: 'Nothing at the bank',
-          message: 'Exported transfers wait here until you mark them paid or failed.',
-        }}
-      />
+      <Toolbar instructions="Mark a transfer paid once it is on the statement, or failed once the bank has rejected it." />
+      <DataTable label="Transfers at the bank" query={query} columns={COLUMNS} empty={EMPTY_LIST} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { CircleCheck, RotateCw } from 'lucide-react';
+import { CircleCheck, Clock, RotateCw } from 'lucide-react';
 import DataTable from '../../components/DataTable';
 import Pill from '../../components/Pill';
 import UserLink from '../../components/UserLink';
@@ -11,8 +11,27 @@ import Toolbar from './Toolbar';
 
 const KIND_LABELS = { release: 'Payout', refund: 'Refund' };
 
+function renderNextAttempt({ awaitsBankDetails, retryAt }) {
+  if (awaitsBankDetails)
+    return (
+      <Pill tone="warning" icon={Clock}>
+        Waiting for bank details
+      </Pill>
+    );
+  if (retryAt) return formatDateTime(retryAt);
+  return (
+    <Pill tone="primary" icon={RotateCw}>
+      In progress
+    </Pill>
+  );
+}
+
 const COLUMNS = [
-  { header: 'Recipient', renderCell: (row) => <UserLink user={row.recipient} caption={row.contractTitle} /> },
+  {
+    header: 'Recipient',
+    hasAvatar: true,
+    renderCell: (row) => <UserLink user={row.recipient} caption={row.contractTitle} />,
+  },
   {
     header: 'Cause',
     renderCell: (row) => (
@@ -21,17 +40,7 @@ const COLUMNS = [
       </StackedCell>
     ),
   },
-  {
-    header: 'Next attempt',
-    renderCell: (row) =>
-      row.retryAt ? (
-        formatDateTime(row.retryAt)
-      ) : (
-        <Pill tone="primary" icon={RotateCw}>
-          In progress
-        </Pill>
-      ),
-  },
+  { header: 'Next attempt', renderCell: renderNextAttempt },
   AMOUNT_COLUMN,
 ];
 
@@ -39,7 +48,7 @@ export default function FailedSettlements() {
   const query = usePagedQuery({ queryKey: ['payments', 'failed'], fetchPage: fetchFailedSettlements });
   return (
     <>
-      <Toolbar instructions="The money is still in escrow. Each payout or refund is tried again until it succeeds." />
+      <Toolbar instructions="The money is still in escrow. Each next attempt appears under To check." />
       <DataTable
         label="Failed payouts and refunds"
         query={query}

@@ -8,9 +8,11 @@ import FailedSettlements from './FailedSettlements';
 import IncomingTransfers from './IncomingTransfers';
 import PaidTransfers from './PaidTransfers';
 import QueuedTransfers from './QueuedTransfers';
+import RetriesInReview from './RetriesInReview';
 
 const VIEWS = [
   { value: 'expected', label: 'Incoming', Component: IncomingTransfers },
+  { value: 'inReview', label: 'To check', Component: RetriesInReview },
   { value: 'queued', label: 'To export', Component: QueuedTransfers },
   { value: 'exported', label: 'At the bank', Component: ExportedTransfers },
   { value: 'failed', label: 'Failed', Component: FailedSettlements },

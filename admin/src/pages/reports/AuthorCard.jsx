@@ -2,6 +2,7 @@ import AccountHeading from '../../components/AccountHeading';
 import Card from '../../components/Card';
 import CardSection from '../../components/CardSection';
 import QueryState from '../../components/QueryState';
+import DetailListSkeleton from '../../components/skeletons/DetailListSkeleton';
 import { useAccountDetail } from '../../services/users';
 import { formatDate } from '../../utils/format';
 import ActivityList from '../users/ActivityList';
@@ -12,7 +13,9 @@ export default function AuthorCard({ author }) {
     <Card>
       <AccountHeading account={author} />
       <CardSection title={`Member since ${formatDate(author.createdAt)}`}>
-        <QueryState query={detailQuery}>{(detail) => <ActivityList detail={detail} />}</QueryState>
+        <QueryState query={detailQuery} skeleton={<DetailListSkeleton />}>
+          {(detail) => <ActivityList detail={detail} />}
+        </QueryState>
       </CardSection>
     </Card>
   );

@@ -22,7 +22,7 @@ const REMOVAL_EFFECTS = {
 
 function listDecisions(report) {
   const removalEffect = REMOVAL_EFFECTS[report.targetType];
-  return [
+  const decisions = [
     {
       action: 'dismiss',
       label: 'Dismiss',
@@ -51,6 +51,7 @@ function listDecisions(report) {
       successMessage: `${report.author.name} is suspended`,
     },
   ];
+  return report.author.deletedAt ? decisions.filter(({ action }) => action !== 'suspend_user') : decisions;
 }
 
 export default function ReportDecision({ report }) {

@@ -6,11 +6,21 @@ import CredentialList from '../../components/CredentialList';
 import DetailList from '../../components/DetailList';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
+import CardSkeleton from '../../components/skeletons/CardSkeleton';
 import { useAccountDetail } from '../../services/users';
 import { formatDate, formatDateTime } from '../../utils/format';
 import AuditTable from '../auditLog/AuditTable';
 import ActivityList from './ActivityList';
 import SuspensionButton from './SuspensionButton';
+
+const GRID_CLASSES = 'grid grid-cols-1 gap-4 xl:grid-cols-3';
+const SKELETON = (
+  <div className={GRID_CLASSES}>
+    <CardSkeleton hasAvatar />
+    <CardSkeleton />
+    <CardSkeleton />
+  </div>
+);
 
 export default function UserDetailPage() {
   const { userId } = useParams();
@@ -23,10 +33,10 @@ export default function UserDetailPage() {
       subtitle={account?.suspendedAt && `Suspended ${formatDateTime(account.suspendedAt)}`}
       actions={account && !account.deletedAt && <SuspensionButton account={account} />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={SKELETON}>
         {(detail) => (
           <>
-            <div className="grid grid-cols-1 gap-4 xl:grid-cols-3">
+            <div className={GRID_CLASSES}>
               <Card>
                 <AccountHeading account={account} />
                 <CardSection title="Account">

@@ -28,10 +28,11 @@ export default function UserListPage() {
   const columns = [
     {
       header: 'Member',
+      hasAvatar: true,
       renderCell: (account) => (
         <UserLink
           user={account}
-          caption={account.homePortName ? (account.email ?? account.phone) : 'No profile'}
+          caption={account.homePortName || account.isStaff ? (account.email ?? account.phone) : 'No profile'}
         />
       ),
     },

@@ -10,15 +10,18 @@ from fairlead.admin.payments.schemas import (
     HoldSummary,
     OutgoingTransferSummary,
     PaymentCounts,
+    PreviousAttempt,
     RecordedCredit,
 )
 from fairlead.banking.models import BankHold, IncomingTransfer, OutgoingState, OutgoingTransfer
 from fairlead.banking.provider import get_cipher
+from fairlead.banking.retries import get_approval_block_end
 from fairlead.contracts.models import Contract
+from fairlead.core.database import count_rows
 from fairlead.core.pagination import Page, PageRequest, fetch_page
 from fairlead.core.text import match_search_text
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction
+from fairlead.escrow.models import SETTLEMENT_KINDS, EscrowTransaction, PayoutAccount, TransactionKind
 from fairlead.escrow.queries import get_account_holder_id
 from fairlead.profiles.models import Profile
 from fairlead.profiles.summaries import load_user_summaries
@@ -43,6 +46,7 @@ def is_outstanding_failure() -> ColumnElement[bool]:
 async def count_payments(uow: UnitOfWork) -> PaymentCounts:
     conditions = {
         "expected": BankHold.state == TransferState.PENDING,
+        "in_review": OutgoingTransfer.state == OutgoingState.IN_REVIEW,
         "queued": OutgoingTransfer.state == OutgoingState.QUEUED,
         "exported": OutgoingTransfer.state == OutgoingState.EXPORTED,
         "failed": is_outstanding_failure(),
@@ -52,8 +56,10 @@ async def count_payments(uow: UnitOfWork) -> PaymentCounts:
 
 
 async def count_open_payment_tasks(uow: UnitOfWork) -> int:
+    """A failed settlement counts only until its retry exists, so that one payment is one task."""
     counts = await count_payments(uow)
-    return counts.expected + counts.queued + counts.exported + counts.failed
+    delayed_count = await count_rows(uow.session, EscrowTransaction.retry_at.is_not(None))
+    return counts.expected + counts.in_review + counts.queued + counts.exported + delayed_count
 
 
 async def load_credits(
@@ -111,8 +117,21 @@ async def list_holds(
     return Page(items=holds, next_cursor=next_cursor)
 
 
+def build_previous_attempt(uow: UnitOfWork, attempt: OutgoingTransfer, staff_id: UUID) -> PreviousAttempt:
+    return PreviousAttempt(
+        reference=attempt.reference,
+        last4=get_cipher(uow.runtime).decrypt_details(attempt.encrypted_recipient).last4,
+        failure_note=attempt.failure_note,
+        is_returned=attempt.return_credit_id is not None,
+        approval_blocked_until=get_approval_block_end(attempt, staff_id, uow.now),
+    )
+
+
 def build_outgoing_summary(
-    uow: UnitOfWork, transfer: OutgoingTransfer, contract_title: str | None
+    uow: UnitOfWork,
+    transfer: OutgoingTransfer,
+    contract_title: str | None,
+    previous_attempt: PreviousAttempt | None,
 ) -> OutgoingTransferSummary:
     recipient = get_cipher(uow.runtime).decrypt_details(transfer.encrypted_recipient)
     return OutgoingTransferSummary(
@@ -127,19 +146,29 @@ def build_outgoing_summary(
         contract_title=contract_title,
         export_id=transfer.export_id,
         state_changed_at=transfer.resolved_at or transfer.exported_at or transfer.created_at,
+        previous_attempt=previous_attempt,
     )
 
 
 async def list_outgoing_transfers(
-    uow: UnitOfWork, *, state: OutgoingState, page: PageRequest
+    uow: UnitOfWork, *, staff_id: UUID, state: OutgoingState, query: str, page: PageRequest
 ) -> Page[OutgoingTransferSummary]:
+    """`query` matches the transfer's reference."""
+    previous = aliased(OutgoingTransfer)
     statement = (
-        select(OutgoingTransfer, Contract.title)
-        .join_from(OutgoingTransfer, IncomingTransfer)
+        select(OutgoingTransfer, Contract.title, previous)
+        .join_from(
+            OutgoingTransfer, IncomingTransfer, IncomingTransfer.id == OutgoingTransfer.incoming_transfer_id
+        )
+        .outerjoin(previous, previous.id == OutgoingTransfer.previous_attempt_id)
         .outerjoin(EscrowTransaction, EscrowTransaction.id == IncomingTransfer.hold_id)
         .outerjoin(Contract, Contract.id == EscrowTransaction.contract_id)
         .where(OutgoingTransfer.state == state)
     )
+    if query:
+        statement = statement.where(
+            OutgoingTransfer.reference.contains(remove_separators(query), autoescape=True)
+        )
     rows, next_cursor = await fetch_page(
         uow.session,
         statement,
@@ -147,15 +176,19 @@ async def list_outgoing_transfers(
         sort_keys=[OutgoingTransfer.created_at, OutgoingTransfer.id],
         descending=state is OutgoingState.PAID,
     )
-    return Page(
-        items=[build_outgoing_summary(uow, row.OutgoingTransfer, row.title) for row in rows],
-        next_cursor=next_cursor,
-    )
+    transfers = [
+        build_outgoing_summary(
+            uow, transfer, title, build_previous_attempt(uow, attempt, staff_id) if attempt else None
+        )
+        for transfer, title, attempt, *_ in rows
+    ]
+    return Page(items=transfers, next_cursor=next_cursor)
 
 
 async def list_failed_settlements(uow: UnitOfWork, page: PageRequest) -> Page[FailedSettlement]:
+    crew_has_account = exists().where(PayoutAccount.user_id == Contract.crew_id)
     statement = (
-        select(EscrowTransaction, Contract, OutgoingTransfer.failure_note)
+        select(EscrowTransaction, Contract, OutgoingTransfer.failure_note, crew_has_account)
         .join_from(EscrowTransaction, Contract)
         .outerjoin(OutgoingTransfer, OutgoingTransfer.id == EscrowTransaction.id)
         .where(is_outstanding_failure())
@@ -176,7 +209,8 @@ async def list_failed_settlements(uow: UnitOfWork, page: PageRequest) -> Page[Fa
             failure_note=failure_note,
             attempt_number=transaction.attempt_number,
             retry_at=transaction.retry_at,
+            awaits_bank_details=transaction.kind is TransactionKind.RELEASE and not has_account,
         )
-        for transaction, contract, failure_note, *_ in rows
+        for transaction, contract, failure_note, has_account, *_ in rows
     ]
     return Page(items=settlements, next_cursor=next_cursor)

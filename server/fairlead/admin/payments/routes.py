@@ -11,6 +11,8 @@ from fairlead.admin.payments.schemas import (
     OutgoingTransferSummary,
     PaymentCounts,
     PaymentNote,
+    ReturnedTransferInput,
+    StatementLine,
 )
 from fairlead.auth.dependencies import StaffDep
 from fairlead.banking.models import OutgoingState
@@ -48,14 +50,18 @@ async def record_incoming_transfer(uow: UnitOfWorkDep, staff: StaffDep, body: In
 
 @router.get("/outgoing")
 async def list_outgoing_transfers(
-    uow: UnitOfWorkDep, state: OutgoingState, page: PageRequestDep
+    uow: UnitOfWorkDep, staff: StaffDep, state: OutgoingState, page: PageRequestDep, query: ShortText = ""
 ) -> Page[OutgoingTransferSummary]:
-    return await queries.list_outgoing_transfers(uow, state=state, page=page)
+    return await queries.list_outgoing_transfers(uow, staff_id=staff.id, state=state, query=query, page=page)
 
 
 @router.post("/outgoing/{transfer_id}/paid", status_code=204)
-async def mark_transfer_paid(uow: UnitOfWorkDep, staff: StaffDep, transfer_id: UUID) -> None:
-    await service.mark_transfer_paid(uow, staff_id=staff.id, transfer_id=transfer_id)
+async def mark_transfer_paid(
+    uow: UnitOfWorkDep, staff: StaffDep, transfer_id: UUID, body: StatementLine
+) -> None:
+    await service.mark_transfer_paid(
+        uow, staff_id=staff.id, transfer_id=transfer_id, bank_transaction_id=body.bank_transaction_id
+    )
 
 
 @router.post("/outgoing/{transfer_id}/failed", status_code=204)
@@ -63,6 +69,33 @@ async def mark_transfer_failed(
     uow: UnitOfWorkDep, staff: StaffDep, transfer_id: UUID, body: PaymentNote
 ) -> None:
     await service.mark_transfer_failed(uow, staff_id=staff.id, transfer_id=transfer_id, note=body.note)
+
+
+@router.post("/outgoing/{transfer_id}/returned", status_code=204)
+async def mark_transfer_returned(
+    uow: UnitOfWorkDep, staff: StaffDep, transfer_id: UUID, body: ReturnedTransferInput
+) -> None:
+    await service.mark_transfer_returned(
+        uow,
+        staff_id=staff.id,
+        transfer_id=transfer_id,
+        bank_transaction_id=body.bank_transaction_id,
+        note=body.note,
+    )
+
+
+@router.post("/outgoing/{transfer_id}/approval", status_code=204)
+async def approve_transfer_retry(uow: UnitOfWorkDep, staff: StaffDep, transfer_id: UUID) -> None:
+    await service.approve_retry(uow, staff_id=staff.id, transfer_id=transfer_id)
+
+
+@router.post("/outgoing/{transfer_id}/previous-attempt/paid", status_code=204)
+async def mark_previous_attempt_paid(
+    uow: UnitOfWorkDep, staff: StaffDep, transfer_id: UUID, body: StatementLine
+) -> None:
+    await service.mark_previous_attempt_paid(
+        uow, staff_id=staff.id, transfer_id=transfer_id, bank_transaction_id=body.bank_transaction_id
+    )
 
 
 @router.put("/outgoing/{transfer_id}/recipient", status_code=204)

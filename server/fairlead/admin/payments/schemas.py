@@ -7,7 +7,7 @@ from pydantic import Field
 from fairlead.banking.models import OutgoingPurpose, OutgoingState
 from fairlead.contracts.models import ContractState
 from fairlead.core.money import Currency
-from fairlead.core.schemas import ApiModel, RequiredLongText
+from fairlead.core.schemas import ApiModel, RequiredLongText, RequiredShortText
 from fairlead.escrow.models import TransactionKind
 from fairlead.profiles.schemas import UserSummary
 from fairlead.providers.escrow import FailureReason, TransferState
@@ -17,6 +17,7 @@ MAX_EXPORT_SIZE = 1000
 
 class PaymentCounts(ApiModel):
     expected: int
+    in_review: int
     queued: int
     exported: int
     failed: int
@@ -44,6 +45,16 @@ class HoldSummary(ApiModel):
     credits: list[RecordedCredit]
 
 
+class PreviousAttempt(ApiModel):
+    reference: str
+    last4: str
+    failure_note: str | None
+    # Whether the bank paid it and then sent it back.
+    is_returned: bool
+    # Set while the viewer cannot approve the retry, because they recorded this failure.
+    approval_blocked_until: datetime | None
+
+
 class OutgoingTransferSummary(ApiModel):
     id: UUID
     purpose: OutgoingPurpose
@@ -57,6 +68,7 @@ class OutgoingTransferSummary(ApiModel):
     contract_title: str | None
     export_id: UUID | None
     state_changed_at: datetime
+    previous_attempt: PreviousAttempt | None
 
 
 class FailedSettlement(ApiModel):
@@ -71,6 +83,7 @@ class FailedSettlement(ApiModel):
     attempt_number: int
     # Null while the next attempt is pending.
     retry_at: datetime | None
+    awaits_bank_details: bool
 
 
 class ExportRequest(ApiModel):
@@ -84,3 +97,11 @@ class ExportFile(ApiModel):
 
 class PaymentNote(ApiModel):
     note: RequiredLongText
+
+
+class StatementLine(ApiModel):
+    bank_transaction_id: RequiredShortText
+
+
+class ReturnedTransferInput(StatementLine, PaymentNote):
+    """The credit with which a paid transfer came back, and the bank's reason."""

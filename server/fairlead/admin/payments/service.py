@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
+from fairlead.admin.payments.reversals import reverse_settlement
 from fairlead.admin.payments.schemas import ExportFile
 from fairlead.audit.service import record_audit_entry
-from fairlead.banking import incoming, outgoing
+from fairlead.banking import exports, incoming, outgoing, retries
 from fairlead.banking.models import IncomingTransfer, OutgoingPurpose, OutgoingTransfer
 from fairlead.banking.schemas import IncomingTransferInput
 from fairlead.contracts.models import Contract
@@ -71,14 +72,55 @@ async def record_incoming_transfer(
     )
 
 
-async def mark_transfer_paid(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID) -> None:
-    transfer = await outgoing.mark_transfer_paid(uow, transfer_id)
-    await audit_outgoing_action(uow, transfer, staff_id=staff_id, action="transfer.mark_paid")
+async def mark_transfer_paid(
+    uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, bank_transaction_id: str
+) -> None:
+    transfer = await outgoing.mark_transfer_paid(uow, transfer_id, bank_transaction_id=bank_transaction_id)
+    await audit_outgoing_action(
+        uow, transfer, staff_id=staff_id, action="transfer.mark_paid", detail=f"Debit {bank_transaction_id}."
+    )
 
 
 async def mark_transfer_failed(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, note: str) -> None:
-    transfer = await outgoing.mark_transfer_failed(uow, transfer_id, note)
+    transfer = await outgoing.mark_transfer_failed(uow, transfer_id, staff_id=staff_id, note=note)
     await audit_outgoing_action(uow, transfer, staff_id=staff_id, action="transfer.mark_failed", detail=note)
+
+
+async def mark_transfer_returned(
+    uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, bank_transaction_id: str, note: str
+) -> None:
+    transfer = await outgoing.mark_transfer_returned(
+        uow, transfer_id, staff_id=staff_id, bank_transaction_id=bank_transaction_id, note=note
+    )
+    await audit_outgoing_action(
+        uow,
+        transfer,
+        staff_id=staff_id,
+        action="transfer.mark_returned",
+        detail=f"Credit {bank_transaction_id}. {note}",
+    )
+    if transfer.purpose is not OutgoingPurpose.RETURN:
+        await reverse_settlement(uow, transfer)
+
+
+async def approve_retry(uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID) -> None:
+    transfer = await retries.approve_retry(uow, transfer_id, staff_id=staff_id)
+    await audit_outgoing_action(uow, transfer, staff_id=staff_id, action="transfer.approve_retry")
+
+
+async def mark_previous_attempt_paid(
+    uow: UnitOfWork, *, staff_id: UUID, transfer_id: UUID, bank_transaction_id: str
+) -> None:
+    transfer = await retries.mark_previous_attempt_paid(
+        uow, transfer_id, bank_transaction_id=bank_transaction_id
+    )
+    await audit_outgoing_action(
+        uow,
+        transfer,
+        staff_id=staff_id,
+        action="transfer.correct_result",
+        detail=f"Debit {bank_transaction_id}.",
+    )
 
 
 async def correct_recipient(
@@ -95,12 +137,12 @@ async def correct_recipient(
 
 
 async def build_export_file(uow: UnitOfWork, export_id: UUID) -> ExportFile:
-    csv = await outgoing.build_export_csv(uow, export_id)
+    csv = await exports.build_export_csv(uow, export_id)
     return ExportFile(file_name=f"fairlead-transfers-{export_id.hex[-8:]}.csv", csv=csv)
 
 
 async def export_transfers(uow: UnitOfWork, *, staff_id: UUID, transfer_ids: list[UUID]) -> ExportFile:
-    export_id = await outgoing.export_transfers(uow, transfer_ids)
+    export_id = await exports.export_transfers(uow, transfer_ids)
     file = await build_export_file(uow, export_id)
     record_audit_entry(
         uow,

@@ -16,7 +16,7 @@ def select_accounts() -> Select[*tuple[Any, ...]]:
     return (
         select(
             User,
-            func.coalesce(Profile.name, User.email, User.phone).label("name"),
+            func.coalesce(Profile.name, User.staff_name, User.email, User.phone).label("name"),
             Profile.photo_id,
             Profile.roles,
             Profile.verified,

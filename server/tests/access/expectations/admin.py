@@ -8,7 +8,9 @@ StaffOnly = partial(Expectation, unrelated_status=403, actor="staff")
 NOTE = {"note": "Checked"}
 DISPUTED = {"contract_id": "disputed_contract_id"}
 PENDING = {"credential_id": "pending_credential_id"}
-CREDIT = {"bankTransactionId": "FP-1", "amountMinor": 100000, "currency": "EUR", "sender": SENDER}
+RETRY = {"transfer_id": "retry_transfer_id"}
+STATEMENT_LINE = {"bankTransactionId": "FP-1"}
+CREDIT = STATEMENT_LINE | {"amountMinor": 100000, "currency": "EUR", "sender": SENDER}
 
 EXPECTATIONS = [
     # disputes
@@ -22,7 +24,12 @@ EXPECTATIONS = [
     StaffOnly("list_failed_settlements"),
     StaffOnly("record_incoming_transfer", body=CREDIT | {"holdId": "{hold_id}"}),
     StaffOnly("list_outgoing_transfers", query={"state": "queued"}),
-    StaffOnly("mark_transfer_paid"),
+    StaffOnly("mark_transfer_paid", body=STATEMENT_LINE),
+    StaffOnly(
+        "mark_transfer_returned", aliases={"transfer_id": "paid_transfer_id"}, body=STATEMENT_LINE | NOTE
+    ),
+    StaffOnly("approve_transfer_retry", aliases=RETRY),
+    StaffOnly("mark_previous_attempt_paid", aliases=RETRY, body=STATEMENT_LINE),
     StaffOnly("mark_transfer_failed", body=NOTE),
     StaffOnly("correct_recipient", aliases={"transfer_id": "queued_transfer_id"}, body=SENDER),
     StaffOnly("export_transfers", body={"transferIds": ["{queued_transfer_id}"]}),

@@ -1,18 +1,6 @@
 import { useState } from 'react';
-import Field from '../../components/Field';
-import FormDialog from '../../components/FormDialog';
-
-function renderField(label, value, setValue) {
-  return (
-    <Field
-      required
-      autoComplete="off"
-      label={label}
-      value={value}
-      onChange={(event) => setValue(event.target.value)}
-    />
-  );
-}
+import FormDialog from '../../../components/FormDialog';
+import StatementField from './StatementField';
 
 /**
  * A `FormDialog` that ends with the sender's bank account.
@@ -29,9 +17,9 @@ export default function BankDetailsDialog({ onConfirm, children, ...dialogProps 
   return (
     <FormDialog {...dialogProps} onConfirm={() => onConfirm(details)}>
       {children}
-      {renderField('Sender’s name', holderName, setHolderName)}
-      {renderField('Sender’s IBAN or account number', number, setNumber)}
-      {!isIban && renderField('Bank code', bankCode, setBankCode)}
+      <StatementField label="Sender’s name" value={holderName} onChange={setHolderName} />
+      <StatementField label="Sender’s IBAN or account number" value={number} onChange={setNumber} />
+      {!isIban && <StatementField label="Bank code" value={bankCode} onChange={setBankCode} />}
     </FormDialog>
   );
 }

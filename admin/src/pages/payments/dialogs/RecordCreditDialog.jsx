@@ -1,15 +1,17 @@
 import { useState } from 'react';
-import DetailList from '../../components/DetailList';
-import Field from '../../components/Field';
-import { useCatalog } from '../../services/catalog';
-import { recordIncomingTransfer } from '../../services/payments';
-import { formatMoney } from '../../utils/format';
+import Field from '../../../components/Field';
+import Warning from '../../../components/Warning';
+import { useCatalog } from '../../../services/catalog';
+import { recordIncomingTransfer } from '../../../services/payments';
+import { formatMoney } from '../../../utils/format';
 import BankDetailsDialog from './BankDetailsDialog';
+import DetailPanel from './DetailPanel';
 import { parseAmount } from './parseAmount';
+import StatementField from './StatementField';
 
 /** Returns why the credit goes back to its sender, or null if it funds `hold`. */
 function getReturnReason(hold, amountMinor, currency) {
-  if (!hold) return 'This money belongs to no contract.';
+  if (!hold) return 'If this is one of our own transfers coming back, record it under Paid instead.';
   if (hold.state === 'succeeded')
     return 'This reference is already paid. Continue only for a second, separate credit.';
   if (hold.state === 'failed') return 'This reference is closed.';
@@ -59,11 +61,7 @@ export default function RecordCreditDialog({ hold, onClose }) {
       }
       onClose={onClose}
     >
-      {hold && (
-        <div className="rounded-xl bg-surface-muted p-3">
-          <DetailList rows={listHoldDetails(hold)} />
-        </div>
-      )}
+      {hold && <DetailPanel rows={listHoldDetails(hold)} />}
       <div className="grid grid-cols-[1fr_7rem] gap-3">
         <Field
           label="Amount received"
@@ -85,17 +83,11 @@ export default function RecordCreditDialog({ hold, onClose }) {
           ))}
         </Field>
       </div>
-      {returnToSender && (
-        <p role="status" className="rounded-lg bg-warning-soft px-3 py-2 text-meta text-warning">
-          {returnReason} The whole amount goes back to the sender.
-        </p>
-      )}
-      <Field
-        required
-        autoComplete="off"
+      {returnToSender && <Warning>The whole amount goes back to the sender. {returnReason}</Warning>}
+      <StatementField
         label="Bank’s transaction ID"
         value={bankTransactionId}
-        onChange={(event) => setBankTransactionId(event.target.value)}
+        onChange={setBankTransactionId}
       />
     </BankDetailsDialog>
   );
