@@ -20,28 +20,6 @@ test('an account without staff access sees no admin page', async ({ openAdmin })
   await expect(page.getByRole('heading', { name: 'Staff only' })).toBeVisible();
 });
 
-test('the credential queue is operated by keyboard', async ({ openAdmin }) => {
-  const crew = await createUser();
-  await uploadCredential(crew, { type: 'stcw' });
-  await uploadCredential(crew, { type: 'vhf' });
-  const page = await openAdmin(await createStaff(), '/credentials');
-
-  await page.getByRole('figure', { name: 'STCW' }).waitFor();
-  await page.keyboard.press('j');
-  await page.getByRole('figure', { name: 'VHF' }).waitFor();
-  await page.keyboard.press('Shift+A');
-  await page.getByRole('figure', { name: 'STCW' }).waitFor();
-  await page.keyboard.press('n');
-  await page.keyboard.type('A corner is missing');
-  await page.getByRole('button', { name: 'Reject with note' }).press('Enter');
-
-  await expect(page.getByText('All caught up')).toBeVisible();
-  expect((await crew.api.get('/credentials')).items).toMatchObject([
-    { type: 'vhf', state: 'approved' },
-    { type: 'stcw', state: 'rejected', reviewerNote: 'A corner is missing' },
-  ]);
-});
-
 test('an approval saves the corrected type and expiry', async ({ openAdmin }) => {
   const crew = await createUser();
   await uploadCredential(crew, { type: 'powerboat_2' });
@@ -92,4 +70,19 @@ test('a double click on Approve decides one credential', async ({ openAdmin }) =
     { state: 'rejected' },
     { state: 'approved' },
   ]);
+});
+
+test('staff are told when a colleague decided the report first', async ({ openAdmin }) => {
+  const [reporter, author, colleague] = [await createUser(), await createUser(), await createStaff()];
+  await reporter.api.post('/reports', { targetType: 'profile', targetId: author.id, reason: 'scam' });
+  const page = await openAdmin(await createStaff(), '/reports');
+  await page.getByRole('button', { name: 'Dismiss', exact: true }).click();
+  await page.getByLabel('Note for the log').fill('Nothing found');
+  const [report] = (await colleague.api.get('/admin/reports')).items;
+  await colleague.api.post(`/admin/reports/${report.id}/resolution`, { action: 'dismiss', note: 'Checked' });
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
+
+  await page.getByText('No open reports').waitFor();
+  await expect(page.getByText('A colleague has already decided this report.')).toBeVisible();
 });

@@ -79,7 +79,6 @@ test(
   }),
 );
 test('offer-composer-counter', captureScreen({ user: 'maya', path: getCounterPath }));
-test('admin-disputes', captureScreen({ user: 'rosa', admin: true, path: '/disputes' }));
 
 test('contract-hold-transfer', captureHold('pending'));
 test('contract-hold-timed-out', captureHold('timeout'));

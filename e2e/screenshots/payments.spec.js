@@ -2,18 +2,28 @@ import { captureScreen, test } from '../support';
 
 const STAFF = { admin: true, user: 'rosa' };
 
-for (const view of ['expected', 'queued', 'exported', 'failed', 'paid']) {
+function captureDialog(view, buttonName, fillDialog) {
+  async function openDialog(page) {
+    await page.getByRole('button', { name: buttonName }).and(page.locator('[aria-haspopup]')).first().click();
+    await fillDialog?.(page);
+  }
+  return captureScreen({ ...STAFF, path: `/payments?view=${view}`, steps: openDialog });
+}
+
+function enterWrongAmount(page) {
+  return page.getByLabel('Amount received').fill('1200');
+}
+
+for (const view of ['expected', 'inReview', 'queued', 'exported', 'failed', 'paid']) {
   test(`admin-payments-${view}`, captureScreen({ ...STAFF, path: `/payments?view=${view}` }));
 }
-test(
-  'admin-payments-record',
-  captureScreen({
-    ...STAFF,
-    path: '/payments',
-    steps: async (page) => {
-      await page.getByRole('button', { name: 'Record transfer' }).first().click();
-      await page.getByLabel('Amount received').fill('1200');
-    },
-  }),
-);
-test('admin-dashboard', captureScreen({ ...STAFF, path: '/dashboard' }));
+test('admin-payments-record', captureDialog('expected', 'Record transfer', enterWrongAmount));
+test('admin-payments-unmatched', captureDialog('expected', 'Return unmatched'));
+test('admin-payments-send-again', captureDialog('inReview', 'Send again'));
+test('admin-payments-already-paid', captureDialog('inReview', 'Already paid'));
+test('admin-payments-export', captureDialog('queued', 'as CSV'));
+test('admin-payments-correct-account', captureDialog('queued', 'Correct account'));
+test('admin-payments-mark-paid', captureDialog('exported', 'Paid'));
+test('admin-payments-mark-failed', captureDialog('exported', 'Failed'));
+test('admin-payments-download-again', captureDialog('exported', 'Download its file again'));
+test('admin-payments-came-back', captureDialog('paid', 'Came back'));

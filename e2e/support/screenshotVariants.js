@@ -4,6 +4,8 @@ import { emulateFontScale, emulatePhone, REGULAR_PHONE, SMALL_PHONE } from './em
 const SESSION_PATHS = ['/api/me', '/api/config', '/api/catalog', '/api/health'];
 const LONG_TEXT_KEYS = ['name', 'title', 'headline', 'organizationName', 'visitorName'];
 const LONG_TEXT_SUFFIX = ' Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad';
+const EMPTY_LIST_KEYS = ['items', 'ledgers', 'credentials'];
+const NULL_KEYS = ['nextCursor', 'oldestCredentialAt', 'invariantCheck'];
 
 function interceptReads(page, isIntercepted, handleRoute) {
   return page.route(
@@ -26,6 +28,17 @@ async function lengthenNames(route) {
   const json = JSON.parse(await response.text(), (key, value) =>
     LONG_TEXT_KEYS.includes(key) && typeof value === 'string' ? value + LONG_TEXT_SUFFIX : value,
   );
+  return route.fulfill({ response, json });
+}
+
+// Staff see the whole platform, so a new account does not empty the admin app as it does the phone app.
+async function removeRecords(route) {
+  const response = await route.fetch();
+  const json = JSON.parse(await response.text(), (key, value) => {
+    if (EMPTY_LIST_KEYS.includes(key) && Array.isArray(value)) return [];
+    if (NULL_KEYS.includes(key)) return null;
+    return typeof value === 'number' ? 0 : value;
+  });
   return route.fulfill({ response, json });
 }
 
@@ -61,7 +74,7 @@ export const DISPLAY_VARIANTS = [
   },
   {
     name: 'offline',
-    appliesTo: (screen) => isPhoneScreen(screen) && hasDataStates(screen),
+    appliesTo: hasDataStates,
     apply: (page) => page.context().setOffline(true),
   },
 ];
@@ -84,6 +97,12 @@ export const DATA_VARIANTS = [
     name: 'empty',
     appliesTo: (screen) => isPhoneScreen(screen) && hasDataStates(screen) && typeof screen.path === 'string',
     usesNewAccount: true,
+  },
+  {
+    name: 'empty',
+    appliesTo: (screen) => !isPhoneScreen(screen) && hasDataStates(screen),
+    beforeLoad: (page) =>
+      interceptReads(page, (pathname) => pathname.startsWith('/api/admin/'), removeRecords),
   },
   {
     name: 'long',
