@@ -1,12 +1,11 @@
-import { getCurrencyExponent } from '../../utils/money';
 import { formatMoneyInput, parseMoneyInput } from '../../utils/parseMoneyInput';
 
 /** Return the minor units of a `MoneyField` value, or null when `text` is not a valid amount. */
 export function getAmountMinor(text, currency) {
-  return parseMoneyInput(text ?? '', getCurrencyExponent(currency)).amountMinor;
+  return parseMoneyInput(text ?? '', currency).amountMinor;
 }
 
 /** Return the `MoneyField` value for `amountMinor`. A missing amount is empty text. */
 export function getAmountText(amountMinor, currency) {
-  return amountMinor ? formatMoneyInput(amountMinor, getCurrencyExponent(currency)) : '';
+  return amountMinor ? formatMoneyInput(amountMinor, currency) : '';
 }

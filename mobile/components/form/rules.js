@@ -54,11 +54,11 @@ export function createMoneyRule(currencyName = 'currency') {
     .test('amount', (text, { parent, createError }) => {
       if (!text) return true;
       const currency = parent[currencyName];
-      const exponent = getCurrencyExponent(currency);
-      const { error } = parseMoneyInput(text, exponent);
+      const { error } = parseMoneyInput(text, currency);
       if (!error) return true;
+      const exponent = getCurrencyExponent(currency);
       const limit = formatMoney(MAX_AMOUNT_MINOR, currency);
-      return createError({ message: createMessage(`form.money.${error}`, { exponent, limit }) });
+      return createError({ message: createMessage(`form.money.${error}`, { currency, exponent, limit }) });
     });
 }
 
