@@ -47,6 +47,7 @@ export function createContract(overrides) {
     stateChangedAt: '2037-05-01T12:00:00Z',
     deadlineAt: '2037-05-04T12:00:00Z',
     submittedEarly: false,
+    employerCancelDeadlineAt: '2037-05-09T22:00:00Z',
     canRenew: false,
     needsPayoutAccount: false,
     offers: [createOffer()],

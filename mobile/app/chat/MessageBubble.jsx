@@ -40,7 +40,13 @@ export default function MessageBubble({ row, isOwn, onSelect }) {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  bubble: { paddingHorizontal: 13, paddingVertical: 8, borderWidth: 1, borderRadius: radii.bubble },
+  bubble: {
+    maxWidth: 284,
+    paddingHorizontal: 13,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: radii.bubble,
+  },
   ownCorner: { borderBottomRightRadius: 6 },
   peerCorner: { borderBottomLeftRadius: 6 },
   sent: { borderColor: colors.primary, backgroundColor: colors.primary },

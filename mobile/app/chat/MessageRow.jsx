@@ -17,7 +17,7 @@ function MessageRow({ row, rowKey, isOwn, peerName, onSelect }) {
   if (row.kind === 'system') return <SystemMessage message={row} isOwn={isOwn} peerName={peerName} />;
 
   return (
-    <View style={[row.kind === 'offer' ? styles.offer : styles.bubble, isOwn && styles.own]}>
+    <View style={isOwn ? styles.own : styles.peer}>
       {row.kind === 'offer' ? (
         <OfferCard contractId={row.contractId} version={row.offerVersion} />
       ) : (
@@ -30,7 +30,6 @@ function MessageRow({ row, rowKey, isOwn, peerName, onSelect }) {
 export default memo(MessageRow);
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: 284, alignSelf: 'flex-start' },
-  offer: { width: '100%', maxWidth: 334 },
-  own: { alignSelf: 'flex-end' },
+  own: { alignItems: 'flex-end' },
+  peer: { alignItems: 'flex-start' },
 });

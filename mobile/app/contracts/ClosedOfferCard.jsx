@@ -59,6 +59,8 @@ export default function ClosedOfferCard({ contract, offer }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   card: {
+    width: '100%',
+    maxWidth: 300,
     gap: 4,
     paddingHorizontal: 14,
     paddingVertical: 12,

@@ -64,6 +64,6 @@ export default function CurrentOfferCard({ contract, offer }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { width: '100%', maxWidth: 334, padding: 0 },
   body: { gap: 10, padding: 16, paddingTop: 12 },
 });

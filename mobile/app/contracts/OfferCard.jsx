@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Note from '../../components/Note';
-import SkeletonCard from '../../components/SkeletonCard';
-import SkeletonGroup from '../../components/SkeletonGroup';
 import ClosedOfferCard from './ClosedOfferCard';
 import CurrentOfferCard from './CurrentOfferCard';
+import OfferCardSkeleton from './OfferCardSkeleton';
 import { useContract } from './queries';
 
 /**
@@ -18,19 +18,14 @@ export default function OfferCard({ contractId, version }) {
   // A new version's message can arrive before the cached contract is refetched.
   const offer = contract?.offers.find((candidate) => candidate.version === version);
 
-  if (!offer && isFetching) {
-    return (
-      <SkeletonGroup>
-        <SkeletonCard />
-      </SkeletonGroup>
-    );
-  }
+  if (!offer && isFetching) return <OfferCardSkeleton />;
   if (!offer) {
     return (
       <Note
         tone="neutral"
         icon="document-text-outline"
         action={{ label: t('common.retry'), onPress: () => refetch() }}
+        style={styles.failure}
       >
         {t('contracts.offer.loadFailed')}
       </Note>
@@ -43,3 +38,7 @@ export default function OfferCard({ contractId, version }) {
     <CurrentOfferCard contract={contract} offer={offer} />
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { alignSelf: 'stretch' },
+});

@@ -14,9 +14,8 @@ import ValueRow from './ValueRow';
  * @param {import('../../services/api/schema').Quote} props.terms A quote or an offer.
  * @param {'employer'|'crew'} props.viewerRole
  * @param {string} props.name The other party's first name.
- * @param {boolean} [props.isVoid] Strikes out a payout that will not be made.
  */
-export default function PriceBreakdown({ terms, viewerRole, name, isVoid = false }) {
+export default function PriceBreakdown({ terms, viewerRole, name }) {
   const { t } = useTranslation();
   const formatAmount = (amountMinor) => formatMoney(amountMinor, terms.currency, { exact: true });
   const calculation = formatPayCalculation(terms);
@@ -47,15 +46,7 @@ export default function PriceBreakdown({ terms, viewerRole, name, isVoid = false
       <Divider style={styles.divider} />
       <ValueRow
         label={<Text variant="label">{t(`contracts.price.payout.${viewerRole}`, { name })}</Text>}
-        value={
-          <Text
-            variant="title"
-            color={isVoid ? 'textTertiary' : 'textPrimary'}
-            style={isVoid ? styles.void : null}
-          >
-            {formatAmount(terms.payoutMinor)}
-          </Text>
-        }
+        value={<Text variant="title">{formatAmount(terms.payoutMinor)}</Text>}
       />
     </View>
   );
@@ -63,6 +54,5 @@ export default function PriceBreakdown({ terms, viewerRole, name, isVoid = false
 
 const styles = StyleSheet.create({
   rows: { gap: 6 },
-  void: { textDecorationLine: 'line-through' },
   divider: { marginVertical: 4 },
 });

@@ -11,7 +11,7 @@ export default function ValueRow({ label, value }) {
       </Text>
       <View style={styles.value}>
         {typeof value === 'string' ? (
-          <Text variant="bodySmall" weight="medium" align="right">
+          <Text variant="bodySmall" weight="medium" align="right" tabular>
             {value}
           </Text>
         ) : (

@@ -17,6 +17,7 @@ import {
   useValidatedForm,
 } from '../../components/form';
 import Header from '../../components/Header';
+import OnlineButton from '../../components/OnlineButton';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
@@ -62,7 +63,11 @@ export default function ReviewForm({ contractId, reviews }) {
       <FormError control={control} />
       <ButtonRow>
         <Button variant="secondary" label={t('reviews.prompt.dismiss')} onPress={() => navigation.goBack()} />
-        <Button label={t('reviews.prompt.submit')} loading={formState.isSubmitting} onPress={handlePost} />
+        <OnlineButton
+          label={t('reviews.prompt.submit')}
+          loading={formState.isSubmitting}
+          onPress={handlePost}
+        />
       </ButtonRow>
     </>
   );
@@ -75,7 +80,7 @@ export default function ReviewForm({ contractId, reviews }) {
       footer={footer}
     >
       <View style={styles.subject}>
-        <Avatar user={subject} size={80} />
+        <Avatar user={subject} size={80} showOnline={false} />
         <Pill
           tone="success"
           icon="checkmark-circle"

@@ -7,6 +7,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import { useContractReviews, useMarkReviewPromptShown } from './queries';
 import ReviewForm from './ReviewForm';
+import ReviewFormSkeleton from './ReviewFormSkeleton';
 
 export default function ReviewPromptScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export default function ReviewPromptScreen({ navigation, route }) {
   if (query.data?.state === 'open') return <ReviewForm contractId={contractId} reviews={query.data} />;
   return (
     <Screen scroll background="surface" header={<Header leading="close" title={t('reviews.prompt.title')} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ReviewFormSkeleton />}>
         {({ state }) => (
           <EmptyState
             icon={state === 'reviewed' ? 'checkmark-circle-outline' : 'time-outline'}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 
@@ -10,7 +9,7 @@ export default function PayoutAccountRow({ account, ...rowProps }) {
   const numberKey = account?.isIban ? 'wallet.account.iban' : 'wallet.account.number';
   return (
     <ListRow
-      leading={<IconTile icon="business-outline" tone="primary" />}
+      icon="business-outline"
       title={t('wallet.account.title')}
       subtitle={account ? t(numberKey, { last4: account.last4 }) : t('wallet.account.missing')}
       trailing={

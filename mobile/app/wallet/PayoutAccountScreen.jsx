@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { applyServerErrors, FormError, useDiscardGuard, useValidatedForm } from '../../components/form';
 import Header from '../../components/Header';
 import Note from '../../components/Note';
+import OnlineButton from '../../components/OnlineButton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SkeletonForm from '../../components/SkeletonForm';
@@ -66,7 +66,7 @@ export default function PayoutAccountScreen({ navigation }) {
   const footer = (
     <>
       <FormError control={control} />
-      <Button label={t('wallet.account.save')} loading={formState.isSubmitting} onPress={handleSave} />
+      <OnlineButton label={t('wallet.account.save')} loading={formState.isSubmitting} onPress={handleSave} />
     </>
   );
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import QueryView from '../../components/QueryView';
 import SectionHeader from '../../components/SectionHeader';
+import AmountRowSkeleton from './AmountRowSkeleton';
 import { useWalletEntries } from './queries';
 import WalletEntryRow from './WalletEntryRow';
 
@@ -26,7 +27,15 @@ export default function RecentEntries({ mode }) {
         action={query.items.length > RECENT_ENTRY_COUNT ? seeAllAction : undefined}
         style={styles.header}
       />
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <Card divided>
+            <AmountRowSkeleton />
+            <AmountRowSkeleton />
+          </Card>
+        }
+      >
         {() => (
           <Card divided>
             {query.items.slice(0, RECENT_ENTRY_COUNT).map((entry) => (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionSheet from '../../components/ActionSheet';
-import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import { getServerNow } from '../../services/serverClock';
 import { formatDateRange } from '../../utils/dates';
@@ -27,7 +26,7 @@ export default function StatementRow() {
     <>
       <ListRow
         chevron
-        leading={<IconTile icon="document-text-outline" tone="primary" />}
+        icon="document-text-outline"
         title={t('wallet.statement.title')}
         subtitle={t(shareStatement.isPending ? 'wallet.statement.preparing' : 'wallet.statement.subtitle')}
         disabled={shareStatement.isPending}

@@ -20,5 +20,5 @@ export default function TotalsSkeleton() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 32 },
-  column: { flex: 1, gap: 8, paddingVertical: 3 },
+  column: { flex: 1, gap: 8, paddingVertical: 7 },
 });

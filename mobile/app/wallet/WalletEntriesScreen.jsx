@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
-import SkeletonRow from '../../components/SkeletonRow';
 import { useCurrentUser } from '../auth/queries';
+import AmountRowSkeleton from './AmountRowSkeleton';
 import { useWalletEntries } from './queries';
 import { useEmptyWallet } from './useEmptyWallet';
 import WalletEntryRow from './WalletEntryRow';
@@ -19,7 +19,7 @@ export default function WalletEntriesScreen() {
     <Screen background="surface" header={<Header title={t(`wallet.${mode}.entriesTitle`)} />}>
       <QueryList
         variant="rows"
-        skeleton={<SkeletonRow tile />}
+        skeleton={<AmountRowSkeleton />}
         query={query}
         empty={emptyWallet}
         renderItem={({ item }) => <WalletEntryRow entry={item} mode={mode} />}

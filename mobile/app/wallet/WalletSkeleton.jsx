@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
 import Skeleton from '../../components/Skeleton';
-import SkeletonRow from '../../components/SkeletonRow';
+import AmountRowSkeleton from './AmountRowSkeleton';
 
 const BAR_HEIGHTS = [40, 64, 52, 88, 112, 72];
 
@@ -17,10 +17,12 @@ export default function WalletSkeleton() {
           ))}
         </View>
       </Card>
+      <Skeleton width={120} height={16} style={styles.heading} />
       <Card divided>
-        <SkeletonRow tile />
-        <SkeletonRow tile />
-        <SkeletonRow tile />
+        <AmountRowSkeleton />
+        <AmountRowSkeleton />
+        <AmountRowSkeleton />
+        <AmountRowSkeleton />
       </Card>
     </>
   );
@@ -28,5 +30,6 @@ export default function WalletSkeleton() {
 
 const styles = StyleSheet.create({
   chart: { gap: 32 },
+  heading: { marginTop: 6 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
 });

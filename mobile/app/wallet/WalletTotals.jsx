@@ -57,6 +57,6 @@ export default function WalletTotals({ totals, mode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 16 },
+  row: { flexDirection: 'row', gap: 16, paddingVertical: 4 },
   column: { flex: 1, gap: 1 },
 });

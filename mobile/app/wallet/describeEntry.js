@@ -6,7 +6,7 @@ const SUCCEEDED_COLORS = { hold: 'primaryText', release: 'success', refund: 'tex
 const UNRESOLVED_COLORS = { pending: 'warning', failed: 'danger' };
 
 /**
- * Returns a wallet row's amount, and where its money is according to the latest hold, release or refund.
+ * Returns a wallet row's amount, and the status label of its latest hold, release or refund.
  *
  * @param {import('../../services/api/schema').WalletEntry} entry
  * @param {'crew'|'employer'} mode

@@ -1,4 +1,4 @@
-"""Loads what has happened to a contract. The caller has checked access to it."""
+"""Loads the offers, the timeline and the dispute of a contract. The caller has checked access to it."""
 
 from uuid import UUID
 

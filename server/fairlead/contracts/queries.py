@@ -6,7 +6,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from fairlead.contracts.access import get_contract, has_party, lock_contracts
-from fairlead.contracts.deadlines import is_deadline_passed, is_submitted_early
+from fairlead.contracts.deadlines import (
+    calculate_employer_cancel_deadline,
+    is_deadline_passed,
+    is_submitted_early,
+)
 from fairlead.contracts.history import load_dispute, load_offers, load_timeline
 from fairlead.contracts.models import (
     FUNDED_STATES,
@@ -83,6 +87,7 @@ async def build_detail(uow: UnitOfWork, contract: Contract, viewer_id: UUID) -> 
         time_zone=contract.time_zone,
         part_time=not contract.blocks_dates,
         submitted_early=is_submitted_early(contract),
+        employer_cancel_deadline_at=calculate_employer_cancel_deadline(contract),
         allowed_actions=list(allowed_transitions),
         can_renew=contract.state in RENEWABLE_STATES,
         needs_payout_account=is_crew and await uow.session.get(PayoutAccount, viewer_id) is None,

@@ -10,7 +10,7 @@ UNFULFILLED_STATES = (ContractState.DECLINED, ContractState.CANCELLED, ContractS
 
 
 async def send_deadline_reminder(uow: UnitOfWork, contract: Contract) -> None:
-    """Remind the party whose turn it is, or both if it is neither's."""
+    """Remind the awaited party, or both parties if neither is awaited."""
     contract.reminder_at = calculate_next_reminder(contract, uow.now)
     awaited_party_id = contract.get_party_id(get_awaited_actor(contract))
     for party_id in [awaited_party_id] if awaited_party_id else contract.party_ids:

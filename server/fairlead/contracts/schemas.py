@@ -18,7 +18,7 @@ Resolution = Literal[ContractAction.RELEASE, ContractAction.REFUND]
 
 
 class OfferScope(ApiModel):
-    """Who and what a first offer is for. A counter-offer cannot change it."""
+    """The recipient and the work of a first offer. A counter-offer cannot change them."""
 
     recipient_id: UUID
     # A renewal takes the remaining fields from the previous contract, and a job offer from the job.
@@ -196,6 +196,8 @@ class ContractDetail(ContractSummary):
     time_zone: str
     part_time: bool
     submitted_early: bool
+    # From then on, the employer cannot cancel a funded contract.
+    employer_cancel_deadline_at: datetime
     allowed_actions: list[ContractAction]
     can_renew: bool
     # True for a crew viewer who has no payout account.

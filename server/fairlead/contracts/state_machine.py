@@ -52,7 +52,7 @@ TRANSITIONS = (
     Transition([State.DISPUTED], Action.REFUND, [Actor.STAFF], State.REFUNDED),
 )
 
-# Whose turn it is. A funded contract waits for its start date, and a final state for nothing.
+# The actor of each state's expected next action. FUNDED and the final states have none.
 AWAITED_ACTORS: dict[State, Actor | OfferRole] = {
     State.PROPOSED: OfferRole.RECIPIENT,
     State.COUNTERED: OfferRole.RECIPIENT,

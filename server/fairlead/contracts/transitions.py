@@ -1,4 +1,4 @@
-"""Applies one transition to a locked contract, with every effect except moving money."""
+"""Applies one transition to a locked contract, with every effect except escrow transactions."""
 
 from datetime import datetime
 
@@ -48,7 +48,7 @@ def enter_state(contract: Contract, state: ContractState, now: datetime) -> None
 
 
 async def update_position(uow: UnitOfWork, contract: Contract) -> None:
-    """Take a position of the job at acceptance, and return it if the work is called off."""
+    """Take a position of the job at acceptance, and return it at a cancellation or a refund."""
     if contract.job_id is None or contract.is_renewal:
         return
     if contract.state is ContractState.ACCEPTED:

@@ -1,4 +1,4 @@
-"""A user's contracts by their money. The latest hold, release or refund tells where the money is."""
+"""A user's totals and entries. Each contract is classified by its latest hold, release or refund."""
 
 from collections import Counter
 from collections.abc import Sequence
@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, true
+from sqlalchemy import ColumnElement, and_, exists, or_, select, true
 
 from fairlead.auth.models import Mode
 from fairlead.contracts.models import Contract, ContractState
@@ -40,6 +40,15 @@ def is_party(user_id: UUID, mode: Mode) -> ColumnElement[bool]:
     return (Contract.crew_id if mode is Mode.CREW else Contract.employer_id) == user_id
 
 
+def is_wallet_entry(user_id: UUID, mode: Mode) -> ColumnElement[bool]:
+    """Match a Contract with transactions. If all of them failed, match it only until it is cancelled."""
+    has_transaction = exists().where(
+        EscrowTransaction.contract_id == Contract.id,
+        or_(EscrowTransaction.state != TransferState.FAILED, Contract.state == ContractState.ACCEPTED),
+    )
+    return and_(is_party(user_id, mode), has_transaction)
+
+
 async def load_time_zone(uow: UnitOfWork, user_id: UUID) -> str:
     return (await uow.session.scalars(select(Profile.time_zone).filter_by(user_id=user_id))).one()
 
@@ -57,7 +66,7 @@ async def load_latest_transactions(
     rows = await uow.session.execute(
         select(Contract.currency, Contract.amount_minor, latest.c.kind, latest.c.state, latest.c.resolved_at)
         .join_from(Contract, latest, true())
-        .where(is_party(user_id, mode))
+        .where(is_wallet_entry(user_id, mode))
     )
     return [
         LatestTransaction(
@@ -128,14 +137,9 @@ def build_entry_transaction(transactions: Sequence[TransactionSummary]) -> Entry
 async def list_wallet_entries(
     uow: UnitOfWork, *, user_id: UUID, mode: Mode, page: PageRequest
 ) -> Page[WalletEntry]:
-    """List the contracts that have money. One whose holds all failed is listed while it can be funded."""
-    has_money = exists().where(
-        EscrowTransaction.contract_id == Contract.id,
-        or_(EscrowTransaction.state != TransferState.FAILED, Contract.state == ContractState.ACCEPTED),
-    )
     rows, next_cursor = await fetch_page(
         uow.session,
-        select(Contract).where(is_party(user_id, mode), has_money),
+        select(Contract).where(is_wallet_entry(user_id, mode)),
         page,
         sort_keys=[Contract.start_date, Contract.id],
     )

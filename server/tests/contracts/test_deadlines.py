@@ -94,6 +94,12 @@ async def test_daywork_accepted_in_evening_of_start_date_can_be_funded(employer,
     assert (await fetch_contract(crew, contract))["state"] == "in_progress"
 
 
+async def test_detail_has_employer_cancel_deadline(employer, crew):
+    contract = await create_accepted_contract(employer, crew)
+
+    assert contract["employerCancelDeadlineAt"] == "2027-03-08T23:00:00Z"
+
+
 @pytest.mark.parametrize(
     ("local_time", "expected_status"), [("2027-03-08T23:59+01:00", 200), ("2027-03-09T00:00+01:00", 409)]
 )

@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import OnlineButton from '../../../components/OnlineButton';
 import Text from '../../../components/Text';
 import { formatMoney } from '../../../utils/money';
 import ConfirmedActionButton from '../ConfirmedActionButton';
+import DisputeSheet from './DisputeSheet';
 import FundSheet from './FundSheet';
 import ReplacementButton from './ReplacementButton';
-import StatementSheet from './StatementSheet';
 
 /**
  * The footer of a contract whose negotiation is over.
  *
- * @param {{contract: import('./status').ContractDetail, actions: string[]}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail, actions: string[]}} props
  */
 export default function ContractActions({ contract, actions }) {
   const { t } = useTranslation();
@@ -59,6 +60,15 @@ export default function ContractActions({ contract, actions }) {
         {renderConfirmedButton('submit')}
         {renderConfirmedButton('confirm')}
         {renderSheetButton('reply')}
+        {actions.includes('editPayoutAccount') ? (
+          <Button
+            icon="business-outline"
+            label={t(
+              contract.needsPayoutAccount ? 'contracts.payoutPrompt.add' : 'contracts.payoutPrompt.check',
+            )}
+            onPress={() => navigation.navigate('PayoutAccount')}
+          />
+        ) : null}
         {actions.includes('replace') ? <ReplacementButton contract={contract} /> : null}
         {actions.includes('rehire') ? (
           <OnlineButton
@@ -72,7 +82,7 @@ export default function ContractActions({ contract, actions }) {
       </ButtonRow>
       {sheetAction === 'fund' ? <FundSheet contract={contract} onClose={closeSheet} /> : null}
       {sheetAction === 'dispute' || sheetAction === 'reply' ? (
-        <StatementSheet contract={contract} isReply={contract.state === 'disputed'} onClose={closeSheet} />
+        <DisputeSheet contract={contract} isReply={contract.state === 'disputed'} onClose={closeSheet} />
       ) : null}
     </>
   );

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Header from '../../../components/Header';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
-import SkeletonPage from '../../../components/SkeletonPage';
 import ContractReviewCard from '../../reviews/ContractReviewCard';
 import ContractStatePill from '../ContractStatePill';
 import OfferActions from '../OfferActions';
@@ -12,11 +11,13 @@ import { useContract } from '../queries';
 import { isOfferOpen } from '../terms';
 import ContractActions from './ContractActions';
 import ContractLinks from './ContractLinks';
+import ContractSkeleton from './ContractSkeleton';
 import ContractTimeline from './ContractTimeline';
 import DisputeCard from './DisputeCard';
+import { listFooterActions } from './listFooterActions';
 import PaymentCard from './PaymentCard';
 import PayoutAccountCard from './PayoutAccountCard';
-import { getLatestTransfer, listFooterActions } from './status';
+import { getLatestTransfer } from './status';
 import StatusCard from './StatusCard';
 import TermsCard from './TermsCard';
 import TransferInstructionsCard from './TransferInstructionsCard';
@@ -76,7 +77,7 @@ export default function ContractDetailScreen({ route }) {
       onRefresh={query.refetch}
       footer={contract ? renderFooter(contract) : null}
     >
-      <QueryView query={query} skeleton={<SkeletonPage />}>
+      <QueryView query={query} skeleton={<ContractSkeleton />}>
         {renderCards}
       </QueryView>
     </Screen>

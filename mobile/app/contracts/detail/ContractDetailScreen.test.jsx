@@ -43,6 +43,36 @@ it.each([
   },
 );
 
+it.each([
+  ['2037-05-10T23:00:00Z', 'Day 1 of 5'],
+  ['2037-05-15T12:00:00Z', 'Day 5 of 5'],
+  ['2037-05-16T12:00:00Z', 'Mark it done to get paid'],
+])('describes work in progress at %s as %j', async (serverTime, expectedText) => {
+  syncServerClock(serverTime);
+
+  await renderContract({ state: 'in_progress', deadlineAt: '2037-05-29T22:00:00Z' });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['awaiting_bank_details', true, 'Add bank details'],
+  ['failed', false, 'Check bank details'],
+])('opens the payout account from a release that is %s', async (status, needsPayoutAccount, buttonName) => {
+  const transactions = [createTransaction('release', status)];
+  const { onNavigate } = await renderContract({ state: 'completed', needsPayoutAccount, transactions });
+
+  fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+
+  expect(onNavigate).toHaveBeenCalledWith('PayoutAccount', undefined);
+});
+
+it('shows no fee on a refunded contract', async () => {
+  await renderContract({ state: 'refunded', transactions: [createTransaction('refund', 'succeeded')] });
+
+  expect(await screen.findByText('Not charged')).toBeOnTheScreen();
+});
+
 it('copies the IBAN of a bank transfer without spaces', async () => {
   const instructions = {
     accountName: 'Fairlead',
@@ -81,8 +111,8 @@ it('keeps the reason when opening a dispute fails', async () => {
 });
 
 it.each([
-  ['2037-05-09T12:00:00Z', /Cancel up to 24 hours before/],
-  ['2037-05-10T12:00:00Z', /This close to the start you can’t cancel/],
+  ['2037-05-09T21:59:00Z', /Cancel by Sat 9 May, 18:00 for a full refund/],
+  ['2037-05-09T22:00:00Z', /This close to the start you can’t cancel/],
 ])('states the cancellation terms when funding at %s', async (serverTime, expectedText) => {
   syncServerClock(serverTime);
   await renderContract({ state: 'accepted', viewerRole: 'employer', allowedActions: ['fund'] });

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/Card';
-import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import UserRow from '../../../components/UserRow';
 import MessageIconButton from '../../chat/MessageIconButton';
 
-/** @param {{contract: import('./status').ContractDetail}} props */
+/** @param {{contract: import('../../../services/api/schema').ContractDetail}} props */
 export default function ContractLinks({ contract }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,7 +24,7 @@ export default function ContractLinks({ contract }) {
       {contract.canRenew ? (
         <ListRow
           chevron
-          leading={<IconTile icon="repeat-outline" />}
+          icon="repeat-outline"
           title={t('contracts.links.renew')}
           subtitle={t('contracts.links.renewHint')}
           onPress={() => navigation.navigate('OfferComposer', { renewContractId: contract.id })}
@@ -34,7 +33,7 @@ export default function ContractLinks({ contract }) {
       {previousContractId ? (
         <ListRow
           chevron
-          leading={<IconTile icon="document-text-outline" />}
+          icon="document-text-outline"
           title={t('contracts.links.previous')}
           onPress={() => navigation.push('ContractDetail', { contractId: previousContractId })}
         />
@@ -42,7 +41,7 @@ export default function ContractLinks({ contract }) {
       {jobId ? (
         <ListRow
           chevron
-          leading={<IconTile icon="briefcase-outline" />}
+          icon="briefcase-outline"
           title={t('contracts.links.job')}
           onPress={() => navigation.navigate('JobDetail', { jobId })}
         />

@@ -7,7 +7,7 @@ import { createStyles } from '../../../context/ThemeContext';
 import { buildTimelineSteps } from './buildTimelineSteps';
 import TimelineMarker from './TimelineMarker';
 
-/** @param {{contract: import('./status').ContractDetail}} props */
+/** @param {{contract: import('../../../services/api/schema').ContractDetail}} props */
 export default function ContractTimeline({ contract }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -36,7 +36,7 @@ export default function ContractTimeline({ contract }) {
             >
               {label}
             </Text>
-            <Text variant="meta" color="textSecondary">
+            <Text variant="meta" color="textSecondary" tabular>
               {detail}
             </Text>
           </View>

@@ -11,7 +11,7 @@ import { getFirstName } from '../../../utils/names';
 /**
  * Both parties' statements, and the decision of staff once there is one.
  *
- * @param {{contract: import('./status').ContractDetail}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail}} props
  */
 export default function DisputeCard({ contract }) {
   const { t } = useTranslation();

@@ -1,27 +1,28 @@
+import { isBefore, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import Note from '../../../components/Note';
 import OnlineButton from '../../../components/OnlineButton';
 import Sheet from '../../../components/Sheet';
 import { usePaymentSpinner } from '../../../context/OverlayContext';
-import { countDays, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
+import { useNow } from '../../../utils/useNow';
 import PriceBreakdown from '../PriceBreakdown';
 import { useContractAction } from '../queries';
 import { getLatestOffer } from '../terms';
+import { formatDeadline } from './formatDeadline';
 
 /**
  * Shows the fee breakdown before the employer pays.
  *
- * @param {{contract: import('./status').ContractDetail, onClose: () => void}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail, onClose: () => void}} props
  */
 export default function FundSheet({ contract, onClose }) {
   const { t } = useTranslation();
   const mutation = useContractAction(contract.id);
   const name = getFirstName(contract.otherParty.name);
-  // Cancellation ends 24 hours before the start date begins, so it has ended if the work starts tomorrow.
-  const isCancellable = countDays(getToday(), contract.startDate) > 2;
+  const isCancellable = isBefore(useNow(), parseISO(contract.employerCancelDeadlineAt));
   usePaymentSpinner(mutation.isPending, t('contracts.fund.pending'));
 
   const payButton = (
@@ -40,7 +41,11 @@ export default function FundSheet({ contract, onClose }) {
     <Sheet visible title={t('contracts.actions.fund')} onClose={onClose} footer={payButton}>
       <PriceBreakdown terms={getLatestOffer(contract)} viewerRole="employer" name={name} />
       <Note icon="shield-checkmark">
-        {t('contracts.fund.explanation', { name, context: isCancellable ? 'cancellable' : 'imminent' })}
+        {t('contracts.fund.explanation', {
+          context: isCancellable ? 'cancellable' : 'imminent',
+          name,
+          deadline: formatDeadline(contract.employerCancelDeadlineAt),
+        })}
       </Note>
     </Sheet>
   );

@@ -4,13 +4,15 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import SectionHeader from '../../../components/SectionHeader';
+import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
 import TransactionList from '../../wallet/TransactionList';
 import PriceBreakdown from '../PriceBreakdown';
 import { getLatestOffer } from '../terms';
+import ValueRow from '../ValueRow';
 import { getLatestTransfer } from './status';
 
-const VOID_STATES = ['declined', 'cancelled', 'refunded'];
+const STATES_WITHOUT_PAYOUT = ['declined', 'cancelled', 'refunded'];
 const BALANCE_APPEARANCES = {
   unfunded: { tone: 'neutral' },
   held: { tone: 'primary', icon: 'lock-closed' },
@@ -28,7 +30,7 @@ function getBalanceStatus(contract) {
   return hasSucceeded ? 'held' : 'unfunded';
 }
 
-/** @param {{contract: import('./status').ContractDetail}} props */
+/** @param {{contract: import('../../../services/api/schema').ContractDetail}} props */
 export default function PaymentCard({ contract }) {
   const { t } = useTranslation();
   const balanceStatus = getBalanceStatus(contract);
@@ -39,12 +41,21 @@ export default function PaymentCard({ contract }) {
         <SectionHeader title={t('contracts.payment.title')}>
           <Pill label={t(`contracts.payment.${balanceStatus}`)} {...BALANCE_APPEARANCES[balanceStatus]} />
         </SectionHeader>
-        <PriceBreakdown
-          terms={getLatestOffer(contract)}
-          viewerRole={contract.viewerRole}
-          isVoid={VOID_STATES.includes(contract.state)}
-          name={getFirstName(contract.otherParty.name)}
-        />
+        {STATES_WITHOUT_PAYOUT.includes(contract.state) ? (
+          <>
+            <ValueRow
+              label={t('contracts.payment.amount')}
+              value={formatMoney(contract.amountMinor, contract.currency, { exact: true })}
+            />
+            <ValueRow label={t('contracts.payment.fee')} value={t('contracts.payment.notCharged')} />
+          </>
+        ) : (
+          <PriceBreakdown
+            terms={getLatestOffer(contract)}
+            viewerRole={contract.viewerRole}
+            name={getFirstName(contract.otherParty.name)}
+          />
+        )}
       </Card>
       {contract.transactions.length > 0 ? (
         <Card style={styles.transactions}>

@@ -5,12 +5,12 @@ import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 
-const STATES_EXPECTING_PAYOUT = ['accepted', 'funded', 'in_progress', 'submitted', 'completed'];
+const STATES_EXPECTING_PAYOUT = ['accepted', 'funded', 'in_progress', 'submitted'];
 
 /**
- * Shown to crew who expect a payout and have no account to receive it.
+ * Shown to crew who expect a payout and have no account to receive it. After completion, the footer asks.
  *
- * @param {{contract: import('./status').ContractDetail}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail}} props
  */
 export default function PayoutAccountCard({ contract }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { formatDateRange, getToday } from '../../../utils/dates';
 /**
  * Lists the ways to hire someone else for the remaining days of `contract`.
  *
- * @param {{contract: import('./status').ContractDetail}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail}} props
  */
 export default function ReplacementButton({ contract }) {
   const { t } = useTranslation();

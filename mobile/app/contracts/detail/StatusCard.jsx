@@ -1,4 +1,3 @@
-import { differenceInSeconds, parseISO, subMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,46 +6,26 @@ import HeroCard from '../../../components/HeroCard';
 import Note from '../../../components/Note';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
-import {
-  formatCountdown,
-  formatDate,
-  formatDateRange,
-  formatDateTime,
-  formatTime,
-} from '../../../utils/dates';
+import { formatDate, formatDateRange } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
 import { joinDetails } from '../../../utils/text';
 import { useNow } from '../../../utils/useNow';
-import { getCountdownPeriod, getLatestTransfer, getStatusKey } from './status';
-
-/** Shows a midnight deadline as 23:59 of the day before, since "Tue, 00:00" reads as if Tuesday were included. */
-function formatDeadline(deadlineAt) {
-  const isMidnight = formatTime(deadlineAt) === '00:00';
-  return formatDateTime(subMinutes(parseISO(deadlineAt), isMidnight ? 1 : 0), { weekday: true });
-}
-
-function getElapsedFraction({ startAt, endAt }, now) {
-  const start = parseISO(startAt);
-  const fraction = differenceInSeconds(now, start) / Math.max(differenceInSeconds(parseISO(endAt), start), 1);
-  return Math.min(Math.max(fraction, 0), 1);
-}
+import { formatDeadline } from './formatDeadline';
+import { getCountdownPeriod, getStatusFigure, getStatusKey } from './status';
 
 /**
- * Says whose turn it is, with the countdown to the deadline or else the amount that is moving.
+ * The state of the contract in the viewer's words, with its main figure and the next step.
  *
- * @param {{contract: import('./status').ContractDetail}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail}} props
  */
 export default function StatusCard({ contract }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const figure = getStatusFigure(contract, useNow());
   const period = getCountdownPeriod(contract);
-  const transfer = getLatestTransfer(contract);
-  const statusKey = getStatusKey(contract);
-  const hasAmount = Boolean(transfer) && statusKey.startsWith(transfer.kind);
 
   function getStatusText(part) {
-    return t(`contracts.status.${statusKey}.${part}`, {
+    return t(`contracts.status.${getStatusKey(contract)}.${part}`, {
       context: contract.viewerRole,
       name: getFirstName(contract.otherParty.name),
       amount: formatMoney(contract.amountMinor, contract.currency),
@@ -69,21 +48,17 @@ export default function StatusCard({ contract }) {
             </Text>
           </View>
         </View>
-        {period || hasAmount ? (
+        {figure ? (
           <View accessible>
             <Text variant="caption" color="textSecondary">
               {getStatusText('label')}
             </Text>
-            <Text variant="display">
-              {period
-                ? formatCountdown(period.endAt, now)
-                : formatMoney(transfer.amountMinor, transfer.currency)}
-            </Text>
+            <Text variant="display">{figure.text}</Text>
           </View>
         ) : null}
-        {period ? (
-          <ProgressBar progress={getElapsedFraction(period, now)} label={t('contracts.detail.timeElapsed')} />
-        ) : null}
+        {figure?.progress === undefined ? null : (
+          <ProgressBar progress={figure.progress} label={t('contracts.detail.timeElapsed')} />
+        )}
         <Text variant="meta" color="textSecondary">
           {getStatusText('hint')}
         </Text>

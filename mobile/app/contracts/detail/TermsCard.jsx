@@ -9,7 +9,7 @@ import OfferTerms from '../OfferTerms';
 import { getCounteredOffer, getLatestOffer } from '../terms';
 import ValueRow from '../ValueRow';
 
-/** @param {{contract: import('./status').ContractDetail}} props */
+/** @param {{contract: import('../../../services/api/schema').ContractDetail}} props */
 export default function TermsCard({ contract }) {
   const { t } = useTranslation();
   const { organization } = contract;

@@ -28,7 +28,7 @@ function getMarker(state, isCurrent) {
 /**
  * Returns the past transitions, with the negotiation as one step, followed by the usual steps to come.
  *
- * @param {import('./status').ContractDetail} contract
+ * @param {import('../../../services/api/schema').ContractDetail} contract
  * @returns {{state: string, label: string, detail: string, marker: string}[]}
  */
 export function buildTimelineSteps(contract) {

@@ -1,9 +1,11 @@
-import { getToday } from '../../../utils/dates';
+import { differenceInSeconds, parseISO } from 'date-fns';
+
+import i18n from '../../../locales';
+import { countDays, formatCountdown, getToday } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
 import { isOfferOpen } from '../terms';
 
 /** @typedef {import('../../../services/api/schema').ContractDetail} ContractDetail */
-
-const FINAL_STATES = ['completed', 'refunded', 'declined', 'cancelled'];
 
 /** Returns the newest hold, release or refund, if there is one. */
 export function getLatestTransfer(contract) {
@@ -15,7 +17,7 @@ export function hasOwnStatement({ dispute, otherParty }) {
 }
 
 /**
- * Returns the key under `contracts.status` that describes both the state and the money of `contract`.
+ * Returns the key under `contracts.status` for the state and the latest transfer of `contract`.
  *
  * @param {ContractDetail} contract
  */
@@ -26,6 +28,8 @@ export function getStatusKey(contract) {
   switch (contract.state) {
     case 'accepted':
       return transfer ? `hold.${transfer.status}` : 'accepted';
+    case 'in_progress':
+      return getToday() > contract.endDate ? 'ended' : 'in_progress';
     case 'disputed':
       return hasOwnStatement(contract) ? 'disputed' : 'disputeUnanswered';
     case 'completed':
@@ -39,7 +43,7 @@ export function getStatusKey(contract) {
 }
 
 /**
- * Returns the period that the countdown covers, or null. A pending hold postpones the funding deadline.
+ * Returns the period that ends at the next deadline, or null. A pending hold postpones the funding deadline.
  *
  * @param {ContractDetail} contract
  */
@@ -52,20 +56,40 @@ export function getCountdownPeriod(contract) {
   return { startAt: contract.stateChangedAt, endAt: contract.deadlineAt };
 }
 
-/** Returns whether the viewer is an employer who has lost the crew member before the end of the work. */
-function needsReplacement({ viewerRole, endDate, state, cancelReason, dispute }) {
-  const isCrewLost = cancelReason === 'by_crew' || (dispute !== null && state !== 'completed');
-  return viewerRole === 'employer' && isCrewLost && endDate >= getToday();
+function getWorkDayFigure({ startDate, endDate }) {
+  const dayCount = countDays(startDate, endDate);
+  // The contract starts in its own time zone, where the date can be ahead of the device's.
+  const dayNumber = Math.max(countDays(startDate, getToday()), 1);
+  return {
+    text: i18n.t('contracts.detail.workDay', { dayNumber, dayCount }),
+    progress: dayNumber / dayCount,
+  };
+}
+
+function getCountdownFigure({ startAt, endAt }, now) {
+  const elapsedSeconds = differenceInSeconds(now, parseISO(startAt));
+  const totalSeconds = Math.max(differenceInSeconds(parseISO(endAt), parseISO(startAt)), 1);
+  return {
+    text: formatCountdown(endAt, now),
+    progress: Math.min(Math.max(elapsedSeconds / totalSeconds, 0), 1),
+  };
 }
 
 /**
- * Returns the server's `allowedActions`, plus the footer buttons that are not transitions.
+ * Returns the large value of the status card: the day of the work, a countdown or a transfer's amount.
  *
  * @param {ContractDetail} contract
+ * @param {Date} now
+ * @returns {{text: string, progress?: number} | null}
  */
-export function listFooterActions(contract) {
-  if (contract.state === 'disputed' && !hasOwnStatement(contract)) return ['reply'];
-  if (needsReplacement(contract)) return ['replace'];
-  if (FINAL_STATES.includes(contract.state)) return ['rehire'];
-  return contract.allowedActions;
+export function getStatusFigure(contract, now) {
+  const statusKey = getStatusKey(contract);
+  const period = getCountdownPeriod(contract);
+  const transfer = getLatestTransfer(contract);
+  if (statusKey === 'in_progress') return getWorkDayFigure(contract);
+  if (period) return getCountdownFigure(period, now);
+  if (transfer && statusKey.startsWith(transfer.kind)) {
+    return { text: formatMoney(transfer.amountMinor, transfer.currency) };
+  }
+  return null;
 }

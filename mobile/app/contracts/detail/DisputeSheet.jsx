@@ -23,9 +23,9 @@ const schema = object({ statement: longTextRule.required(createMessage('contract
 /**
  * Opens a dispute with its reason, or replies to the one that is open.
  *
- * @param {{contract: import('./status').ContractDetail, isReply: boolean, onClose: () => void}} props
+ * @param {{contract: import('../../../services/api/schema').ContractDetail, isReply: boolean, onClose: () => void}} props
  */
-export default function StatementSheet({ contract, isReply, onClose }) {
+export default function DisputeSheet({ contract, isReply, onClose }) {
   const { t } = useTranslation();
   const mutation = useContractAction(contract.id, { showErrorToast: false });
   const form = useValidatedForm(schema, { statement: '' });
