@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -19,6 +19,8 @@ import Scrim from './Scrim';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const DISMISS_DISTANCE = 80;
+const FOOTER_PADDING = 12;
+const MAX_HEIGHT_FRACTION = 0.9;
 
 /** The visible part of `Sheet`, which documents the props. */
 export default function SheetPanel({
@@ -34,6 +36,9 @@ export default function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  // The footer's own padding counts toward the space for the home bar.
+  const bottomInset = footer ? Math.max(insets.bottom - FOOTER_PADDING, 0) : insets.bottom;
   const scrollRef = useFocusedInputScroll();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -51,20 +56,20 @@ export default function SheetPanel({
       <Scrim onDismiss={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={-bottomInset}
         pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top }]}
       >
         <Animated.View
           entering={SlideInDown.duration(240)}
           exiting={SlideOutDown.duration(180)}
-          style={[styles.frame, fullHeight && styles.fullHeight]}
+          style={[styles.frame, fullHeight ? { height: maxHeight } : { maxHeight }]}
         >
           <Animated.View
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}
+            style={[styles.panel, { paddingBottom: bottomInset }, dragStyle]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
@@ -73,7 +78,7 @@ export default function SheetPanel({
                   <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
                     {title}
                   </Text>
-                  <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+                  <IconButton icon="close-outline" label={t('common.close')} onPress={() => onClose()} />
                 </View>
               </View>
             </GestureDetector>
@@ -101,8 +106,7 @@ export default function SheetPanel({
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
-  frame: { maxHeight: '90%' },
-  fullHeight: { height: '90%' },
+  frame: { flexShrink: 1 },
   panel: {
     flexGrow: 1,
     flexShrink: 1,
@@ -133,7 +137,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   footer: {
     gap: 8,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 12,
+    paddingVertical: FOOTER_PADDING,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
