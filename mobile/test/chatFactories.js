@@ -1,4 +1,5 @@
 import { createUserSummary } from './factories';
+import { createErrorResponse } from './fakes/api';
 
 const MESSAGES_ROUTE = 'GET /conversations/with/user-tom/messages';
 
@@ -26,6 +27,18 @@ export function createMessageEvent(message) {
   return { conversationId: 'conversation-1', participantIds: ['user-maya', 'user-tom'], message };
 }
 
+/** The row of the chat with Tom in the conversation list. */
+export function createConversation(overrides) {
+  return {
+    id: 'conversation-1',
+    peer: createUserSummary(),
+    lastMessage: createMessage(1),
+    unreadCount: 0,
+    contract: null,
+    ...overrides,
+  };
+}
+
 /** The routes of Maya's chat with Tom, whose history on the server is `messages`. */
 export function createChatRoutes(messages = []) {
   return {
@@ -42,4 +55,10 @@ export function createChatRoutes(messages = []) {
     }),
     'PUT /conversations/with/user-tom/read-mark': null,
   };
+}
+
+/** The routes of Maya's chat with Tom after a block. */
+export function createClosedChatRoutes() {
+  const refusal = createErrorResponse('conversation_unavailable', { status: 404 });
+  return { ...createChatRoutes(), 'GET /conversations/with/user-tom': refusal, [MESSAGES_ROUTE]: refusal };
 }

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Header from '../../components/Header';
-import Note from '../../components/Note';
 import QueryPlaceholder from '../../components/QueryPlaceholder';
 import Screen from '../../components/Screen';
 import { useOutboxEntries } from '../../stores/outbox';
+import ChatComposer from './ChatComposer';
 import ChatHeader from './ChatHeader';
 import ChatSkeleton from './ChatSkeleton';
-import Composer from './Composer';
+import ClosedChat from './ClosedChat';
 import EmptyChat from './EmptyChat';
 import MessageList from './MessageList';
 import { useConversation, useMessages } from './queries';
@@ -22,13 +18,12 @@ const NO_MESSAGES = [];
 /** @param {{peerId: string}} props */
 export default function Chat({ peerId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: conversation, error } = useConversation(peerId);
+  const { data: conversation } = useConversation(peerId);
   const messagesQuery = useMessages(peerId);
+  const messages = messagesQuery.data ?? NO_MESSAGES;
   const entries = useOutboxEntries(peerId);
-  const isUnavailable = error?.code === 'conversation_unavailable';
-  const messages = isUnavailable ? NO_MESSAGES : (messagesQuery.data ?? NO_MESSAGES);
   useReadMark(peerId, messages);
+  if (conversation === null) return <ClosedChat peerId={peerId} entries={entries} />;
 
   function renderBody() {
     if (messages.length > 0 || entries.length > 0) {
@@ -36,48 +31,17 @@ export default function Chat({ peerId }) {
         <MessageList peerId={peerId} conversation={conversation} messages={messages} entries={entries} />
       );
     }
-    if (isUnavailable) {
-      return (
-        <EmptyState
-          icon="ban-outline"
-          tone="neutral"
-          title={t('chat.unavailable.title')}
-          message={t('chat.unavailable.message')}
-        />
-      );
-    }
     if (messagesQuery.data) return <EmptyChat conversation={conversation} />;
-    return <QueryPlaceholder query={messagesQuery} skeleton={<ChatSkeleton />} />;
-  }
-
-  if (isUnavailable) {
     return (
-      <Screen
-        header={<Header title={t('chat.fallbackTitle')} />}
-        footer={
-          <>
-            {entries.length > 0 ? (
-              <Note tone="neutral" icon="ban-outline">
-                {t('chat.unavailable.message')}
-              </Note>
-            ) : null}
-            <Button
-              variant="secondary"
-              label={t('chat.unavailable.action')}
-              onPress={() => navigation.navigate('Contracts')}
-            />
-          </>
-        }
-      >
-        {renderBody()}
-      </Screen>
+      <QueryPlaceholder query={messagesQuery} skeleton={<ChatSkeleton />} skeletonStyle={styles.skeleton} />
     );
   }
+
   return (
     <Screen
       header={<ChatHeader conversation={conversation} />}
       offlineDetail={t('chat.offlineDetail')}
-      footer={<Composer peerId={peerId} />}
+      footer={<ChatComposer peerId={peerId} />}
       footerStyle={styles.footer}
     >
       {renderBody()}
@@ -86,5 +50,6 @@ export default function Chat({ peerId }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: 12, paddingVertical: 10 },
+  skeleton: { marginTop: 'auto' },
+  footer: { paddingHorizontal: 12, paddingTop: 10 },
 });

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, renderScreen } from '../../test';
+import { renderScreen } from '../../test';
 import {
   createChatRoutes,
+  createClosedChatRoutes,
   createMessage,
   createMessageEvent,
   createMessages,
@@ -83,7 +84,7 @@ it('keeps a draft that is too long, and does not send it', async () => {
 
   await sendText('a'.repeat(4002));
 
-  expect(screen.getByText('That’s 2 characters too long for one message.')).toBeOnTheScreen();
+  expect(screen.getByText('That’s 2 characters too long.')).toBeOnTheScreen();
   expect(socketServer.getPayloads('message:send')).toEqual([]);
 });
 
@@ -120,8 +121,7 @@ it('marks the chat read up to the newest message', async () => {
 });
 
 it('hides the history and the composer after a block', async () => {
-  const refusal = createErrorResponse('conversation_unavailable', { status: 404 });
-  await renderChat({ messages: createMessages(1), routes: { 'GET /conversations/with/user-tom': refusal } });
+  await renderChat({ routes: createClosedChatRoutes() });
 
   expect(await screen.findByText('This chat is closed')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Send message')).toBeNull();

@@ -50,7 +50,7 @@ function ConversationRow({ conversation }) {
         </View>
         {contract ? (
           <View style={[styles.line, styles.contract]}>
-            <ContractStatePill state={contract.state} version={contract.version} />
+            <ContractStatePill {...contract} />
             <Text
               variant="caption"
               weight="regular"

@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import ConversationRow from './ConversationRow';
+import ConversationSkeleton from './ConversationSkeleton';
 import { useConversations } from './queries';
 import RecipientSheet from './RecipientSheet';
 
@@ -73,6 +74,7 @@ export default function ConversationsScreen({ navigation }) {
         hasFloatingButton
         variant="rows"
         query={conversationsQuery}
+        skeleton={<ConversationSkeleton />}
         empty={getEmptyState()}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
       />

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import ToastSpacer from '../../components/overlay/ToastSpacer';
 import Text from '../../components/Text';
 import { useUserId } from '../../stores/session';
 import { formatDayLabel } from '../../utils/dates';
@@ -87,6 +88,7 @@ export default function MessageList({ peerId, conversation, messages, entries })
           )
         }
       />
+      <ToastSpacer />
       {selectedRow ? (
         <MessageActions
           row={selectedRow}

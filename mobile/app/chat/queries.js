@@ -28,17 +28,40 @@ export function scheduleConversationRefresh(queryClient) {
   }, REFRESH_DELAY_MS);
 }
 
-export function getConversationOptions(peerId) {
-  return { queryKey: ['chat', 'detail', peerId], queryFn: () => fetchConversation(peerId) };
+/** Resolves to null for a closed chat and erases its messages. Unlike an error, null is stored for offline use. */
+async function loadConversation(queryClient, peerId) {
+  try {
+    return await fetchConversation(peerId);
+  } catch (error) {
+    if (error.code !== 'conversation_unavailable') throw error;
+    queryClient.setQueryData(getMessagesKey(peerId), []);
+    return null;
+  }
 }
 
-export function getMessagesOptions(peerId) {
+function getConversationOptions(peerId) {
+  return { queryKey: ['chat', 'detail', peerId], queryFn: ({ client }) => loadConversation(client, peerId) };
+}
+
+function getMessagesOptions(peerId) {
   return {
     queryKey: getMessagesKey(peerId),
     queryFn: ({ client }) => loadMissedMessages(client, peerId),
     // Structural sharing compares by index, so a new first message would copy every other one.
     structuralSharing: false,
   };
+}
+
+/** Caches the header and the messages of a chat, so that it opens offline. */
+export function prefetchChat(queryClient, peerId) {
+  return Promise.all([
+    queryClient.prefetchQuery(getConversationOptions(peerId)),
+    queryClient.prefetchQuery(getMessagesOptions(peerId)),
+  ]);
+}
+
+export function isCachedAsClosed(queryClient, peerId) {
+  return queryClient.getQueryData(getConversationOptions(peerId).queryKey) === null;
 }
 
 export function useConversations({ filter, query }) {
@@ -66,6 +89,7 @@ export function useConversationPeer(conversationId) {
   });
 }
 
+/** The data is null when a block, a suspension or a deleted account has closed the chat. */
 export function useConversation(peerId) {
   return useQuery(getConversationOptions(peerId));
 }

@@ -1,7 +1,7 @@
 import { useSessionStore } from '../../stores/session';
 import { getContractOptions } from '../contracts/queries';
 import { cacheMessages, findGap, getMessagesKey } from './messageCache';
-import { getConversationOptions, getMessagesOptions, scheduleConversationRefresh } from './queries';
+import { prefetchChat, scheduleConversationRefresh } from './queries';
 
 function getPeerId({ participantIds }) {
   return participantIds.find((userId) => userId !== useSessionStore.getState().userId);
@@ -10,10 +10,8 @@ function getPeerId({ participantIds }) {
 function handleNewMessage(queryClient, event) {
   const peerId = getPeerId(event);
   const messages = cacheMessages(queryClient, peerId, [event.message]);
-  // A chat that was never opened needs its header and context too, to be readable offline.
   const isFirstCachedMessage = messages.length === 1;
-  if (isFirstCachedMessage) queryClient.prefetchQuery(getConversationOptions(peerId));
-  if (isFirstCachedMessage || findGap(messages)) queryClient.prefetchQuery(getMessagesOptions(peerId));
+  if (isFirstCachedMessage || findGap(messages)) prefetchChat(queryClient, peerId);
   if (event.message.kind === 'offer') queryClient.prefetchQuery(getContractOptions(event.message.contractId));
   scheduleConversationRefresh(queryClient);
 }

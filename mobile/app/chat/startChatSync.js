@@ -3,19 +3,19 @@ import { startOutboxSender } from '../../services/outboxSender';
 import { addConnectListener } from '../../services/socket';
 import { getContractOptions } from '../contracts/queries';
 import { cacheMessages } from './messageCache';
-import { getConversationOptions, getMessagesOptions } from './queries';
+import { prefetchChat } from './queries';
 
-/** Stores every unread chat, so that a minute of signal is enough to read them all later. */
+/** Caches every unread chat with its contract, so that it opens offline. */
 async function prefetchUnreadChats(queryClient) {
   let cursor = null;
   do {
     const page = await fetchConversations({ filter: 'unread', cursor });
-    const chatQueries = page.items.flatMap(({ peer, contract }) => [
-      getConversationOptions(peer.id),
-      getMessagesOptions(peer.id),
-      ...(contract ? [getContractOptions(contract.id)] : []),
-    ]);
-    await Promise.all(chatQueries.map((options) => queryClient.prefetchQuery(options)));
+    await Promise.all(
+      page.items.flatMap(({ peer, contract }) => [
+        prefetchChat(queryClient, peer.id),
+        contract && queryClient.prefetchQuery(getContractOptions(contract.id)),
+      ]),
+    );
     cursor = page.nextCursor;
   } while (cursor);
 }

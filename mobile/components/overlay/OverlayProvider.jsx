@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { OverlayContext } from '../../context/OverlayContext';
 import ConfirmDialog from './ConfirmDialog';
@@ -44,7 +45,8 @@ export default function OverlayProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [toastAnchorY, setToastAnchorY] = useState(null);
   const [spinnerLabel, setSpinnerLabel] = useState(null);
-  const actions = useMemo(
+  const toastCoveredHeight = useSharedValue(0);
+  const contextValue = useMemo(
     () => ({
       ...createLayerActions(setLayers),
       showToast: (message, { tone = 'info' } = {}) => setToast({ message, tone }),
@@ -52,12 +54,13 @@ export default function OverlayProvider({ children }) {
       setBanner,
       setToastAnchorY,
       setSpinnerLabel,
+      toastCoveredHeight,
     }),
-    [],
+    [toastCoveredHeight],
   );
 
   return (
-    <OverlayContext value={actions}>
+    <OverlayContext value={contextValue}>
       <View style={styles.root}>
         <View collapsable={false} aria-hidden={layers.length > 0} style={styles.content}>
           {children}
@@ -72,9 +75,9 @@ export default function OverlayProvider({ children }) {
             {content}
           </View>
         ))}
-        <ToastStack anchorY={toastAnchorY}>
+        <ToastStack anchorY={toastAnchorY} coveredHeight={toastCoveredHeight}>
           {banner}
-          {toast ? <Toast toast={toast} onExpire={actions.hideToast} /> : null}
+          {toast ? <Toast toast={toast} onExpire={contextValue.hideToast} /> : null}
         </ToastStack>
         {spinnerLabel === null ? null : <PaymentSpinner label={spinnerLabel} />}
       </View>
