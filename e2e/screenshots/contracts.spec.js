@@ -1,89 +1,109 @@
-import { captureScreen, setEscrowMode, test } from '../support';
-import { createAcceptedContract, createPayoutAccount, createSubmittedContract } from '../support/contracts';
-import { createHiddenUser } from '../support/users';
+import { captureScreen, getSeededUser, setEscrowMode, test } from '../support';
+import {
+  createAcceptedContract,
+  createHiddenCrew,
+  createHiddenEmployer,
+  createPayoutAccount,
+  createStartedContract,
+  createSubmittedContract,
+  findContract,
+  getContractPath,
+} from '../support/contracts';
 
-/** Returns a `path` function for the user's newest seeded contract in `state`. */
-function createPathResolver(state, buildPath = ({ id }) => `/contract-detail?contractId=${id}`) {
-  return async ({ api }) => {
-    const { items } = await api.get('/contracts', { params: { limit: 100 } });
-    const contract = items.find((item) => item.state === state);
-    return contract ? buildPath(contract) : '/contracts';
-  };
+function pressButton(name) {
+  return (page) => page.getByRole('button', { name }).click();
 }
 
-/** Every state loads and fails alike, so only one has the data variants. */
-function captureContract(user, state, buttonName) {
-  const steps = buttonName && ((page) => page.getByRole('button', { name: buttonName }).click());
-  return captureScreen({ user, path: createPathResolver(state), steps, states: state === 'submitted' });
+/** Captures the user's newest seeded contract in `state`. States load and fail alike, so one has the data variants. */
+function captureSeededContract(user, state, steps) {
+  const path = async (seededUser) => getContractPath(await findContract(seededUser, state));
+  return captureScreen({ user, path, steps, states: state === 'submitted' });
 }
 
-function createEmployer() {
-  return createHiddenUser({ name: 'Anders Holm', role: 'captain', mode: 'employer' });
+/** Captures, for its employer, the contract that `createContract(employer, crew)` resolves to. */
+function captureNewContract(createContract, steps) {
+  const path = async (employer) => getContractPath(await createContract(employer, await createHiddenCrew()));
+  return captureScreen({ user: createHiddenEmployer, path, steps, states: false });
 }
 
-function createCrewMember() {
-  return createHiddenUser({ name: 'Noa Keller' });
-}
-
-function captureHold(escrowMode) {
-  async function createHold(employer) {
-    const contract = await createAcceptedContract(employer, await createCrewMember());
+function captureHold(escrowMode, steps) {
+  async function createHold(employer, crew) {
+    const contract = await createAcceptedContract(employer, crew);
     await setEscrowMode(escrowMode);
-    await employer.api.post(`/contracts/${contract.id}/fund`);
-    return `/contract-detail?contractId=${contract.id}`;
+    return employer.api.post(`/contracts/${contract.id}/fund`);
   }
-  return captureScreen({ user: createEmployer, path: createHold, states: false });
+  return captureNewContract(createHold, steps);
+}
+
+async function createNoShowDispute(employer, crew) {
+  const contract = await createStartedContract(employer, crew);
+  return employer.api.post(`/contracts/${contract.id}/dispute`, { statement: 'Noa never came aboard.' });
+}
+
+async function createDecidedDispute(employer, crew) {
+  const contract = await createNoShowDispute(employer, crew);
+  await getSeededUser('rosa').api.post(`/admin/disputes/${contract.id}/resolution`, {
+    resolution: 'refund',
+    note: 'The gangway log has no visit from Noa.',
+  });
+  return contract;
 }
 
 async function createFailedRelease(crew) {
-  const employer = await createEmployer();
+  const employer = await createHiddenEmployer();
   await createPayoutAccount(crew);
-  await setEscrowMode('succeed');
   const contract = await createSubmittedContract(employer, crew);
   await setEscrowMode('fail');
   await employer.api.post(`/contracts/${contract.id}/confirm`);
   await crew.api.delete(`/contracts/${contract.id}/review-prompt`);
-  return `/contract-detail?contractId=${contract.id}`;
+  return getContractPath(contract);
 }
 
-const getCounterPath = createPathResolver('countered', ({ id }) => `/offer-composer?counterContractId=${id}`);
+function captureGroup(name) {
+  const steps = (page) => page.getByRole('tab', { name }).click();
+  return captureScreen({ user: 'tom', path: '/contracts', steps });
+}
 
 test.afterEach(() => setEscrowMode('succeed'));
 
 test('contracts', captureScreen({ user: 'tom', path: '/contracts' }));
-test('contract-offer', captureContract('maya', 'countered'));
-test('contract-accepted', captureContract('tom', 'accepted'));
-test('contract-fund-sheet', captureContract('tom', 'accepted', 'Fund escrow'));
-test('contract-funded', captureContract('maya', 'funded'));
-test('contract-in-progress', captureContract('sipho', 'in_progress'));
-test('contract-submitted', captureContract('tom', 'submitted'));
-test('contract-dispute-sheet', captureContract('tom', 'submitted', 'Dispute'));
-test('contract-disputed', captureContract('tom', 'disputed'));
-test('contract-completed', captureContract('maya', 'completed'));
-test('contract-awaiting-bank-details', captureContract('ben', 'completed'));
-test('contract-refunded', captureContract('maya', 'refunded'));
+test('contracts-offers', captureGroup('Offers'));
+test('contracts-past', captureGroup('Past'));
+
+test('contract-offer', captureSeededContract('maya', 'countered'));
+test('contract-declined', captureSeededContract('tom', 'declined'));
+test('contract-accepted', captureSeededContract('tom', 'accepted'));
+test('contract-fund-sheet', captureSeededContract('tom', 'accepted', pressButton('Fund escrow')));
+test('contract-funded', captureSeededContract('maya', 'funded'));
+test('contract-in-progress', captureSeededContract('sipho', 'in_progress'));
+test('contract-in-progress-employer', captureSeededContract('tom', 'in_progress'));
+test('contract-submit-dialog', captureSeededContract('sipho', 'in_progress', pressButton('Mark done')));
+test('contract-submitted', captureSeededContract('tom', 'submitted'));
+test('contract-submitted-early', captureNewContract(createSubmittedContract));
+test('contract-release-dialog', captureSeededContract('tom', 'submitted', pressButton('Confirm complete')));
+test('contract-dispute-sheet', captureSeededContract('tom', 'submitted', pressButton('Dispute')));
+test('contract-disputed', captureSeededContract('tom', 'disputed'));
+test('contract-reply-sheet', captureSeededContract('tom', 'disputed', pressButton('Give your side')));
+test(
+  'contract-replacement-sheet',
+  captureNewContract(createNoShowDispute, pressButton('Find a replacement')),
+);
+test('contract-dispute-decided', captureNewContract(createDecidedDispute));
+test('contract-completed', captureSeededContract('maya', 'completed'));
+test('contract-awaiting-bank-details', captureSeededContract('ben', 'completed'));
+test('contract-refunded', captureSeededContract('maya', 'refunded'));
 test(
   'contract-transactions',
-  captureScreen({
-    user: 'maya',
-    path: createPathResolver('completed'),
-    steps: (page) => page.getByRole('button', { name: /^Renew/ }).scrollIntoViewIfNeeded(),
-  }),
+  captureSeededContract('maya', 'completed', (page) =>
+    page.getByRole('button', { name: /^Renew/ }).scrollIntoViewIfNeeded(),
+  ),
 );
-
-test(
-  'offer-composer',
-  captureScreen({
-    user: 'tom',
-    path: createPathResolver('accepted', ({ otherParty }) => `/offer-composer?userId=${otherParty.id}`),
-  }),
-);
-test('offer-composer-counter', captureScreen({ user: 'maya', path: getCounterPath }));
 
 test('contract-hold-transfer', captureHold('pending'));
+test('contract-cancel-dialog', captureHold('pending', pressButton('Cancel contract')));
 test('contract-hold-timed-out', captureHold('timeout'));
 test('contract-hold-failed', captureHold('fail'));
 test(
   'contract-release-failed',
-  captureScreen({ user: createCrewMember, path: createFailedRelease, states: false }),
+  captureScreen({ user: createHiddenCrew, path: createFailedRelease, states: false }),
 );

@@ -1,15 +1,20 @@
 import { captureScreen, test } from '../support';
 
-async function getPromptPath({ api, id }) {
-  const { items } = await api.get(`/users/${id}/job-history`);
-  return `/review-prompt?contractId=${items[0].id}`;
+/** Returns a `path` function for the completed job at `jobIndex`, newest first. */
+function getPromptPath(jobIndex) {
+  return async ({ api, id }) => {
+    const { items } = await api.get(`/users/${id}/job-history`);
+    return `/review-prompt?contractId=${items.at(jobIndex).id}`;
+  };
 }
 
+test('review-prompt', captureScreen({ user: 'maya', path: getPromptPath(0) }));
+test('review-prompt-closed', captureScreen({ user: 'maya', path: getPromptPath(-1), states: false }));
 test(
-  'review-prompt',
+  'review-prompt-rated',
   captureScreen({
     user: 'maya',
-    path: getPromptPath,
+    path: getPromptPath(0),
     steps: (page) => page.getByRole('radio', { name: '4 stars' }).click(),
   }),
 );

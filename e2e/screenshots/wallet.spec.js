@@ -16,6 +16,18 @@ test('wallet-currencies', captureScreen({ user: 'maya', path: '/wallet', steps: 
 test('wallet-statement', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Statement') }));
 test('payout-account', captureScreen({ user: 'ben', path: '/payout-account' }));
 test(
+  'payout-account-errors',
+  captureScreen({
+    user: 'ben',
+    path: '/payout-account',
+    steps: async (page) => {
+      await page.getByRole('radio', { name: 'Account number' }).click();
+      await page.getByRole('button', { name: 'Save account' }).click();
+    },
+  }),
+);
+test('payout-account-saved', captureScreen({ user: 'maya', path: '/payout-account', states: false }));
+test(
   'payout-account-code',
   captureScreen({
     user: 'maya',

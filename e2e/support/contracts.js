@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getServerDate, runScheduler } from './api';
-import { createUser } from './users';
+import { createHiddenUser, createUser } from './users';
 
 export const EXAMPLE_IBAN = 'GB82WEST12345698765432';
 
@@ -9,6 +9,12 @@ export const EXAMPLE_IBAN = 'GB82WEST12345698765432';
 
 export function fetchContract(user, contract) {
   return user.api.get(`/contracts/${contract.id}`);
+}
+
+/** Resolves to the summary of the newest contract of `user` in `state`. */
+export async function findContract(user, state) {
+  const { items } = await user.api.get('/contracts', { params: { limit: 100 } });
+  return items.find((contract) => contract.state === state);
 }
 
 /** Offers five days at €200, starting in three days. */
@@ -65,6 +71,16 @@ export async function createParties() {
     employer: await createUser({ name: 'Tom Averill', role: 'captain', mode: 'employer' }),
     crew: await createUser({ name: 'Maya Lindqvist' }),
   };
+}
+
+// Screenshots share the seeded data, so their own parties must stay out of its search results.
+
+export function createHiddenEmployer() {
+  return createHiddenUser({ name: 'Anders Holm', role: 'captain', mode: 'employer' });
+}
+
+export function createHiddenCrew() {
+  return createHiddenUser({ name: 'Noa Keller' });
 }
 
 export function createPayoutAccount(user) {
