@@ -5,8 +5,9 @@ from sqlalchemy import func, select
 
 from dev.seed.context import SeedContext
 from fairlead.chat.models import Conversation, Message
+from fairlead.chat.participants import has_participants
 from fairlead.chat.schemas import MessageInput
-from fairlead.chat.service import get_or_create_conversation, mark_conversation_read, send_message
+from fairlead.chat.service import mark_conversation_read, send_message
 
 HOUR = 60
 DAY = 24 * HOUR
@@ -48,8 +49,10 @@ async def seed_message(context: SeedContext, sender_key: str, recipient_key: str
     """Send `body` at the seed clock's time, or at that of the last message if it is later."""
     sender_id, recipient_id = context.users[sender_key], context.users[recipient_key]
     async with context.begin_unit_of_work() as uow:
-        conversation = await get_or_create_conversation(uow, sender_id, recipient_id)
-        uow.now = max(uow.now, conversation.last_message_at)
+        last_message_at = await uow.session.scalar(
+            select(Conversation.last_message_at).where(has_participants(sender_id, recipient_id))
+        )
+        uow.now = max(uow.now, last_message_at or uow.now)
         details = MessageInput(recipient_id=recipient_id, client_id=str(uuid4()), body=body)
         await send_message(uow, sender_id=sender_id, details=details)
 

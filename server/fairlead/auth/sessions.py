@@ -3,7 +3,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from fairlead.auth.models import AuthSession, SessionSocket, User
 from fairlead.auth.schemas import SessionToken
@@ -13,6 +13,12 @@ from fairlead.core.unit_of_work import UnitOfWork
 
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 LAST_USED_RESOLUTION = timedelta(hours=1)
+
+SELECT_SESSION_USER = (
+    select(User.id, User.is_staff, User.terms_accepted_at, AuthSession.last_used_at)
+    .join_from(AuthSession, User)
+    .where(AuthSession.id == bindparam("session_id"), User.suspended_at.is_(None), User.deleted_at.is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -43,12 +49,7 @@ async def authenticate_token(uow: UnitOfWork, token: str) -> Viewer:
 
 async def authenticate_session(uow: UnitOfWork, session_id: UUID) -> Viewer:
     """Return the user of `session_id`, and extend the session so that an active user stays signed in."""
-    result = await uow.session.execute(
-        select(User.id, User.is_staff, User.terms_accepted_at, AuthSession.last_used_at)
-        .join_from(AuthSession, User)
-        .where(AuthSession.id == session_id, User.suspended_at.is_(None), User.deleted_at.is_(None))
-    )
-    row = result.one_or_none()
+    row = (await uow.session.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
     if row is None or uow.now - row.last_used_at > SESSION_IDLE_TIMEOUT:
         raise UnauthenticatedError(f"session_id={session_id} is revoked or expired")
     if uow.now - row.last_used_at > LAST_USED_RESOLUTION:

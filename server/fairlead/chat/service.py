@@ -1,12 +1,9 @@
-"""Writes conversations and messages. The lock on a conversation serializes its sequence numbers."""
-
 from functools import partial
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists, select, update
-from sqlalchemy.dialects.postgresql import insert
 
+from fairlead.chat.appending import NewMessage, append_message
 from fairlead.chat.errors import ConversationUnavailableError
 from fairlead.chat.models import Conversation, Message, MessageKind
 from fairlead.chat.participants import PEER_ID, can_message, has_participants
@@ -21,64 +18,11 @@ from fairlead.profiles.models import Profile
 SEND_RATE_LIMIT = RateLimit("messages per user", max_count=1500, window_minutes=10)
 PREVIEW_LENGTH = 120
 
-SELECT_LOCKED_CONVERSATION = (
-    select(Conversation)
-    .where(has_participants(VIEWER_ID, PEER_ID))
-    .with_for_update(of=Conversation, key_share=True)
-    .execution_options(populate_existing=True)
-)
 SELECT_PERMITTED_SENDER_NAME = select(Profile.name).where(
     Profile.user_id == VIEWER_ID,
     exists().where(Profile.user_id == PEER_ID).correlate(None),
     can_message(VIEWER_ID, PEER_ID),
 )
-INSERT_MESSAGE = (
-    insert(Message).on_conflict_do_nothing(index_elements=["sender_id", "client_id"]).returning(Message)
-)
-
-
-async def lock_conversation(uow: UnitOfWork, user_id: UUID, peer_id: UUID) -> Conversation | None:
-    return await uow.session.scalar(SELECT_LOCKED_CONVERSATION, {"viewer_id": user_id, "peer_id": peer_id})
-
-
-async def get_or_create_conversation(uow: UnitOfWork, user_id: UUID, peer_id: UUID) -> Conversation:
-    """Return the conversation of the pair, locked. It does not check blocks."""
-    while (conversation := await lock_conversation(uow, user_id, peer_id)) is None:
-        first_user_id, second_user_id = sorted((user_id, peer_id))
-        await uow.session.execute(
-            insert(Conversation)
-            .values(first_user_id=first_user_id, second_user_id=second_user_id, last_message_at=uow.now)
-            .on_conflict_do_nothing()
-        )
-    return conversation
-
-
-def emit_message(uow: UnitOfWork, event: str, conversation: Conversation, message: Message) -> None:
-    payload = MessageEvent(
-        conversation_id=conversation.id,
-        participant_ids=conversation.participant_ids,
-        message=ChatMessage.model_validate(message),
-    )
-    uow.emit_event(conversation.participant_ids, event, payload)
-
-
-async def append_message(uow: UnitOfWork, conversation: Conversation, **values: Any) -> Message | None:
-    """Add a message to the locked `conversation`. Return None if the sender already used the client id."""
-    message = await uow.session.scalar(
-        INSERT_MESSAGE,
-        {
-            "conversation_id": conversation.id,
-            "sequence": conversation.last_sequence + 1,
-            "sent_at": uow.now,
-            **values,
-        },
-    )
-    if message is not None:
-        conversation.last_sequence = message.sequence
-        conversation.last_message_at = message.sent_at
-        conversation.contract_id = message.contract_id or conversation.contract_id
-        emit_message(uow, "message:new", conversation, message)
-    return message
 
 
 async def send_message(uow: UnitOfWork, *, sender_id: UUID, details: MessageInput) -> ChatMessage:
@@ -91,36 +35,30 @@ async def send_message(uow: UnitOfWork, *, sender_id: UUID, details: MessageInpu
     if sender_name is None:
         raise ConversationUnavailableError(recipient_id)
 
-    conversation = await get_or_create_conversation(uow, sender_id, recipient_id)
-    message_key = {"sender_id": sender_id, "client_id": details.client_id}
-    message = await append_message(uow, conversation, kind=MessageKind.TEXT, body=details.body, **message_key)
-    if message is None:
-        return ChatMessage.model_validate(await uow.session.scalar(select(Message).filter_by(**message_key)))
+    new_message = NewMessage(MessageKind.TEXT, sender_id, body=details.body, client_id=details.client_id)
+    event = await append_message(uow, (sender_id, recipient_id), new_message)
+    if event is None:
+        original = select(Message).filter_by(sender_id=sender_id, client_id=details.client_id)
+        return ChatMessage.model_validate(await uow.session.scalar(original))
 
     data: dict[str, str | None] = {
         "subject": NotificationSubject.CONVERSATION.value,
-        "subjectId": str(conversation.id),
+        "subjectId": str(event.conversation_id),
     }
     uow.run_after_commit(
         partial(
-            uow.runtime.providers.push.send, recipient_id, sender_name, message.body[:PREVIEW_LENGTH], data
+            uow.runtime.providers.push.send, recipient_id, sender_name, details.body[:PREVIEW_LENGTH], data
         )
     )
-    return ChatMessage.model_validate(message)
+    return event.message
 
 
 async def post_offer_message(
     uow: UnitOfWork, *, sender_id: UUID, recipient_id: UUID, contract_id: UUID, version: int
 ) -> None:
     """Post the card of one offer version. The caller has checked that the two are not in a block."""
-    await append_message(
-        uow,
-        await get_or_create_conversation(uow, sender_id, recipient_id),
-        kind=MessageKind.OFFER,
-        sender_id=sender_id,
-        contract_id=contract_id,
-        offer_version=version,
-    )
+    message = NewMessage(MessageKind.OFFER, sender_id, contract_id=contract_id, offer_version=version)
+    await append_message(uow, (sender_id, recipient_id), message)
 
 
 async def post_system_message(
@@ -133,20 +71,24 @@ async def post_system_message(
     code: str,
 ) -> None:
     """Record a contract step, despite any block. The app translates `code`."""
-    await append_message(
-        uow,
-        await get_or_create_conversation(uow, *participant_ids),
-        kind=MessageKind.SYSTEM,
+    message = NewMessage(
+        MessageKind.SYSTEM,
         sender_id=actor_id if actor_id in participant_ids else None,
         contract_id=contract_id,
         offer_version=version,
         system_code=code,
     )
+    await append_message(uow, participant_ids, message)
 
 
 async def mark_conversation_read(uow: UnitOfWork, *, viewer_id: UUID, peer_id: UUID, sequence: int) -> None:
     """Move the read mark of `viewer_id` to `sequence`: never backward, and never past the last message."""
-    conversation = await lock_conversation(uow, viewer_id, peer_id)
+    conversation = await uow.session.scalar(
+        select(Conversation)
+        .where(has_participants(viewer_id, peer_id))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
     if conversation is None:
         raise ConversationUnavailableError(peer_id)
     sequence = min(sequence, conversation.last_sequence)
@@ -164,7 +106,12 @@ async def remove_message(uow: UnitOfWork, message_id: UUID) -> None:
     message.body = ""
     message.removed = True
     conversation = await uow.session.get_one(Conversation, message.conversation_id)
-    emit_message(uow, "message:update", conversation, message)
+    event = MessageEvent(
+        conversation_id=conversation.id,
+        participant_ids=conversation.participant_ids,
+        message=ChatMessage.model_validate(message),
+    )
+    uow.emit_event(conversation.participant_ids, "message:update", event)
 
 
 async def remove_user_messages(uow: UnitOfWork, user_id: UUID) -> None:
