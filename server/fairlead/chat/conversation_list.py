@@ -33,6 +33,7 @@ CONTRACT_COLUMNS: Bundle[Any] = Bundle(
     "contract",
     Contract.id,
     Contract.state,
+    Contract.cancel_reason,
     Contract.version,
     Contract.rate_minor,
     Contract.rate_unit,

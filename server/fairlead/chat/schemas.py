@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fairlead.chat.models import MessageKind
-from fairlead.contracts.models import ContractState
+from fairlead.contracts.models import CancelReason, ContractState
 from fairlead.core.money import Currency, RateUnit
 from fairlead.core.schemas import ApiModel, RequiredLongText, RequiredShortText
 from fairlead.profiles.schemas import UserSummary
@@ -62,6 +62,7 @@ class ReadEvent(ApiModel):
 class ConversationContract(ApiModel):
     id: UUID
     state: ContractState
+    cancel_reason: CancelReason | None
     version: int
     rate_minor: int
     rate_unit: RateUnit
