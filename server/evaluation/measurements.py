@@ -47,7 +47,9 @@ async def measure_crew_for_job(uow: UnitOfWork, job_key: str, labels: Labels) ->
     """The standard order counts the job's roles and licenses as tag matches, and starts from its port."""
     job = await uow.session.get_one(Job, build_id(job_key))
     origin = await load_user_coordinates(uow, job.employer_id)
-    candidates = build_crew_candidates(uow, viewer_id=job.employer_id, filters=CrewFilters(), origin=origin)
+    candidates = await build_crew_candidates(
+        uow, viewer_id=job.employer_id, filters=CrewFilters(), origin=origin
+    )
     standard = await rank_candidates(uow, await order_crew_for_job(uow, candidates, job), PAGE)
     picks = await list_crew_picks(
         uow, viewer_id=job.employer_id, job_id=job.id, filters=CrewFilters(), page=PAGE

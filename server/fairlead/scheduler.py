@@ -31,7 +31,7 @@ FREQUENT_TASK_GROUPS = [
     [*auth.FREQUENT_TASKS, *escrow.FREQUENT_TASKS, *contracts.FREQUENT_TASKS],
     saved.FREQUENT_TASKS,
     notifications.FREQUENT_TASKS,
-    dashboard.FREQUENT_TASKS,
+    [*profiles.FREQUENT_TASKS, *dashboard.FREQUENT_TASKS],
 ]
 FREQUENT_TASKS = [task for tasks in FREQUENT_TASK_GROUPS for task in tasks]
 NIGHTLY_TASKS = [
@@ -39,7 +39,6 @@ NIGHTLY_TASKS = [
     *credentials.NIGHTLY_TASKS,
     *escrow.NIGHTLY_TASKS,
     *moderation.NIGHTLY_TASKS,
-    *profiles.NIGHTLY_TASKS,
     *recommendations.NIGHTLY_TASKS,
 ]
 

@@ -110,6 +110,13 @@ class Contract(TermColumns, Base):
             unique=True,
             postgresql_where=text("state IN ('proposed', 'countered')"),
         ),
+        Index(
+            "ix_contract_booked_dates",
+            "crew_id",
+            "start_date",
+            "end_date",
+            postgresql_where=text("state IN ('accepted', 'funded', 'in_progress') AND blocks_dates"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

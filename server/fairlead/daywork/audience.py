@@ -16,10 +16,10 @@ from fairlead.daywork.models import DayworkInvitation
 from fairlead.daywork.schemas import AudienceInput
 from fairlead.profiles.coordinates import Coordinates
 from fairlead.profiles.models import AvailabilityRange, Profile
-from fairlead.profiles.summaries import is_online
-from fairlead.search.candidates import CREW_SOURCE, Candidates
-from fairlead.search.conditions import build_crew_conditions, is_available, is_booked
-from fairlead.search.ranking import load_ranks
+from fairlead.profiles.summaries import is_online, select_present_user_ids
+from fairlead.search.candidates import CREW_SOURCE, build_crew_candidates
+from fairlead.search.conditions import is_available, is_booked
+from fairlead.search.ranking import add_conditions, load_ranks
 from fairlead.search.schemas import CrewFilters
 
 RADIUS_KM = 50
@@ -73,21 +73,18 @@ async def list_audience(
         licenses=[code for code in details.license_tags if code not in PRIVATE_CODES],
         radius_km=RADIUS_KM,
     )
-    conditions = [
-        *build_crew_conditions(filters, viewer_id=employer_id, origin=origin, now=uow.now),
+    nearby_crew = await build_crew_candidates(uow, viewer_id=employer_id, filters=filters, origin=origin)
+    everyone = add_conditions(
+        replace(nearby_crew, source=UNBOOSTED_CREW_SOURCE, tags=[], min_match_count=0),
         is_free_on(work_date),
         Profile.user_id.not_in(select_capped_user_ids(uow.now)),
-    ]
-    audience: list[AudienceMember] = []
-    for online, presence_condition in [(True, is_online(uow.now)), (False, ~is_online(uow.now))]:
-        if len(audience) < MAX_INVITATIONS_PER_JOB:
-            candidates = Candidates(
-                UNBOOSTED_CREW_SOURCE,
-                [*conditions, presence_condition],
-                tags=[],
-                min_match_count=0,
-                origin=origin,
-            )
-            ranks = await load_ranks(uow, candidates, PageRequest(limit=MAX_INVITATIONS_PER_JOB))
-            audience += [AudienceMember(rank.id, online) for rank in ranks]
+    )
+    present = replace(everyone, possible_ids=select_present_user_ids(uow.now))
+    page = PageRequest(limit=MAX_INVITATIONS_PER_JOB)
+
+    ranks = await load_ranks(uow, add_conditions(present, is_online(uow.now)), page)
+    audience = [AudienceMember(rank.id, online=True) for rank in ranks]
+    if len(audience) < MAX_INVITATIONS_PER_JOB:
+        ranks = await load_ranks(uow, add_conditions(everyone, ~is_online(uow.now)), page)
+        audience += [AudienceMember(rank.id, online=False) for rank in ranks]
     return audience[:MAX_INVITATIONS_PER_JOB]

@@ -1,7 +1,6 @@
 """The point from which the distances in a response are measured."""
 
 from dataclasses import dataclass
-from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Double, bindparam, literal, select
@@ -39,7 +38,6 @@ async def load_user_coordinates(uow: UnitOfWork, user_id: UUID) -> Coordinates:
     return Coordinates(*result.one())
 
 
-@lru_cache(maxsize=512)
 def build_location_distance_km(origin: Coordinates) -> ColumnElement[float]:
     """Return the SQL distance from `origin` to a Location; null if either has no coordinates."""
     return build_distance_km(

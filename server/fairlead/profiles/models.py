@@ -9,8 +9,19 @@ from sqlalchemy.orm import Mapped, mapped_column
 from fairlead.catalog.tag_masks import TagMask, build_tag_mask
 from fairlead.core.database import Base, UserReference, build_trigram_index
 
+MANY_ROLES_COUNT = 3
+FILTER_COLUMNS = [
+    "verified",
+    "online",
+    "experience_years",
+    "tag_mask",
+    "roles",
+    "search_licenses",
+    "search_text",
+]
 
-def build_search_order_index(name: str, included_columns: list[str]) -> Index:
+
+def build_search_order_index(name: str, included_columns: list[str], predicate: str = "NOT hidden") -> Index:
     """Return an index that holds each location's profiles in search order."""
     return Index(
         name,
@@ -19,16 +30,18 @@ def build_search_order_index(name: str, included_columns: list[str]) -> Index:
         text("rating_tenths DESC"),
         "user_id",
         postgresql_include=included_columns,
-        postgresql_where=text("NOT hidden"),
+        postgresql_where=text(predicate),
     )
 
 
 class Profile(Base):
     __tablename__ = "profile"
     __table_args__ = (
+        build_search_order_index("ix_profile_search_order", FILTER_COLUMNS),
         build_search_order_index(
-            "ix_profile_search_order",
-            ["verified", "online", "experience_years", "tag_mask", "roles", "search_licenses", "search_text"],
+            "ix_profile_search_order_many_roles",
+            FILTER_COLUMNS,
+            f"NOT hidden AND cardinality(roles) >= {MANY_ROLES_COUNT}",
         ),
         # A third of the size, for a search that only counts tags.
         build_search_order_index("ix_profile_search_order_tag_mask", ["tag_mask"]),
@@ -110,7 +123,10 @@ class Presence(Base):
 
 class AvailabilityRange(Base):
     __tablename__ = "availability_range"
-    __table_args__ = (CheckConstraint("start_date <= end_date", name="date_order"),)
+    __table_args__ = (
+        CheckConstraint("start_date <= end_date", name="date_order"),
+        Index(None, "end_date", "start_date", "user_id"),
+    )
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
     start_date: Mapped[date] = mapped_column(primary_key=True)

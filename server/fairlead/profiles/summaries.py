@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, any_, exists, select
+from sqlalchemy import ColumnElement, Row, Select, and_, any_, select
 
 from fairlead.core.parameters import IDS, NOW
 from fairlead.core.unit_of_work import UnitOfWork
@@ -14,12 +14,15 @@ from fairlead.profiles.schemas import UserSummary
 ONLINE_WINDOW = timedelta(minutes=5)
 
 
+def select_present_user_ids(now: datetime | ColumnElement[datetime]) -> Select[UUID]:
+    """Select the users whose last heartbeat is within ONLINE_WINDOW."""
+    return select(Presence.user_id).where(Presence.last_seen_at >= now - ONLINE_WINDOW)
+
+
 def is_online(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
-    """Return the condition that a Profile has its toggle on and a heartbeat within ONLINE_WINDOW."""
-    return and_(
-        Profile.online,
-        exists().where(Presence.user_id == Profile.user_id, Presence.last_seen_at >= now - ONLINE_WINDOW),
-    )
+    """Return the condition that a Profile has its toggle on and a recent heartbeat."""
+    heartbeat = select_present_user_ids(now).where(Presence.user_id == Profile.user_id)
+    return and_(Profile.online, heartbeat.exists())
 
 
 def list_summary_columns(now: datetime | ColumnElement[datetime]) -> list[Any]:

@@ -9,4 +9,4 @@ async def prune_presence(runtime: Runtime) -> None:
         await delete_expired_heartbeats(uow)
 
 
-NIGHTLY_TASKS: list[Task] = [prune_presence]
+FREQUENT_TASKS: list[Task] = [prune_presence]

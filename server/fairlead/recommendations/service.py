@@ -58,7 +58,7 @@ async def list_crew_picks(
     job = await get_own_job(uow, employer_id=viewer_id, job_id=job_id)
     require_open_job(job)
     origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
-    candidates = build_crew_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
+    candidates = await build_crew_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
     window_candidates = await order_crew_for_job(uow, candidates, job)
     search = PickSearch(viewer_id, candidates, window_candidates, load_pairs=load_crew_pairs)
     reasons_by_id, next_cursor = await load_pick_page(uow, search, page)

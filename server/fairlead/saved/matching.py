@@ -26,7 +26,6 @@ from fairlead.search.schemas import JobFilters
 SEARCH_BATCH_SIZE = 25
 # The keys of JobAlert.filters that its indexed columns have already decided.
 INDEXED_FILTER_KEYS = ["roles", "portCode", "lat", "lng", "radiusKm"]
-NO_ORIGIN = Coordinates(lat=None, lng=None)
 
 
 @dataclass(frozen=True)
@@ -60,9 +59,7 @@ async def list_candidate_searches(uow: UnitOfWork, job: Job) -> list[SharedSearc
 
 def build_match_condition(uow: UnitOfWork, search: SharedSearch) -> Condition:
     # Every user of a candidate search may see the employer, so any of them can be the viewer.
-    return and_(
-        *build_job_conditions(search.filters, viewer_id=search.user_ids[0], origin=NO_ORIGIN, now=uow.now)
-    )
+    return and_(*build_job_conditions(search.filters, viewer_id=search.user_ids[0], now=uow.now))
 
 
 async def list_matching_searches(

@@ -6,12 +6,16 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select
+
 from fairlead.catalog.entries import LICENSES, ROLES, expand_licenses
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.jobs.models import Job
 from fairlead.profiles.coordinates import Coordinates
 from fairlead.profiles.models import Profile
+from fairlead.profiles.summaries import select_present_user_ids
 from fairlead.search.conditions import Condition, build_crew_conditions, build_job_conditions, has_any_tag
+from fairlead.search.radius import load_radius_conditions
 from fairlead.search.schemas import CrewFilters, JobFilters
 
 
@@ -77,6 +81,8 @@ class Candidates:
     # The number of `tags` that `conditions` already require.
     min_match_count: int
     origin: Coordinates
+    # A short list that holds every candidate's id. The sample looks these up instead of scanning the table.
+    possible_ids: Select[UUID] | None = None
 
 
 async def build_job_tags(uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters) -> list[Tag]:
@@ -94,23 +100,32 @@ async def build_job_tags(uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilter
 async def build_job_candidates(
     uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters, origin: Coordinates
 ) -> Candidates:
+    conditions = build_job_conditions(filters, viewer_id=viewer_id, now=uow.now)
+    conditions += await load_radius_conditions(
+        uow, Job.location_id, origin=origin, radius_km=filters.radius_km
+    )
     return Candidates(
         source=JOB_SOURCE,
-        conditions=build_job_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now),
+        conditions=conditions,
         tags=await build_job_tags(uow, viewer_id=viewer_id, filters=filters),
         min_match_count=bool(filters.roles) + bool(filters.licenses),
         origin=origin,
     )
 
 
-def build_crew_candidates(
+async def build_crew_candidates(
     uow: UnitOfWork, *, viewer_id: UUID, filters: CrewFilters, origin: Coordinates
 ) -> Candidates:
+    conditions = build_crew_conditions(filters, viewer_id=viewer_id, now=uow.now)
+    conditions += await load_radius_conditions(
+        uow, Profile.search_location_id, origin=origin, radius_km=filters.radius_km
+    )
     return Candidates(
         source=CREW_SOURCE,
-        conditions=build_crew_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now),
+        conditions=conditions,
         # Every result holds all filtered licenses, so only the roles can change the order.
         tags=[CREW_SOURCE.build_role_tag(code) for code in filters.roles],
         min_match_count=1 if filters.roles else 0,
         origin=origin,
+        possible_ids=select_present_user_ids(uow.now) if filters.online else None,
     )

@@ -1,6 +1,5 @@
-"""Converts filters to SQL conditions on Job and on Profile. The conditions need no join."""
+"""Converts every filter but the radius to SQL conditions on Job or Profile, which need no join."""
 
-import math
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
@@ -11,19 +10,15 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from fairlead.catalog.entries import expand_licenses
 from fairlead.catalog.models import Location
 from fairlead.contracts.models import BOOKED_STATES, Contract
-from fairlead.core.geo import EARTH_RADIUS_KM
 from fairlead.core.text import match_search_text
 from fairlead.jobs.models import Job, is_job_listed
 from fairlead.moderation.visibility import is_searchable_by
-from fairlead.profiles.coordinates import Coordinates, build_location_distance_km
 from fairlead.profiles.models import AvailabilityRange, Profile
 from fairlead.profiles.summaries import is_online
 from fairlead.search.schemas import CrewFilters, JobFilters
 from fairlead.search.text import SearchTerm, parse_query
 
 TRIGRAM_LENGTH = 3
-# A wider radius holds so many locations that hashing them is faster than searching an array.
-MAX_INDEXED_RADIUS_KM = 250
 
 Condition = ColumnElement[bool]
 
@@ -35,22 +30,6 @@ def has_any_tag(column: Any, codes: list[str]) -> Condition:
 def is_any_of(column: Any, values: Select[Any]) -> Condition:
     """Unlike IN, `= ANY(ARRAY(...))` runs `values` once and looks each one up in an index."""
     condition: Condition = column == any_(func.array(values.correlate(None).scalar_subquery()))
-    return condition
-
-
-def is_within_radius(location_id_column: Any, origin: Coordinates, radius_km: int) -> Condition:
-    """Nothing is within the radius of an `origin` without coordinates, so the searches omit this then."""
-    if origin.lat is None:
-        return false()
-    # The latitude band spares most locations the trigonometry.
-    band_degrees = math.degrees(radius_km / EARTH_RADIUS_KM)
-    nearby_location_ids = select(Location.id).where(
-        Location.lat.between(origin.lat - band_degrees, origin.lat + band_degrees),
-        build_location_distance_km(origin) <= radius_km,
-    )
-    if radius_km <= MAX_INDEXED_RADIUS_KM:
-        return is_any_of(location_id_column, nearby_location_ids)
-    condition: Condition = location_id_column.in_(nearby_location_ids.correlate(None))
     return condition
 
 
@@ -104,9 +83,7 @@ def match_crew_term(term: SearchTerm) -> Condition:
     )
 
 
-def build_job_conditions(
-    filters: JobFilters, *, viewer_id: UUID, origin: Coordinates, now: datetime
-) -> list[Condition]:
+def build_job_conditions(filters: JobFilters, *, viewer_id: UUID, now: datetime) -> list[Condition]:
     conditions = [
         is_job_listed(now),
         Job.employer_id != viewer_id,
@@ -121,8 +98,6 @@ def build_job_conditions(
         conditions.append(has_any_tag(Job.license_tags, sorted(expand_licenses(filters.licenses))))
     if filters.min_experience:
         conditions.append(Job.min_experience >= filters.min_experience)
-    if filters.radius_km and origin.lat is not None:
-        conditions.append(is_within_radius(Job.location_id, origin, filters.radius_km))
     if filters.date_from:
         conditions.append(Job.start_date >= filters.date_from)
     if filters.date_to:
@@ -130,9 +105,7 @@ def build_job_conditions(
     return conditions
 
 
-def build_crew_conditions(
-    filters: CrewFilters, *, viewer_id: UUID, origin: Coordinates, now: datetime
-) -> list[Condition]:
+def build_crew_conditions(filters: CrewFilters, *, viewer_id: UUID, now: datetime) -> list[Condition]:
     conditions = [
         ~Profile.hidden,
         Profile.user_id != viewer_id,
@@ -149,8 +122,6 @@ def build_crew_conditions(
         conditions.append(Profile.search_licenses.contains(filters.licenses))
     if filters.min_experience:
         conditions.append(Profile.experience_years >= filters.min_experience)
-    if filters.radius_km and origin.lat is not None:
-        conditions.append(is_within_radius(Profile.search_location_id, origin, filters.radius_km))
     if dates := [day for day in (filters.date_from, filters.date_to) if day]:
         conditions.append(is_available(min(dates), max(dates)))
     return conditions

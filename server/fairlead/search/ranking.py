@@ -12,7 +12,7 @@ from uuid import UUID
 from sqlalchemy import Executable, Row, union_all
 
 from fairlead.core.pagination import PageRequest, decode_cursor, encode_cursor
-from fairlead.core.planner import configure_search_planner
+from fairlead.core.planner import configure_search_planner, disable_gin_indexes
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.search.candidates import Candidates
 from fairlead.search.conditions import Condition
@@ -45,12 +45,12 @@ async def load_ranks(uow: UnitOfWork, candidates: Candidates, page: PageRequest)
     """Return the ranks that follow the cursor: at most one more than the page holds."""
     boundary = decode_boundary(candidates, page.cursor)
     parameters = build_parameters(candidates.origin, boundary, row_limit=page.limit + 1)
-    await configure_search_planner(uow.session)
 
     ranks: RankRows = []
     # The highest match count whose candidates are not ranked yet.
     match_count = min(boundary.match_count, len(candidates.tags))
     while match_count >= candidates.min_match_count and len(ranks) <= page.limit:
+        await configure_search_planner(uow.session)
         sample_select = select_sample(candidates, max_match_count=match_count, size=MAX_SORTED_ROW_COUNT + 1)
         sample = (await uow.session.execute(sample_select)).all()
         # A full sample may hold only some of the candidates with its lowest match count.
@@ -60,6 +60,8 @@ async def load_ranks(uow: UnitOfWork, candidates: Candidates, page: PageRequest)
 
         statement: Executable = select_by_sorting(candidates.source)
         if match_count >= 0 and len(counts_by_id) <= page.limit:
+            # For a word that it believes to be rare, PostgreSQL would repeat one GIN scan at every location.
+            await disable_gin_indexes(uow.session)
             by_location = select_by_location(candidates)
             statement = (
                 union_all(select_by_sorting(candidates.source), by_location) if counts_by_id else by_location

@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
+    Executable,
     Integer,
     Select,
     and_,
@@ -18,8 +18,9 @@ from sqlalchemy import (
 )
 
 from fairlead.catalog.tag_masks import build_mask
-from fairlead.search.candidates import CREW_SOURCE, Candidates, Tag
-from fairlead.search.conditions import Condition
+from fairlead.profiles.models import MANY_ROLES_COUNT, Profile
+from fairlead.search.candidates import JOB_SOURCE, Candidates, Tag
+from fairlead.search.conditions import Condition, is_any_of
 
 # The number of combinations of tags grows exponentially.
 MAX_COMBINED_TAG_COUNT = 5
@@ -46,14 +47,16 @@ def has_min_match_count(tags: list[Tag], match_count: int) -> Condition:
     return or_(*(and_(*combination) for combination in combinations(matches, match_count)))
 
 
-def select_candidates(candidates: Candidates, match_count: ColumnElement[int]) -> SampleSelect:
-    return select(candidates.source.id_column.label("id"), match_count.label("match_count")).where(
-        *candidates.conditions
-    )
+def select_candidates(candidates: Candidates) -> SampleSelect:
+    id_column = candidates.source.id_column
+    statement = select(id_column.label("id")).where(*candidates.conditions)
+    if candidates.possible_ids is None:
+        return statement
+    return statement.where(is_any_of(id_column, candidates.possible_ids))
 
 
 def select_with_match_count(candidates: Candidates, match_count: int) -> SampleSelect:
-    statement = select_candidates(candidates, literal(match_count))
+    statement = select_candidates(candidates).add_columns(literal(match_count).label("match_count"))
     if match_count > candidates.min_match_count:
         statement = statement.where(has_min_match_count(candidates.tags, match_count))
     if match_count < len(candidates.tags):
@@ -61,23 +64,37 @@ def select_with_match_count(candidates: Candidates, match_count: int) -> SampleS
     return statement
 
 
-def select_sample(
-    candidates: Candidates, *, max_match_count: int, size: int
-) -> SampleSelect | CompoundSelect[*tuple[Any, ...]]:
-    """Select `size` rows of (id, match_count), in descending order of match count from `max_match_count`."""
+def select_sorted(candidates: Candidates, *, max_match_count: int) -> SampleSelect:
+    match_count = build_match_count(candidates)
+    statement = select_candidates(candidates).add_columns(match_count.label("match_count"))
+    if max_match_count < len(candidates.tags):
+        statement = statement.where(match_count <= max_match_count)
+    return statement.order_by(desc("match_count"))
+
+
+def list_branches(candidates: Candidates, max_match_count: int) -> list[SampleSelect]:
+    """Return statements whose rows, concatenated, descend in match count from `max_match_count`."""
     match_counts = range(max_match_count, candidates.min_match_count - 1, -1)
     if len(match_counts) == 1:
-        return select_with_match_count(candidates, max_match_count).limit(size)
+        return [select_with_match_count(candidates, max_match_count)]
 
-    if candidates.source is CREW_SOURCE and len(candidates.tags) <= MAX_COMBINED_TAG_COUNT:
-        # Profiles are too many to scan. PostgreSQL runs limited branches in order, until the outer limit.
-        branches = [select_with_match_count(candidates, count).limit(size) for count in match_counts]
-        return union_all(*branches).limit(size)
+    # Open jobs and `possible_ids` are few enough to scan. All profiles are not.
+    if candidates.source is JOB_SOURCE or candidates.possible_ids is not None:
+        return [select_sorted(candidates, max_match_count=max_match_count)]
+    if len(candidates.tags) <= MAX_COMBINED_TAG_COUNT:
+        return [select_with_match_count(candidates, match_count) for match_count in match_counts]
 
-    match_count = build_match_count(candidates)
-    statement = select_candidates(candidates, match_count).order_by(desc("match_count")).limit(size)
-    return (
-        statement.where(match_count <= max_match_count)
-        if max_match_count < len(candidates.tags)
-        else statement
-    )
+    # Only a profile that has many roles can match many, and those profiles have an index of their own.
+    return [
+        select_sorted(candidates, max_match_count=max_match_count).where(
+            func.cardinality(Profile.roles) >= MANY_ROLES_COUNT,
+            build_match_count(candidates) >= MANY_ROLES_COUNT,
+        ),
+        select_sorted(candidates, max_match_count=min(max_match_count, MANY_ROLES_COUNT - 1)),
+    ]
+
+
+def select_sample(candidates: Candidates, *, max_match_count: int, size: int) -> Executable:
+    """Select `size` rows of (id, match_count). PostgreSQL runs the branches in order until it has them."""
+    branches = [branch.limit(size) for branch in list_branches(candidates, max_match_count)]
+    return union_all(*branches).limit(size) if len(branches) > 1 else branches[0]

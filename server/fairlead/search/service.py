@@ -1,8 +1,7 @@
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 
 from fairlead.catalog.entries import PORTS
 from fairlead.catalog.models import Location
@@ -10,7 +9,6 @@ from fairlead.catalog.schemas import LocationSummary
 from fairlead.core.pagination import Page, PageRequest
 from fairlead.core.planner import configure_search_planner
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.jobs.models import Job
 from fairlead.jobs.schemas import JobSummary
 from fairlead.jobs.summaries import load_job_summaries
 from fairlead.profiles.coordinates import (
@@ -22,9 +20,9 @@ from fairlead.profiles.coordinates import (
 from fairlead.profiles.models import Profile
 from fairlead.profiles.summaries import SELECT_USER_SUMMARIES, build_user_summary
 from fairlead.rewards.rules import FEATURED_LEVEL
-from fairlead.search.candidates import build_crew_candidates, build_job_candidates
-from fairlead.search.conditions import build_crew_conditions, build_job_conditions
+from fairlead.search.candidates import Candidates, build_crew_candidates, build_job_candidates
 from fairlead.search.ranking import rank_candidates
+from fairlead.search.sampling import select_candidates
 from fairlead.search.schemas import CrewFilters, CrewSummary, JobFilters, ResultCount, SearchFilters
 
 MAX_RESULT_COUNT = 99
@@ -73,26 +71,27 @@ async def search_crew(
     uow: UnitOfWork, *, viewer_id: UUID, filters: CrewFilters, page: PageRequest
 ) -> Page[CrewSummary]:
     origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
-    candidates = build_crew_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
+    candidates = await build_crew_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
     ranked = await rank_candidates(uow, candidates, page)
     summaries = await load_crew_summaries(uow, ranked.ids, origin=origin)
     return Page(items=[summaries[user_id] for user_id in ranked.ids], next_cursor=ranked.next_cursor)
 
 
-async def count_results(uow: UnitOfWork, results: Select[Any]) -> ResultCount:
+async def count_results(uow: UnitOfWork, candidates: Candidates) -> ResultCount:
     await configure_search_planner(uow.session)
-    statement = select(func.count()).select_from(results.limit(MAX_RESULT_COUNT + 1).subquery())
+    results = select_candidates(candidates).limit(MAX_RESULT_COUNT + 1)
+    statement = select(func.count()).select_from(results.subquery())
     row_count = (await uow.session.scalars(statement)).one()
     return ResultCount(count=min(row_count, MAX_RESULT_COUNT), capped=row_count > MAX_RESULT_COUNT)
 
 
 async def count_jobs(uow: UnitOfWork, *, viewer_id: UUID, filters: JobFilters) -> ResultCount:
     origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
-    conditions = build_job_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now)
-    return await count_results(uow, select(Job.id).where(*conditions))
+    candidates = await build_job_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
+    return await count_results(uow, candidates)
 
 
 async def count_crew(uow: UnitOfWork, *, viewer_id: UUID, filters: CrewFilters) -> ResultCount:
     origin = await resolve_origin(uow, viewer_id=viewer_id, filters=filters)
-    conditions = build_crew_conditions(filters, viewer_id=viewer_id, origin=origin, now=uow.now)
-    return await count_results(uow, select(Profile.user_id).where(*conditions))
+    candidates = await build_crew_candidates(uow, viewer_id=viewer_id, filters=filters, origin=origin)
+    return await count_results(uow, candidates)

@@ -12,7 +12,7 @@ from fairlead.catalog.schemas import LocationInput
 from fairlead.catalog.service import resolve_location
 from fairlead.core.unit_of_work import begin_unit_of_work
 from fairlead.jobs.models import Job
-from fairlead.profiles.models import Profile
+from fairlead.profiles.models import Presence, Profile
 
 ROW_COUNT = 60
 ROLE_CODES = ["deckhand", "bosun", "steward", "chef", "engineer", "captain", "rigger"]
@@ -27,6 +27,7 @@ class DataSet:
     locations: dict[int, Location]
     profiles: dict[UUID, Profile]
     jobs: list[Job]
+    online_ids: list[UUID]
 
 
 def build_profile(random, user_id, locations):
@@ -76,5 +77,9 @@ async def create_data_set(runtime):
         await uow.session.flush()
         profiles = {user_id: build_profile(random, user_id, locations) for user_id in user_ids}
         jobs = [build_job(random, user_ids, locations, uow.now) for _ in range(ROW_COUNT)]
-        uow.session.add_all([*profiles.values(), *jobs])
-    return DataSet(locations[0], {location.id: location for location in locations}, profiles, jobs)
+        online_ids = random.sample(user_ids, ROW_COUNT // 2)
+        heartbeats = [Presence(user_id=user_id, last_seen_at=uow.now) for user_id in online_ids]
+        uow.session.add_all([*profiles.values(), *jobs, *heartbeats])
+    return DataSet(
+        locations[0], {location.id: location for location in locations}, profiles, jobs, online_ids
+    )

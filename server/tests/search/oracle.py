@@ -28,6 +28,7 @@ def list_expected_crew_ids(data_set, filters):
             and set(filters.get("licenses", [])) <= set(profile.search_licenses)
             and profile.experience_years >= filters.get("minExperience", 0)
             and (profile.verified or not filters.get("verified"))
+            and (profile.user_id in data_set.online_ids or not filters.get("online"))
             and distance_km <= filters.get("radiusKm", inf)
         ):
             boosted_km = distance_km - 10 if profile.level >= 3 else distance_km

@@ -37,6 +37,8 @@ async def fetch_all_ids(viewer, path, filters):
         {},
         {"roles": ["deckhand", "bosun", "chef"]},
         {"roles": ROLE_CODES},
+        {"online": True},
+        {"online": True, "roles": ["deckhand", "bosun", "chef"]},
         {"licenses": ["stcw", "powerboat_2"]},
         {"radiusKm": 20, "minExperience": 2, "verified": True},
     ],
