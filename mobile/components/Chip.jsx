@@ -17,7 +17,7 @@ function getAppearance(selected, removable) {
  * @param {object} props Other props go to `Pressable`.
  * @param {string} props.label
  * @param {boolean} [props.selected]
- * @param {'button'|'radio'|'checkbox'} [props.role]
+ * @param {'button'|'radio'|'checkbox'|'switch'} [props.role]
  * @param {boolean} [props.checkMark] Replaces `icon` with a check mark while selected. On for a checkbox.
  * @param {string} [props.icon]
  * @param {boolean} [props.dropdown] Adds a chevron.
@@ -46,7 +46,6 @@ export default function Chip({
 
   return (
     <Touchable
-      feedback="scale"
       role={role}
       aria-label={removable ? t('common.removeItem', { label }) : label}
       disabled={disabled}

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
  * A `Pressable` with the button role and a pressed state.
  *
  * @param {object} props Other props go to `Pressable`.
- * @param {'scale'|'fade'} [props.feedback] `scale` suits filled shapes; `fade` suits rows, icons and text.
+ * @param {'scale'|'fade'} [props.feedback] `scale` suits buttons and cards; `fade` suits rows and small controls.
  */
 export default function Touchable({ feedback = 'fade', style, ...pressableProps }) {
   const isMotionReduced = useReducedMotion();
@@ -17,5 +17,5 @@ export default function Touchable({ feedback = 'fade', style, ...pressableProps 
 
 const styles = StyleSheet.create({
   fade: { opacity: 0.6 },
-  scale: { opacity: 0.9, transform: [{ scale: 0.98 }] },
+  scale: { opacity: 0.85, transform: [{ scale: 0.98 }] },
 });

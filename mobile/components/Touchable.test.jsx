@@ -32,13 +32,13 @@ beforeEach(() => useReducedMotion.mockReturnValue(false));
 it.each([
   ['Button', () => <Button label="Apply" onPress={onPress} />],
   ['Card', () => <Card onPress={onPress} />],
-  ['Chip', () => <Chip label="Role" onPress={onPress} />],
   ['FloatingButton', () => <FloatingButton icon="add" label="Post a job" onPress={onPress} />],
 ])('scales a pressed %s', (_name, Control) => {
   expect(renderPressed(<Control />)).toHaveStyle(SCALED);
 });
 
 it.each([
+  ['Chip', () => <Chip label="Role" onPress={onPress} />],
   ['IconButton', () => <IconButton icon="close" label="Close" onPress={onPress} />],
   ['ListRow', () => <ListRow title="Wallet" onPress={onPress} />],
   ['TextButton', () => <TextButton label="See all" onPress={onPress} />],
