@@ -25,7 +25,7 @@ test('a note on a shortlisted applicant shows on the profile', async ({ openApp 
   await page.getByRole('button', { name: 'Shortlist Maya Lindqvist' }).click();
   await page.getByRole('textbox', { name: 'Private note' }).fill('Calm on the lines');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByRole('button', { name: /Deckhand No reviews/ }).click();
+  await page.getByRole('button', { name: /^Maya Lindqvist/ }).click();
 
   await expect(page.getByRole('button', { name: 'Calm on the lines' })).toBeVisible();
 });

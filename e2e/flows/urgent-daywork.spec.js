@@ -94,7 +94,7 @@ test('a user answers from search and sees when the answer is viewed', async ({ o
   const employer = await createUser({ name: 'Hugo Marchetti', role: 'captain', mode: 'employer' });
   const { jobId } = await createUrgentJob(employer, { location: palma });
   const page = await openApp(await createUser({ homePort: palma }), '/jobs');
-  await expect(page.getByText('Urgent daywork')).toBeVisible();
+  await expect(page.getByText('Urgent', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Deckhand for the day' }).click();
   await page.getByRole('button', { name: ANSWER_LABEL }).click();
   await expect(page.getByText('Applied', { exact: true })).toBeVisible();

@@ -14,8 +14,10 @@ function buildOwnJobPath(screenPath, title) {
   };
 }
 
-function pressButton(name) {
-  return (page) => page.getByRole('button', { name }).click();
+function pressButtons(...names) {
+  return async (page) => {
+    for (const name of names) await page.getByRole('button', { name }).click();
+  };
 }
 
 test('jobs', captureScreen({ user: 'maya', path: '/jobs' }));
@@ -36,11 +38,49 @@ test(
   }),
 );
 
+test(
+  'jobs-end',
+  captureScreen({
+    user: 'maya',
+    path: '/jobs',
+    steps: async (page) => {
+      await page.getByRole('searchbox').fill('delivery');
+      await page.getByRole('button', { name: /^Charter deckhand/ }).waitFor({ state: 'detached' });
+    },
+  }),
+);
+
+test('jobs-role-filter', captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Role$/) }));
+
+test(
+  'jobs-more-roles',
+  captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Role$/, 'More roles') }),
+);
+
+test('jobs-date-filter', captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Date$/) }));
+
+test(
+  'jobs-port-filter',
+  captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Filters/, /search from another port/) }),
+);
+
 test('job-detail', captureScreen({ user: 'maya', path: buildFoundJobPath('watersports') }));
 
 test(
   'job-detail-applied',
   captureScreen({ user: 'maya', path: buildFoundJobPath('charter deckhand'), states: false }),
+);
+
+test(
+  'job-detail-closed',
+  captureScreen({
+    user: 'maya',
+    path: async ({ api }) => {
+      const { items } = await api.get('/me/saved-jobs');
+      return `/job-detail?jobId=${items.find((job) => job.state === 'closed').id}`;
+    },
+    states: false,
+  }),
 );
 
 test(
@@ -54,7 +94,7 @@ test(
 
 test(
   'job-apply',
-  captureScreen({ user: 'maya', path: buildFoundJobPath('watersports'), steps: pressButton('Apply') }),
+  captureScreen({ user: 'maya', path: buildFoundJobPath('watersports'), steps: pressButtons('Apply') }),
 );
 
 test('my-applications', captureScreen({ user: 'maya', path: '/my-applications' }));
@@ -77,17 +117,33 @@ test(
   }),
 );
 
-test('post-job-errors', captureScreen({ user: 'tom', path: '/post-job', steps: pressButton('Publish') }));
+test('post-job-errors', captureScreen({ user: 'tom', path: '/post-job', steps: pressButtons('Publish') }));
 
 test(
   'post-job-vessel',
-  captureScreen({ user: 'maya', path: '/post-job', steps: pressButton('Vessel or company') }),
+  captureScreen({ user: 'maya', path: '/post-job', steps: pressButtons('Vessel or company') }),
 );
 
 test('my-jobs', captureScreen({ user: 'tom', path: '/my-jobs' }));
+
+test('my-jobs-drafts', captureScreen({ user: 'tom', path: '/post-job', steps: pressButtons('Save draft') }));
+
+test(
+  'my-jobs-actions',
+  captureScreen({ user: 'tom', path: '/my-jobs', steps: pressButtons('Actions for Charter deckhand') }),
+);
+
+test(
+  'my-jobs-close',
+  captureScreen({
+    user: 'tom',
+    path: '/my-jobs',
+    steps: pressButtons('Actions for Charter deckhand', 'Close job'),
+  }),
+);
 
 test('applicants', captureScreen({ user: 'tom', path: buildOwnJobPath('/applicants', 'Charter deckhand') }));
 
 test('crew', captureScreen({ user: 'tom', path: '/crew' }));
 
-test('crew-filters', captureScreen({ user: 'tom', path: '/crew', steps: pressButton(/^Filters/) }));
+test('crew-filters', captureScreen({ user: 'tom', path: '/crew', steps: pressButtons(/^Filters/) }));

@@ -3,6 +3,8 @@ import { createStyles } from '../context/ThemeContext';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+export const FLOATING_BUTTON_SIZE = 56;
+
 /**
  * Floats over the bottom right corner of a fixed `Screen` body.
  *
@@ -28,8 +30,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     position: 'absolute',
     right: spacing.gutter,
     bottom: spacing.gutter,
-    width: 56,
-    height: 56,
+    width: FLOATING_BUTTON_SIZE,
+    height: FLOATING_BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

@@ -7,6 +7,7 @@ import { createStyles, useTheme } from '../context/ThemeContext';
 import { useIsOnline } from '../stores/connectivity';
 import Divider from './Divider';
 import EmptyState from './EmptyState';
+import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import LoadingIndicator from './LoadingIndicator';
 import Note from './Note';
 import QueryPlaceholder from './QueryPlaceholder';
@@ -15,7 +16,6 @@ import SkeletonRow from './SkeletonRow';
 import { useRefreshControl } from './useRefreshControl';
 
 const SKELETON_KEYS = [1, 2, 3, 4];
-const FLOATING_BUTTON_CLEARANCE = 72;
 
 /**
  * The list of a query whose pages are `{items, nextCursor}`, with its loading, empty, error and offline
@@ -47,7 +47,7 @@ export default function QueryList({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom =
-    useBottomInset() + spacing.gutter + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+    useBottomInset() + spacing.gutter + (hasFloatingButton ? FLOATING_BUTTON_SIZE + spacing.gutter : 0);
   const { data } = query;
   const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
   const hasRefreshError = isOnline && data !== undefined && query.isRefetchError;
@@ -93,7 +93,6 @@ export default function QueryList({
       ListEmptyComponent={renderEmpty()}
       ListFooterComponent={renderFooter()}
       ItemSeparatorComponent={variant === 'rows' ? Divider : undefined}
-      columnWrapperStyle={listProps.numColumns > 1 ? styles.cards : undefined}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
+import OnlineButton from '../../components/OnlineButton';
 import { useConfirm } from '../../context/OverlayContext';
-import { useOnlineAction } from '../../utils/useOnlineAction';
 import ContractButton from './ContractButton';
 import { useDeclineApplication } from './queries';
 
@@ -15,7 +15,7 @@ export default function ApplicantButtons({ applicant, jobId, isHiring }) {
   const confirm = useConfirm();
   const declineApplication = useDeclineApplication(jobId);
   const { id: userId, name } = applicant.crew;
-  const openComposer = useOnlineAction(() => navigation.navigate('OfferComposer', { userId, jobId }));
+  const openComposer = () => navigation.navigate('OfferComposer', { userId, jobId });
   const canOffer = isHiring && !applicant.contractId;
 
   async function handleDecline() {
@@ -31,7 +31,7 @@ export default function ApplicantButtons({ applicant, jobId, isHiring }) {
   return (
     <ButtonRow>
       {canOffer && applicant.state !== 'declined' ? (
-        <Button
+        <OnlineButton
           size="small"
           variant="outline"
           label={t('applications.decline.label')}
@@ -45,7 +45,9 @@ export default function ApplicantButtons({ applicant, jobId, isHiring }) {
         label={t('applications.message')}
         onPress={() => navigation.navigate('Chat', { userId })}
       />
-      {canOffer ? <Button size="small" label={t('applications.sendOffer')} onPress={openComposer} /> : null}
+      {canOffer ? (
+        <OnlineButton size="small" label={t('applications.sendOffer')} onPress={openComposer} />
+      ) : null}
       {applicant.contractId ? <ContractButton size="small" application={applicant} /> : null}
     </ButtonRow>
   );

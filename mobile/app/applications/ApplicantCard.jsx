@@ -11,7 +11,7 @@ import { formatRelativeTime } from '../../utils/dates';
 import { useCatalog } from '../catalog/queries';
 import ChecklistSummary from '../credentials/ChecklistSummary';
 import ShortlistButton from '../saved/ShortlistButton';
-import { APPLICATION_STATUSES } from './applicationStatus';
+import ApplicationStatusPill from './ApplicationStatusPill';
 
 /** @param {{applicant: import('../../services/api/schema').Applicant}} props The children are the buttons. */
 export default function ApplicantCard({ applicant, children }) {
@@ -21,9 +21,8 @@ export default function ApplicantCard({ applicant, children }) {
   const { crew, note, checklist, createdAt } = applicant;
 
   function renderStatus() {
-    if (applicant.hired)
-      return <Pill label={t('applications.statuses.hired')} {...APPLICATION_STATUSES.hired} />;
-    if (applicant.contractId) return <Pill tone="warning" label={t('applications.statuses.offered')} />;
+    if (applicant.hired) return <ApplicationStatusPill status="hired" />;
+    if (applicant.contractId) return <ApplicationStatusPill status="offered" />;
     if (applicant.state === 'declined') return <Pill label={t('applications.applicants.declined')} />;
     if (!applicant.viewedAt) return <Pill tone="primary" label={t('applications.applicants.new')} />;
     return formatRelativeTime(createdAt);
@@ -34,9 +33,9 @@ export default function ApplicantCard({ applicant, children }) {
       <UserRow
         user={crew}
         subtitle={
-          <View style={styles.standing}>
+          <View style={styles.details}>
             <Text variant="meta" color="textSecondary">
-              {getRoleLabel(crew.roles[0])}
+              {`${getRoleLabel(crew.roles[0])} ·`}
             </Text>
             <Rating average={crew.ratingAvg} count={crew.ratingCount} />
           </View>
@@ -57,5 +56,5 @@ const styles = StyleSheet.create({
   card: { gap: 12, paddingVertical: 14 },
   user: { marginVertical: -10 },
   bookmark: { marginRight: -12, marginLeft: -8 },
-  standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
 });

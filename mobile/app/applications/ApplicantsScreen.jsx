@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import Header from '../../components/Header';
-import ListRow from '../../components/ListRow';
-import OrganizationThumbnail from '../../components/OrganizationThumbnail';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SkeletonUserCard from '../../components/SkeletonUserCard';
 import Text from '../../components/Text';
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import JobHeaderRow from '../jobs/JobHeaderRow';
+import { isJobOpen } from '../jobs/jobRules';
 import { useJob } from '../jobs/queries';
+import { openCrewPicks } from '../recommendations/openCrewPicks';
 import ApplicantButtons from './ApplicantButtons';
 import ApplicantCard from './ApplicantCard';
 import { useApplicants, useMarkApplicantsViewed } from './queries';
@@ -19,32 +19,26 @@ import { useApplicants, useMarkApplicantsViewed } from './queries';
 export default function ApplicantsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { jobId } = route.params;
-  const { data: job } = useJob(jobId);
+  const jobQuery = useJob(jobId);
   const query = useApplicants(jobId);
   useMarkApplicantsViewed(jobId, query.items);
-  const isHiring = !job || job.state === 'open';
+  const isHiring = !jobQuery.data || isJobOpen(jobQuery.data);
 
+  function formatJobSubtitle({ startDate, endDate, filledPositions, positions }) {
+    return joinDetails(
+      formatDateRange(startDate, endDate),
+      t('jobs.positionsFilled', { filled: filledPositions, count: positions }),
+    );
+  }
+
+  const findCrewAction = {
+    label: t('applications.applicants.findCrew'),
+    icon: 'people-outline',
+    onPress: () => openCrewPicks(navigation, jobId),
+  };
   const header = (
     <Header title={t('applications.applicants.title')}>
-      {job ? (
-        <ListRow
-          chevron
-          leading={
-            <OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} size={40} />
-          }
-          title={
-            <Text variant="label" numberOfLines={1}>
-              {job.title}
-            </Text>
-          }
-          subtitle={joinDetails(
-            formatDateRange(job.startDate, job.endDate),
-            t('jobs.positionsFilled', { filled: job.filledPositions, count: job.positions }),
-          )}
-          onPress={() => navigation.navigate('JobDetail', { jobId })}
-          style={styles.job}
-        />
-      ) : null}
+      <JobHeaderRow query={jobQuery} formatSubtitle={formatJobSubtitle} />
     </Header>
   );
 
@@ -66,11 +60,7 @@ export default function ApplicantsScreen({ navigation, route }) {
           message: t(
             isHiring ? 'applications.applicants.emptyMessage' : 'applications.applicants.emptyClosedMessage',
           ),
-          action: {
-            label: t('applications.applicants.findCrew'),
-            icon: 'people-outline',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Crew' }),
-          },
+          action: isHiring ? findCrewAction : null,
         }}
         renderItem={({ item }) => (
           <ApplicantCard applicant={item}>
@@ -81,7 +71,3 @@ export default function ApplicantsScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  job: { marginVertical: -10 },
-});

@@ -7,11 +7,11 @@ import ApplicantsScreen from './ApplicantsScreen';
 const VIEWS_ROUTE = 'POST /jobs/job-1/applications/views';
 const viewedApplicant = createApplicant({ viewedAt: '2027-03-01T13:00:00Z' });
 
-function renderApplicants(...applicants) {
+function renderApplicants(applicants, job = createJob()) {
   return renderScreen(ApplicantsScreen, {
     params: { jobId: 'job-1' },
     routes: {
-      'GET /jobs/job-1': createJob(),
+      'GET /jobs/job-1': job,
       'GET /jobs/job-1/applications': createPage(...applicants),
       [VIEWS_ROUTE]: {},
     },
@@ -21,7 +21,7 @@ function renderApplicants(...applicants) {
 it('reports only the unviewed applicants as viewed', async () => {
   const newApplicant = createApplicant({ id: 'application-2', crew: createUserSummary({ id: 'user-ben' }) });
 
-  const { api } = await renderApplicants(viewedApplicant, newApplicant);
+  const { api } = await renderApplicants([viewedApplicant, newApplicant]);
 
   await waitFor(() =>
     expect(api.getRequests(VIEWS_ROUTE).map(({ body }) => body)).toEqual([{ crewIds: ['user-ben'] }]),
@@ -29,7 +29,7 @@ it('reports only the unviewed applicants as viewed', async () => {
 });
 
 it('opens the offer composer for the applicant and the job', async () => {
-  const { onNavigate } = await renderApplicants(viewedApplicant);
+  const { onNavigate } = await renderApplicants([viewedApplicant]);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Send offer' }));
 
@@ -37,8 +37,27 @@ it('opens the offer composer for the applicant and the job', async () => {
 });
 
 it('offers no Decline button while an offer is open', async () => {
-  await renderApplicants({ ...viewedApplicant, state: 'offered', contractId: 'contract-1' });
+  await renderApplicants([{ ...viewedApplicant, state: 'offered', contractId: 'contract-1' }]);
 
   await screen.findByRole('button', { name: 'View offer' });
   expect(screen.queryByRole('button', { name: 'Decline' })).toBeNull();
+});
+
+it('offers no Send offer button once the job has ended', async () => {
+  await renderApplicants([viewedApplicant], createJob({ ended: true }));
+
+  await screen.findByText('Charter deckhand');
+  await screen.findByText('Jonas Ekdahl');
+  expect(screen.queryByRole('button', { name: 'Send offer' })).toBeNull();
+});
+
+it('opens the AI picks for a job without applicants', async () => {
+  const { onNavigate } = await renderApplicants([]);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Find crew' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', {
+    screen: 'Crew',
+    params: { order: 'picks', jobId: 'job-1' },
+  });
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import Text from '../../components/Text';
 import { formatDateTime } from '../../utils/dates';
-import { APPLICATION_STATUSES, getApplicationStatus } from './applicationStatus';
+import { getApplicationStatus } from './applicationStatus';
+import ApplicationStatusPill from './ApplicationStatusPill';
 
 /**
  * The status of the user's own application, and when it was viewed or else sent.
@@ -21,7 +21,7 @@ export default function ApplicationStatusRow({ application, job }) {
 
   return (
     <PillRow style={styles.row}>
-      <Pill label={t(`applications.statuses.${status}`)} {...APPLICATION_STATUSES[status]} />
+      <ApplicationStatusPill status={status} />
       <Text variant="meta" color="textSecondary">
         {t(viewedAt ? 'applications.seenAt' : 'applications.sentAt', {
           time: formatDateTime(viewedAt ?? createdAt),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonCard from '../../components/SkeletonCard';
 import JobSummaryCard from '../jobs/JobSummaryCard';
 import ApplicationStatusRow from './ApplicationStatusRow';
 import { useMyApplications } from './queries';
@@ -15,6 +16,7 @@ export default function MyApplicationsScreen({ navigation }) {
     <Screen header={<Header title={t('applications.mine.title')} />}>
       <QueryList
         query={query}
+        skeleton={<SkeletonCard footerHeight={24} />}
         empty={{
           title: t('applications.mine.emptyTitle'),
           message: t('applications.mine.emptyMessage'),

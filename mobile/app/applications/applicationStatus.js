@@ -1,4 +1,4 @@
-import { getJobStatus } from '../jobs/jobRules';
+import { isJobOpen } from '../jobs/jobRules';
 
 /** The `Pill` props of each status. */
 export const APPLICATION_STATUSES = {
@@ -22,6 +22,6 @@ export function getApplicationStatus({ state, hired, contractId, viewedAt }, job
   if (hired) return 'hired';
   if (contractId) return 'offered';
   if (state === 'declined' || state === 'withdrawn') return state;
-  if (getJobStatus(job) !== 'open') return 'unavailable';
+  if (!isJobOpen(job)) return 'unavailable';
   return viewedAt ? 'viewed' : 'applied';
 }

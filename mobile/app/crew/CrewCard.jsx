@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,16 +15,17 @@ import { createStyles } from '../../context/ThemeContext';
 import { getAvatarTint } from '../../utils/avatars';
 import { joinDetails } from '../../utils/text';
 import { useCatalog } from '../catalog/queries';
+import CrewReasons from '../recommendations/CrewReasons';
 import LocationMeta from '../search/LocationMeta';
 
 const MAX_ROLE_COUNT = 2;
 
 /**
  * @param {object} props
- * @param {import('../../services/api/schema').CrewSummary} props.member
- * @param {React.ReactNode} [props.children] Further content, without controls, above the rating.
+ * @param {import('../../services/api/schema').CrewSummary | import('../../services/api/schema').CrewPick} props.member
+ * @param {number} props.width
  */
-export default function CrewCard({ member, style, children }) {
+function CrewCard({ member, width }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -33,7 +35,7 @@ export default function CrewCard({ member, style, children }) {
   return (
     <Card
       onPress={() => navigation.navigate('PublicProfile', { userId: member.id })}
-      style={[styles.card, style]}
+      style={[styles.card, { width }]}
     >
       <View style={styles.band}>
         <View style={[styles.bandFill, { backgroundColor: tint.background }]} />
@@ -48,9 +50,9 @@ export default function CrewCard({ member, style, children }) {
           {joinDetails(...member.roles.slice(0, MAX_ROLE_COUNT).map(getRoleLabel))}
         </Text>
         <LocationMeta location={member.location} distanceKm={member.distanceKm} numberOfLines={1} />
-        {children}
+        {member.reasons?.length > 0 ? <CrewReasons reasons={member.reasons} /> : null}
       </View>
-      <View style={styles.standing}>
+      <View style={styles.footer}>
         <Rating average={member.ratingAvg} count={member.ratingCount} />
         <LevelPill level={member.level} />
       </View>
@@ -66,20 +68,22 @@ export default function CrewCard({ member, style, children }) {
   );
 }
 
+export default memo(CrewCard);
+
 const useStyles = createStyles(({ colors, isDark, radii }) => ({
   card: { padding: 0 },
-  band: { height: 64, overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  band: { height: 60, overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   bandFill: { flex: 1, opacity: isDark ? 0.14 : 0.55 },
   featured: { position: 'absolute', top: 7, left: 8, flexDirection: 'row', alignItems: 'center', gap: 3 },
   avatarRing: {
     alignSelf: 'center',
-    marginTop: -42,
+    marginTop: -40,
     padding: 3,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  text: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 10 },
-  standing: {
+  text: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 10 },
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

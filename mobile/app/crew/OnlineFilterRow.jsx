@@ -26,7 +26,7 @@ export default function OnlineFilterRow({ onlineCount, ...switchProps }) {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -8 },
   dot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.online },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 }));

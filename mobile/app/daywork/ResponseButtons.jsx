@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import ContractButton from '../applications/ContractButton';
 import MessageIconButton from '../chat/MessageIconButton';
 import { useContract } from '../contracts/queries';
-import { getJobStatus } from '../jobs/jobRules';
+import { isJobOpen } from '../jobs/jobRules';
 import QuickOfferButton from './QuickOfferButton';
 
 /**
@@ -23,8 +23,7 @@ export default function ResponseButtons({ applicant, job }) {
     }
     if (applicant.contractId)
       return <ContractButton size="small" variant="outline" application={applicant} />;
-    if (getJobStatus(job) !== 'open')
-      return <Button disabled size="small" label={t('jobs.detail.notHiring')} />;
+    if (!isJobOpen(job)) return <Button disabled size="small" label={t('jobs.detail.notHiring')} />;
     return <QuickOfferButton crew={applicant.crew} job={job} />;
   }
 

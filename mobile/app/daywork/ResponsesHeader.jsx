@@ -1,26 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Divider from '../../components/Divider';
 import Header from '../../components/Header';
-import ListRow from '../../components/ListRow';
-import OrganizationThumbnail from '../../components/OrganizationThumbnail';
 import Pill from '../../components/Pill';
 import Stat from '../../components/Stat';
-import Text from '../../components/Text';
 import { useIsSocketConnected } from '../../services/socket';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import JobHeaderRow from '../jobs/JobHeaderRow';
 import { getJobStatus, trimSeconds } from '../jobs/jobRules';
 
-/** @param {{job?: import('../../services/api/schema').JobDetail, notifiedCount?: number}} props */
-export default function ResponsesHeader({ job, notifiedCount }) {
+function formatJobSubtitle({ startDate, startTime, location }) {
+  return joinDetails(
+    formatDate(startDate, { weekday: true }),
+    startTime && trimSeconds(startTime),
+    location.name,
+  );
+}
+
+/** @param {{jobQuery: ReturnType<typeof import('../jobs/queries').useJob>, notifiedCount?: number}} props */
+export default function ResponsesHeader({ jobQuery, notifiedCount }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isConnected = useIsSocketConnected();
-  const title = t('daywork.responses.title');
-  if (!job) return <Header tone="navy" title={title} />;
+  const job = jobQuery.data;
+  const bookedValue =
+    job && t('daywork.responses.bookedValue', { filled: job.filledPositions, total: job.positions });
 
   function renderStatus() {
     const status = getJobStatus(job);
@@ -29,32 +34,18 @@ export default function ResponsesHeader({ job, notifiedCount }) {
   }
 
   return (
-    <Header tone="navy" title={title} actions={<View style={styles.status}>{renderStatus()}</View>}>
-      <ListRow
-        chevron
-        leading={<OrganizationThumbnail organization={job.organization} fallbackId={job.employer.id} />}
-        title={
-          <Text variant="headline" numberOfLines={1}>
-            {job.title}
-          </Text>
-        }
-        subtitle={joinDetails(
-          formatDate(job.startDate, { weekday: true }),
-          job.startTime && trimSeconds(job.startTime),
-          job.location.name,
-        )}
-        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-        style={styles.job}
-      />
+    <Header
+      tone="navy"
+      title={t('daywork.responses.title')}
+      actions={job ? <View style={styles.status}>{renderStatus()}</View> : null}
+    >
+      <JobHeaderRow query={jobQuery} formatSubtitle={formatJobSubtitle} />
       <View style={styles.stats}>
         <Stat value={notifiedCount} label={t('daywork.responses.notified')} />
         <Divider vertical />
-        <Stat value={job.applicants?.total} label={t('daywork.responses.answered')} />
+        <Stat value={job?.applicants?.total} label={t('daywork.responses.answered')} />
         <Divider vertical />
-        <Stat
-          value={t('daywork.responses.bookedValue', { filled: job.filledPositions, total: job.positions })}
-          label={t('daywork.responses.booked')}
-        />
+        <Stat value={bookedValue} label={t('daywork.responses.booked')} />
       </View>
     </Header>
   );
@@ -62,6 +53,5 @@ export default function ResponsesHeader({ job, notifiedCount }) {
 
 const styles = StyleSheet.create({
   status: { marginRight: 8 },
-  job: { marginTop: -12, marginBottom: -4 },
-  stats: { flexDirection: 'row' },
+  stats: { flexDirection: 'row', marginTop: 6 },
 });

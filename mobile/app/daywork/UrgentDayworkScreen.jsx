@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import Skeleton from '../../components/Skeleton';
 import SkeletonForm from '../../components/SkeletonForm';
 import { useUrgentJobDefaults } from './queries';
 import UrgentJobEditor from './UrgentJobEditor';
@@ -14,8 +15,16 @@ export default function UrgentDayworkScreen() {
   if (query.data) return <UrgentJobEditor header={header} defaults={query.data} />;
 
   return (
-    <Screen scroll header={header}>
-      <QueryView query={query} skeleton={<SkeletonForm />} />
+    <Screen scroll background="surface" header={header}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={72} />
+            <SkeletonForm />
+          </>
+        }
+      />
     </Screen>
   );
 }

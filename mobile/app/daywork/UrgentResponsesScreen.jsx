@@ -6,8 +6,9 @@ import SkeletonUserCard from '../../components/SkeletonUserCard';
 import Text from '../../components/Text';
 import ApplicantCard from '../applications/ApplicantCard';
 import { useApplicants, useMarkApplicantsViewed } from '../applications/queries';
-import { getJobStatus } from '../jobs/jobRules';
+import { isJobOpen } from '../jobs/jobRules';
 import { useJob } from '../jobs/queries';
+import { openCrewPicks } from '../recommendations/openCrewPicks';
 import { useFanOutSummary } from './queries';
 import ResponseButtons from './ResponseButtons';
 import ResponsesHeader from './ResponsesHeader';
@@ -15,17 +16,23 @@ import ResponsesHeader from './ResponsesHeader';
 /** Route params: `{jobId}`. */
 export default function UrgentResponsesScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { data: job } = useJob(params.jobId);
+  const jobQuery = useJob(params.jobId);
+  const job = jobQuery.data;
   const notifiedCount = useFanOutSummary(params.jobId).data?.notifiedCount;
   const query = useApplicants(params.jobId);
   useMarkApplicantsViewed(params.jobId, query.items);
-  const isHiring = !job || getJobStatus(job) === 'open';
+  const isHiring = !job || isJobOpen(job);
 
   function getEmptyKey() {
     if (!isHiring) return 'daywork.responses.ended';
     return notifiedCount === 0 ? 'daywork.responses.unreached' : 'daywork.responses.waiting';
   }
 
+  const findCrewAction = {
+    label: t('applications.applicants.findCrew'),
+    icon: 'people-outline',
+    onPress: () => openCrewPicks(navigation, params.jobId),
+  };
   const orderHint = (
     <Text variant="meta" color="textSecondary">
       {t('daywork.responses.order')}
@@ -33,7 +40,7 @@ export default function UrgentResponsesScreen({ navigation, route: { params } })
   );
 
   return (
-    <Screen header={<ResponsesHeader job={job} notifiedCount={notifiedCount} />}>
+    <Screen header={<ResponsesHeader jobQuery={jobQuery} notifiedCount={notifiedCount} />}>
       <QueryList
         query={query}
         skeleton={<SkeletonUserCard hasButton />}
@@ -42,10 +49,7 @@ export default function UrgentResponsesScreen({ navigation, route: { params } })
           art: 'empty-lighthouse',
           title: t(`${getEmptyKey()}.title`),
           message: t(`${getEmptyKey()}.message`),
-          secondaryAction: {
-            label: t('applications.applicants.findCrew'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Crew' }),
-          },
+          secondaryAction: isHiring ? findCrewAction : null,
         }}
         renderItem={({ item }) => (
           <ApplicantCard applicant={item}>

@@ -43,7 +43,11 @@ export default function JobFacts({ job, weekday = false }) {
         {imminentStart ? (
           <Pill tone="warning" icon="flash" label={t(`jobs.starts.${imminentStart}`)} />
         ) : null}
-        <Pill label={t(`jobs.types.${job.type}`)} />
+        {job.urgent && status === 'open' ? (
+          <Pill tone="navy" label={t('daywork.urgent')} />
+        ) : (
+          <Pill label={t(`jobs.types.${job.type}`)} />
+        )}
       </PillRow>
     </>
   );

@@ -5,26 +5,23 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Touchable from '../../components/Touchable';
 import { createStyles } from '../../context/ThemeContext';
-import UrgentStrip from '../daywork/UrgentStrip';
 import JobFacts from './JobFacts';
 import JobHeadline from './JobHeadline';
 
 /**
  * @param {object} props
  * @param {import('./jobRules').JobSummary} props.job
- * @param {() => void} [props.onPress] Replaces opening the job.
  * @param {React.ReactNode} [props.children] Content under a divider, inside the pressable area.
  * @param {React.ReactNode} [props.footer] Controls under a divider, outside the pressable area.
  */
-export default function JobSummaryCard({ job, onPress, footer, children }) {
+export default function JobSummaryCard({ job, footer, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
 
   return (
     <Card style={styles.card}>
-      <UrgentStrip job={job} style={styles.strip} />
-      <Touchable onPress={onPress ?? openJob} style={styles.content}>
+      <Touchable onPress={openJob} style={styles.content}>
         <JobHeadline job={job} />
         <JobFacts job={job} />
         {children ? <Divider style={styles.divider} /> : null}
@@ -35,9 +32,8 @@ export default function JobSummaryCard({ job, onPress, footer, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   card: { padding: 0 },
-  strip: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   content: { gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: 14 },
   divider: { marginTop: 2 },
   footer: { marginHorizontal: spacing.gutter, borderTopWidth: 1, borderTopColor: colors.border },

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import FloatingButton from '../../components/FloatingButton';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
+import TabStrip from '../../components/TabStrip';
 import TextButton from '../../components/TextButton';
 import { useCurrentUser } from '../auth/queries';
-import PickTabs from '../recommendations/PickTabs';
+import NeedCrewButton from '../daywork/NeedCrewButton';
 import { useJobPicks } from '../recommendations/queries';
-import NeedCrewCard from '../daywork/NeedCrewCard';
 import JobAlertSwitch from '../saved/JobAlertSwitch';
 import { useOpenedAlertText } from '../saved/useOpenedAlertText';
 import { useSearchResults } from '../search/queries';
@@ -17,6 +17,7 @@ import SearchResults from '../search/SearchResults';
 import { useSearch } from '../search/useSearch';
 import JobResult from './JobResult';
 
+/** Route params: `{tab?: 'all' | 'picks', alertText?}`. */
 export default function JobsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isEmployer = useCurrentUser().mode === 'employer';
@@ -27,8 +28,6 @@ export default function JobsScreen({ navigation, route }) {
     all: useSearchResults('jobs', search.params, { subscribed: isFocused, enabled: tab === 'all' }),
     picks: useJobPicks(search.params, { subscribed: isFocused, enabled: tab === 'picks' }),
   };
-  const query = queries[tab];
-  const isEmpty = query.isSuccess && query.items.length === 0;
   useOpenedAlertText(search.setText);
 
   const ownListButton = (
@@ -37,9 +36,21 @@ export default function JobsScreen({ navigation, route }) {
       onPress={() => navigation.navigate(isEmployer ? 'MyJobs' : 'MyApplications')}
     />
   );
+  const tabs = (
+    <TabStrip
+      options={[
+        { value: 'all', label: t('jobs.all') },
+        { value: 'picks', label: t('recommendations.title'), icon: 'sparkles' },
+      ]}
+      value={tab}
+      onChange={(value) => navigation.setParams({ tab: value })}
+    />
+  );
+  // Alerts are listed under Saved, which only crew mode has.
+  const AlertSwitch = isEmployer ? undefined : JobAlertSwitch;
   const header = (
-    <Header leading="menu" title={t('jobs.title')} actions={ownListButton} tabs={<PickTabs tab={tab} />}>
-      <SearchBar search={search} />
+    <Header leading="menu" title={t('jobs.title')} actions={ownListButton} tabs={tabs}>
+      <SearchBar search={search} AlertSwitch={AlertSwitch} />
     </Header>
   );
 
@@ -48,13 +59,16 @@ export default function JobsScreen({ navigation, route }) {
       <SearchResults
         key={tab}
         search={search}
-        query={query}
-        header={isEmployer ? <NeedCrewCard /> : <JobAlertSwitch search={search} prominent={isEmpty} />}
+        query={queries[tab]}
+        AlertSwitch={AlertSwitch}
         hasFloatingButton={isEmployer}
         renderItem={({ item }) => <JobResult job={item} />}
       />
       {isEmployer ? (
-        <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />
+        <>
+          <NeedCrewButton />
+          <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />
+        </>
       ) : null}
     </Screen>
   );

@@ -9,10 +9,12 @@ async function renderJobs(options) {
   const routes = {
     'GET /search/jobs': createPage(createJob()),
     'GET /search/jobs/count': { count: 99, capped: true },
+    'GET /me/job-alerts': createPage(),
+    'POST /me/job-alerts': {},
   };
-  const { api } = await renderScreen(JobsScreen, { routes, ...options });
+  const { api, onNavigate } = await renderScreen(JobsScreen, { routes, ...options });
   await screen.findByText('Charter deckhand');
-  return { getLastParams: () => api.getRequests('GET /search/jobs').at(-1).params };
+  return { api, onNavigate, getLastParams: () => api.getRequests('GET /search/jobs').at(-1).params };
 }
 
 async function openFilters() {
@@ -59,6 +61,25 @@ it('keeps the filters when the sheet is closed without applying', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(await screen.findByRole('button', { name: 'Remove 100 km' })).toBeOnTheScreen();
+});
+
+it('creates an alert from filters that are not applied yet', async () => {
+  const { api } = await renderJobs();
+  await openFilters();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Freelance' }));
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Alert me to new matches' }));
+
+  await screen.findByText(/^Alert on/);
+  expect(api.getRequests('POST /me/job-alerts')[0].body.types).toEqual(['freelance']);
+});
+
+it('opens urgent daywork in employer mode', async () => {
+  const { onNavigate } = await renderJobs({ currentUser: createCurrentUser({ mode: 'employer' }) });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Need crew now' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('UrgentDaywork', undefined);
 });
 
 it('ignores remembered dates that have passed', async () => {

@@ -4,6 +4,7 @@ import FloatingButton from '../../components/FloatingButton';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonCard from '../../components/SkeletonCard';
 import TabStrip from '../../components/TabStrip';
 import { useLocalJobDrafts } from '../../stores/localJobDrafts';
 import LocalDraftsCard from './LocalDraftsCard';
@@ -40,6 +41,7 @@ export default function MyJobsScreen({ navigation, route }) {
         key={state}
         hasFloatingButton
         query={query}
+        skeleton={<SkeletonCard footerHeight={32} />}
         header={hasLocalDrafts ? <LocalDraftsCard drafts={localDrafts} /> : null}
         empty={hasLocalDrafts ? null : empty}
         renderItem={({ item }) => <OwnJobCard job={item} />}

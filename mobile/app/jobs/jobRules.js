@@ -14,6 +14,11 @@ export function getJobStatus({ state, ended }) {
   return state === 'open' && ended ? 'ended' : state;
 }
 
+/** @param {JobSummary} job */
+export function isJobOpen(job) {
+  return getJobStatus(job) === 'open';
+}
+
 /**
  * @param {JobSummary} job
  * @returns {'today' | 'tomorrow' | undefined}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../../components/Card';
-import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import { openCrewPicks } from './openCrewPicks';
 
 /** @param {{jobId: string}} props An open job of the signed-in user. */
 export default function CrewPicksLink({ jobId }) {
@@ -13,10 +13,10 @@ export default function CrewPicksLink({ jobId }) {
     <Card divided>
       <ListRow
         chevron
-        leading={<IconTile icon="sparkles" />}
+        icon="sparkles"
         title={t('recommendations.findCrew.title')}
         subtitle={t('recommendations.findCrew.subtitle')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Crew', params: { tab: 'picks', jobId } })}
+        onPress={() => openCrewPicks(navigation, jobId)}
       />
     </Card>
   );

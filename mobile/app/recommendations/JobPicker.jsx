@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import { OptionSheet } from '../../components/form';
 import Icon from '../../components/Icon';
-import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -26,7 +25,7 @@ export default function JobPicker({ jobs, selectedJob, onChange }) {
     <>
       <Card divided>
         <ListRow
-          leading={<IconTile icon="briefcase-outline" />}
+          icon="briefcase-outline"
           title={t('recommendations.picksFor', { title: selectedJob.title })}
           subtitle={formatJobDetails(selectedJob)}
           trailing={<Icon name="chevron-down" size={18} />}

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createCurrentUser, renderScreen } from '../../test';
 import { ANTIBES, createUserSummary } from '../../test/factories';
@@ -8,10 +9,14 @@ import JobsScreen from '../jobs/JobsScreen';
 
 const CREW_PICK = createUserSummary({ location: ANTIBES, distanceKm: 1, reasons: ['worked_together'] });
 
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+}
+
 function renderCrewPicks({ mode = 'employer', openJobs = [], jobId }) {
   return renderScreen(CrewScreen, {
     currentUser: createCurrentUser({ mode }),
-    params: { tab: 'picks', jobId },
+    params: { order: 'picks', jobId },
     routes: {
       'GET /me/jobs': createPage(...openJobs),
       'GET /search/crew': createPage({ ...CREW_PICK, reasons: undefined }),
@@ -43,6 +48,16 @@ it('shows the picks of the newest job when the selected job is no longer open', 
   expect(await screen.findByText('Worked for you')).toBeOnTheScreen();
 });
 
+it('keeps the job sheet open when large text leaves room for one column', async () => {
+  setFontScale(1);
+  await renderCrewPicks({ openJobs: [createJob({ id: 'newest-job' })] });
+  fireEvent.press(await screen.findByText('Picks for Charter deckhand'));
+
+  await act(async () => setFontScale(2));
+
+  expect(screen.getByText('Choose a job')).toBeOnTheScreen();
+});
+
 it('asks an employer without an open job to post one', async () => {
   const { onNavigate } = await renderCrewPicks({ openJobs: [] });
 
@@ -51,9 +66,9 @@ it('asks an employer without an open job to post one', async () => {
   expect(onNavigate).toHaveBeenCalledWith('PostJob', undefined);
 });
 
-it('has no AI picks tab on Crew in crew mode', async () => {
+it('has no AI picks switch on Crew in crew mode', async () => {
   await renderCrewPicks({ mode: 'crew' });
 
   await screen.findByText('Tom Harding');
-  expect(screen.queryByRole('tab', { name: 'AI picks' })).toBeNull();
+  expect(screen.queryByRole('switch', { name: 'AI picks' })).toBeNull();
 });

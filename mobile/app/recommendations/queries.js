@@ -12,13 +12,16 @@ export function useJobPicks(params, options) {
 /** The key starts with `jobs`, so that editing the job refreshes its picks. */
 export function useCrewPicks(jobId, params, options) {
   const fetchList = (pageParams) => fetchCrewPicks(jobId, pageParams);
-  return useFilteredList(['jobs', 'crewPicks', jobId], fetchList, params, options);
+  return useFilteredList(['jobs', 'crewPicks', jobId], fetchList, params, {
+    ...options,
+    enabled: Boolean(jobId),
+  });
 }
 
-function fetchAllOpenJobs() {
-  return fetchAllItems((cursor) => fetchMyJobs({ state: 'open', cursor }));
+async function fetchAllOpenJobs() {
+  return { items: await fetchAllItems((cursor) => fetchMyJobs({ state: 'open', cursor })) };
 }
 
 export function useAllOpenJobs(options) {
-  return useQuery({ queryKey: ['jobs', 'allOpen'], queryFn: fetchAllOpenJobs, ...options });
+  return useQuery({ queryKey: ['jobs', 'open'], queryFn: fetchAllOpenJobs, ...options });
 }

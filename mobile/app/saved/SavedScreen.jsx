@@ -1,14 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
+import Card from '../../components/Card';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SkeletonCard from '../../components/SkeletonCard';
+import SkeletonRow from '../../components/SkeletonRow';
 import TabStrip from '../../components/TabStrip';
 import JobAlertCard from './JobAlertCard';
 import { useJobAlerts, useSavedJobs } from './queries';
 import SavedJobCard from './SavedJobCard';
 
 const TABS = ['jobs', 'alerts'];
+const SKELETONS = {
+  jobs: <SkeletonCard footerHeight={16} />,
+  alerts: (
+    <Card divided>
+      <SkeletonRow tile />
+    </Card>
+  ),
+};
 
 /** Route params: `{tab?: 'jobs' | 'alerts'}`. */
 export default function SavedScreen({ navigation, route }) {
@@ -29,6 +40,7 @@ export default function SavedScreen({ navigation, route }) {
       <QueryList
         key={tab}
         query={queries[tab]}
+        skeleton={SKELETONS[tab]}
         empty={{
           art: tab === 'jobs' ? 'empty-chest' : 'empty-lighthouse',
           title: t(`saved.${tab}.emptyTitle`),

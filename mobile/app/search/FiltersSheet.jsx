@@ -15,9 +15,10 @@ import { useViewerPort } from './useSearch';
  * @param {object} props
  * @param {import('./useSearch').Search} props.search
  * @param {keyof typeof SECTIONS} [props.sectionName] Shows only this section.
+ * @param {React.ComponentType} [props.AlertSwitch] Follows the sections, and receives the edited `search`.
  * @param {() => void} props.onClose
  */
-export default function FiltersSheet({ search, sectionName, onClose }) {
+export default function FiltersSheet({ search, sectionName, AlertSwitch, onClose }) {
   const { t } = useTranslation();
   const { kind } = search;
   const [changes, setChanges] = useState({});
@@ -55,6 +56,9 @@ export default function FiltersSheet({ search, sectionName, onClose }) {
         const { Component } = SECTIONS[name];
         return <Component key={name} name={name} kind={kind} filters={filters} onChange={addChanges} />;
       })}
+      {AlertSwitch ? (
+        <AlertSwitch search={{ filters, text: search.text, updateFilters: addChanges }} />
+      ) : null}
     </Sheet>
   );
 }

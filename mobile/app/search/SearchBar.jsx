@@ -6,8 +6,8 @@ import SearchField from '../../components/SearchField';
 import { countActiveFilters } from './filters';
 import FiltersSheet from './FiltersSheet';
 
-/** @param {{search: import('./useSearch').Search}} props */
-export default function SearchBar({ search }) {
+/** @param {{search: import('./useSearch').Search}} props Other props go to `FiltersSheet`. */
+export default function SearchBar({ search, ...sheetProps }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(search.filters);
@@ -29,7 +29,9 @@ export default function SearchBar({ search }) {
           />
         }
       />
-      {isSheetOpen ? <FiltersSheet search={search} onClose={() => setIsSheetOpen(false)} /> : null}
+      {isSheetOpen ? (
+        <FiltersSheet search={search} onClose={() => setIsSheetOpen(false)} {...sheetProps} />
+      ) : null}
     </>
   );
 }

@@ -17,9 +17,11 @@ import { useOriginName } from './useSearch';
  *
  * @param {object} props Other props go to `QueryList`.
  * @param {import('./useSearch').Search} props.search
+ * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
  * @param {React.ReactNode} [props.header] Shown under the chips.
+ * @param {React.ComponentType} [props.AlertSwitch] Shown where the results run out, and receives `search`.
  */
-export default function SearchResults({ search, header, ...listProps }) {
+export default function SearchResults({ search, query, header, AlertSwitch, ...listProps }) {
   const { t } = useTranslation();
   const { kind, filters, updateFilters, text, setText } = search;
   const formatDistance = useFormatDistance();
@@ -55,8 +57,10 @@ export default function SearchResults({ search, header, ...listProps }) {
     return { message: t(`search.${kind}.noneYet`) };
   }
 
-  const footer = radius ? (
-    <View style={styles.footer}>
+  const alertSwitch = AlertSwitch ? <AlertSwitch search={search} /> : null;
+  const isEmpty = query.isSuccess && query.items?.length === 0;
+  const endOfRadius = radius ? (
+    <View style={styles.endOfRadius}>
       <Text variant="bodySmall" color="textSecondary" align="center">
         {t(`search.${kind}.endOfRadius`, radius)}
       </Text>
@@ -67,14 +71,21 @@ export default function SearchResults({ search, header, ...listProps }) {
   return (
     <QueryList
       ref={listRef}
+      query={query}
       header={
         <>
           <FilterChips search={search} />
           {header}
+          {isEmpty ? alertSwitch : null}
         </>
       }
-      empty={{ title: t(`search.${kind}.emptyTitle`), ...getEmptyState() }}
-      footer={footer}
+      empty={{ title: t(`search.${kind}.emptyTitle`), compact: Boolean(AlertSwitch), ...getEmptyState() }}
+      footer={
+        <>
+          {endOfRadius}
+          {alertSwitch}
+        </>
+      }
       keyboardDismissMode="on-drag"
       {...listProps}
     />
@@ -82,5 +93,5 @@ export default function SearchResults({ search, header, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: 10, paddingVertical: 12 },
+  endOfRadius: { alignItems: 'center', gap: 10, paddingTop: 12, paddingBottom: 24 },
 });

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import OnlineButton from '../../../components/OnlineButton';
 import { useConfirm } from '../../../context/OverlayContext';
-import { useOnlineAction } from '../../../utils/useOnlineAction';
 import ApplySheet from '../../applications/ApplySheet';
 import ContractButton from '../../applications/ContractButton';
 import { useWithdrawApplication } from '../../applications/queries';
 import AvailableButton from '../../daywork/AvailableButton';
-import { getJobStatus } from '../jobRules';
+import { isJobOpen } from '../jobRules';
 
 /** @param {{job: import('../../../services/api/schema').JobDetail}} props */
 export default function ApplicantActions({ job }) {
@@ -19,7 +19,6 @@ export default function ApplicantActions({ job }) {
   const confirm = useConfirm();
   const withdrawApplication = useWithdrawApplication();
   const [isApplying, setIsApplying] = useState(false);
-  const openApplySheet = useOnlineAction(() => setIsApplying(true), t('applications.apply.offline'));
   const { application } = job;
 
   async function handleWithdraw() {
@@ -35,10 +34,10 @@ export default function ApplicantActions({ job }) {
   function renderMainButton() {
     if (application?.contractId) return <ContractButton application={application} />;
     if (application?.state === 'declined') return null;
-    if (getJobStatus(job) !== 'open') return <Button disabled label={t('jobs.detail.notHiring')} />;
+    if (!isJobOpen(job)) return <Button disabled label={t('jobs.detail.notHiring')} />;
     if (application && application.state !== 'withdrawn') {
       return (
-        <Button
+        <OnlineButton
           variant="outline"
           label={t('applications.withdraw.label')}
           loading={withdrawApplication.isPending}
@@ -48,9 +47,10 @@ export default function ApplicantActions({ job }) {
     }
     if (job.urgent) return <AvailableButton jobId={job.id} />;
     return (
-      <Button
+      <OnlineButton
         label={t(application ? 'applications.apply.again' : 'applications.apply.label')}
-        onPress={openApplySheet}
+        offlineMessage={t('applications.apply.offline')}
+        onPress={() => setIsApplying(true)}
       />
     );
   }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
-import MetaItem from '../../../components/MetaItem';
 import Text from '../../../components/Text';
 import { formatMoney } from '../../../utils/money';
 
@@ -33,24 +32,18 @@ export default function PayCard({ job, isOwn }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.columns}>
-        {renderColumn(t(`jobs.pay.rate.${job.rateUnit}`), 'payMinor')}
-        <Divider vertical />
-        {renderColumn(
-          t(employerCoversFee ? 'jobs.pay.payout' : 'jobs.pay.payoutAfterFee', { context }),
-          'payoutMinor',
-          'success',
-        )}
-      </View>
-      {employerCoversFee ? (
-        <MetaItem icon="checkmark-circle" color="success" label={t('jobs.pay.feeCovered', { context })} />
-      ) : null}
+      {renderColumn(t(`jobs.pay.rate.${job.rateUnit}`), 'payMinor')}
+      <Divider vertical />
+      {renderColumn(
+        t(employerCoversFee ? 'jobs.pay.payoutFeeCovered' : 'jobs.pay.payoutAfterFee', { context }),
+        'payoutMinor',
+        'success',
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: 14 },
-  columns: { flexDirection: 'row', gap: 14 },
+  card: { flexDirection: 'row', gap: 14, paddingVertical: 14 },
   column: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -94,6 +94,7 @@ export default function JobEditor({ header, draftKey, defaultValues, job, localD
         )}
         <Button
           label={t(isPublished ? 'jobs.form.saveChanges' : 'jobs.form.publish')}
+          dimmed={!isOnline}
           onPress={() => submitForm(true)}
           {...getButtonProps(true)}
         />
@@ -109,7 +110,7 @@ export default function JobEditor({ header, draftKey, defaultValues, job, localD
       footer={footer}
       offlineDetail={t('jobs.form.offlineDetail')}
     >
-      <JobFields control={form.control} />
+      <JobFields form={form} />
     </Screen>
   );
 }

@@ -17,8 +17,8 @@ import JobTypeChips from '../JobTypeChips';
 import { MAX_MIN_EXPERIENCE } from './jobForm';
 import PayFields from './PayFields';
 
-/** @param {{control: import('react-hook-form').Control}} props */
-export default function JobFields({ control }) {
+/** @param {{form: import('react-hook-form').UseFormReturn}} props */
+export default function JobFields({ form: { control, trigger } }) {
   const { t } = useTranslation();
   const { field: typeField } = useController({ control, name: 'type' });
   return (
@@ -43,6 +43,7 @@ export default function JobFields({ control }) {
         startName="startDate"
         endName="endDate"
         minDate={getToday()}
+        onChange={() => trigger('endDate')}
       />
       <PayFields control={control} />
       <OrganizationField optional control={control} name="organizationId" />

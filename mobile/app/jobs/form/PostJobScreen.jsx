@@ -35,7 +35,7 @@ export default function PostJobScreen({ route }) {
   }
   if (!source) {
     return (
-      <Screen scroll header={header}>
+      <Screen scroll background="surface" header={header}>
         <QueryView query={query} skeleton={<SkeletonForm />} />
       </Screen>
     );

@@ -47,6 +47,15 @@ it('requires new dates for a duplicate', async () => {
   expect(await screen.findByText('Choose a start date.')).toBeOnTheScreen();
 });
 
+it('shows an error as soon as the start date is moved past the end date', async () => {
+  await renderForm({ jobId: 'job-1' });
+  fireEvent.press(screen.getByRole('button', { name: /^Start date/ }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Friday 20 March 2099' }));
+
+  expect(await screen.findByText('End date can’t be before the start date.')).toBeOnTheScreen();
+});
+
 it('shows a field error of the server', async () => {
   const refusal = createErrorResponse('job_start_in_past', {
     status: 422,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../../components/Text';
+import { useAdapters } from '../../../context/AdaptersContext';
 import { useTheme } from '../../../context/ThemeContext';
 
 // The last stop removes the limit.
@@ -14,6 +15,12 @@ const DARK_THUMB = require('../../../assets/slider-thumb-dark.png');
 export default function RadiusSlider({ value, formatValue, onChange }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { haptics } = useAdapters();
+
+  function handleValueChange(stopIndex) {
+    haptics.playSelection();
+    onChange(STOPS_KM[stopIndex]);
+  }
 
   return (
     <View>
@@ -25,7 +32,7 @@ export default function RadiusSlider({ value, formatValue, onChange }) {
         step={1}
         tapToSeek
         value={STOPS_KM.indexOf(value)}
-        onValueChange={(index) => onChange(STOPS_KM[index])}
+        onValueChange={handleValueChange}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbImage={isDark ? DARK_THUMB : LIGHT_THUMB}

@@ -9,7 +9,7 @@ import { useCatalog } from '../../catalog/queries';
 
 const COMMON_CODES = {
   roles: ['deckhand', 'tender_driver', 'bosun', 'steward', 'engineer', 'chef'],
-  licenses: ['stcw', 'eng1', 'powerboat_2', 'tender'],
+  licenses: ['stcw', 'eng1', 'tender'],
 };
 const LICENSE_CATALOG_KINDS = { jobs: 'licenses', crew: 'certificates' };
 

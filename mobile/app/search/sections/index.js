@@ -27,7 +27,7 @@ export const SECTIONS = {
 
 export const SECTION_NAMES = {
   jobs: ['types', 'roles', 'licenses', 'distance', 'experience', 'dates'],
-  crew: ['verified', 'roles', 'licenses', 'distance', 'experience', 'dates'],
+  crew: ['roles', 'licenses', 'experience', 'distance', 'dates', 'verified'],
 };
 
 /** Returns the changes that clear the sections `sectionNames`. */
