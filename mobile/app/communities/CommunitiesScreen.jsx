@@ -21,7 +21,7 @@ export default function CommunitiesScreen({ navigation }) {
   const query = useDebouncedValue(searchText.trim());
   const communitiesQuery = useCommunities({ query, joined: tab === 'joined' });
   const createAction = {
-    label: t('communities.new.title'),
+    label: t('communities.editor.newTitle'),
     onPress: () => navigation.navigate('NewCommunity'),
   };
   const browseAction = { label: t('communities.browse'), onPress: () => setTab('all') };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../stores/session';
@@ -7,8 +8,14 @@ import { useSetMembership } from './queries';
 /** @param {{community: import('../../services/api/schema').CommunityDetail}} props */
 export default function CommunityMenu({ community }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const viewerId = useUserId();
   const setMembership = useSetMembership(community.id);
+  const editAction = {
+    label: t('communities.editor.editTitle'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('EditCommunity', { communityId: community.id }),
+  };
   const leaveAction = {
     label: t('communities.leave'),
     description: t('communities.leaveDescription'),
@@ -21,7 +28,7 @@ export default function CommunityMenu({ community }) {
       targetType="community"
       targetId={community.id}
       author={community.createdByViewer ? { id: viewerId } : undefined}
-      actions={community.joined ? [leaveAction] : []}
+      actions={[community.editable && editAction, community.joined && leaveAction]}
     />
   );
 }

@@ -4,11 +4,22 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import SkeletonPage from '../../components/SkeletonPage';
+import Skeleton from '../../components/Skeleton';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import CommunityHero from './CommunityHero';
 import CommunityMenu from './CommunityMenu';
 import CommunityPosts from './CommunityPosts';
 import { useCommunity, useSetMembership } from './queries';
+
+function CommunitySkeleton() {
+  return (
+    <>
+      <Skeleton height={196} />
+      <SkeletonUserCard />
+      <SkeletonUserCard />
+    </>
+  );
+}
 
 /** Route params: `{communityId}`. */
 export default function CommunityScreen({ route }) {
@@ -34,7 +45,7 @@ export default function CommunityScreen({ route }) {
 
   return (
     <Screen scroll header={header} onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<SkeletonPage />}>
+      <QueryView query={query} skeleton={<CommunitySkeleton />}>
         {() => (
           <>
             <CommunityHero community={community} />

@@ -6,8 +6,10 @@ import {
   fetchCommunity,
   fetchMembers,
   setMembership,
+  updateCommunity,
 } from '../../services/api/communities';
 import { usePagedQuery } from '../../services/usePagedQuery';
+import { FEED_KEY } from '../feed/postCache';
 
 function getCommunityKey(communityId) {
   return ['communities', 'detail', communityId];
@@ -39,15 +41,19 @@ function useCommunityMutation(mutationFn, meta) {
     mutationFn,
     onSuccess: (community) => {
       queryClient.setQueryData(getCommunityKey(community.id), community);
-      queryClient.invalidateQueries({ queryKey: ['feed', 'items'] });
+      queryClient.invalidateQueries({ queryKey: FEED_KEY });
       return queryClient.invalidateQueries({ queryKey: ['communities', 'list'] });
     },
     meta: { playHaptic: true, ...meta },
   });
 }
 
-export function useCreateCommunity() {
-  return useCommunityMutation(createCommunity, { showErrorToast: false });
+/** Creates a community when `communityId` is undefined. */
+export function useSaveCommunity(communityId) {
+  return useCommunityMutation(
+    (details) => (communityId ? updateCommunity(communityId, details) : createCommunity(details)),
+    { showErrorToast: false },
+  );
 }
 
 export function useSetMembership(communityId) {

@@ -1,11 +1,13 @@
 import CommunitiesScreen from './CommunitiesScreen';
+import CommunityEditor from './CommunityEditor';
 import CommunityMembersScreen from './CommunityMembersScreen';
 import CommunityScreen from './CommunityScreen';
-import NewCommunityScreen from './NewCommunityScreen';
+import EditCommunityScreen from './EditCommunityScreen';
 
 export default {
   Communities: CommunitiesScreen,
   Community: CommunityScreen,
   CommunityMembers: CommunityMembersScreen,
-  NewCommunity: NewCommunityScreen,
+  EditCommunity: EditCommunityScreen,
+  NewCommunity: CommunityEditor,
 };

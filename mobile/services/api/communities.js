@@ -27,6 +27,16 @@ export async function createCommunity(details) {
   return response.data;
 }
 
+/**
+ * @param {string} communityId
+ * @param {import('./schema').CommunityInput} details
+ * @returns {Promise<import('./schema').CommunityDetail>}
+ */
+export async function updateCommunity(communityId, details) {
+  const response = await apiClient.put(`/communities/${communityId}`, details);
+  return response.data;
+}
+
 /** @returns {Promise<import('./schema').CommunityDetail>} */
 export async function setMembership(communityId, joined) {
   const response = await apiClient.request({

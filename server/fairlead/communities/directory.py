@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, Select, and_, exists, select
 
 from fairlead.communities.errors import MembershipRequiredError
 from fairlead.communities.models import Community, Membership
@@ -26,6 +26,11 @@ async def require_membership(uow: UnitOfWork, *, user_id: UUID, community_id: UU
         )
 
 
+def is_editable_by(user_id: UUID) -> ColumnElement[bool]:
+    """Return the condition that `user_id` created a Community whose name staff have not removed."""
+    return and_(Community.creator_id == user_id, Community.normalized_name.is_not(None))
+
+
 def select_community_details(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
     return select(
         Community.id,
@@ -34,6 +39,7 @@ def select_community_details(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
         Community.member_count,
         has_member(Community.id, viewer_id).label("joined"),
         (Community.creator_id == viewer_id).label("created_by_viewer"),
+        is_editable_by(viewer_id).label("editable"),
     )
 
 

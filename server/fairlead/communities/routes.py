@@ -32,6 +32,13 @@ async def get_community(uow: UnitOfWorkDep, viewer: ViewerDep, community_id: UUI
     return await directory.get_community(uow, viewer_id=viewer.id, community_id=community_id)
 
 
+@router.put("/{community_id}")
+async def update_community(
+    uow: UnitOfWorkDep, viewer: ViewerDep, community_id: UUID, body: CommunityInput
+) -> CommunityDetail:
+    return await service.update_community(uow, user_id=viewer.id, community_id=community_id, details=body)
+
+
 @router.get("/{community_id}/members")
 async def list_members(
     uow: UnitOfWorkDep, viewer: ViewerDep, community_id: UUID, page: PageRequestDep

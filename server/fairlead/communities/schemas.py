@@ -21,3 +21,4 @@ class CommunityDetail(CommunitySummary):
     member_count: int
     joined: bool
     created_by_viewer: bool
+    editable: bool

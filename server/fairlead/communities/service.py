@@ -2,11 +2,13 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 
-from fairlead.communities.directory import get_community
+from fairlead.communities.directory import get_community, is_editable_by
 from fairlead.communities.errors import CommunityNameTakenError
 from fairlead.communities.models import Community, Membership
 from fairlead.communities.schemas import CommunityDetail, CommunityInput
+from fairlead.core.errors import ForbiddenError
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.text import normalize_text
 from fairlead.core.unit_of_work import UnitOfWork
@@ -15,24 +17,43 @@ CREATE_RATE_LIMIT = RateLimit("communities per user", max_count=20, window_minut
 JOIN_RATE_LIMIT = RateLimit("memberships per user", max_count=200, window_minutes=60)
 
 
+def build_text_columns(details: CommunityInput) -> dict[str, str]:
+    return {
+        "name": details.name,
+        "normalized_name": normalize_text(details.name),
+        "description": details.description,
+        "search_text": normalize_text(details.name, details.description),
+    }
+
+
 async def create_community(uow: UnitOfWork, *, creator_id: UUID, details: CommunityInput) -> CommunityDetail:
     await uow.enforce_rate_limit(CREATE_RATE_LIMIT, creator_id)
     community_id = await uow.session.scalar(
         insert(Community)
-        .values(
-            creator_id=creator_id,
-            name=details.name,
-            normalized_name=normalize_text(details.name),
-            description=details.description,
-            search_text=normalize_text(details.name, details.description),
-            created_at=uow.now,
-        )
+        .values(creator_id=creator_id, created_at=uow.now, **build_text_columns(details))
         .on_conflict_do_nothing()
         .returning(Community.id)
     )
     if community_id is None:
         raise CommunityNameTakenError(f"name={details.name!r} is already used", field="name")
     return await join_community(uow, user_id=creator_id, community_id=community_id)
+
+
+async def update_community(
+    uow: UnitOfWork, *, user_id: UUID, community_id: UUID, details: CommunityInput
+) -> CommunityDetail:
+    try:
+        updated_id = await uow.session.scalar(
+            update(Community)
+            .where(Community.id == community_id, is_editable_by(user_id))
+            .values(build_text_columns(details))
+            .returning(Community.id)
+        )
+    except IntegrityError as error:
+        raise CommunityNameTakenError(f"name={details.name!r} is already used", field="name") from error
+    if updated_id is None:
+        raise ForbiddenError(f"user_id={user_id} cannot edit community_id={community_id}")
+    return await get_community(uow, viewer_id=user_id, community_id=community_id)
 
 
 async def adjust_member_count(uow: UnitOfWork, community_id: UUID, delta: int) -> None:

@@ -33,6 +33,7 @@ EXPECTATIONS = [
     Expectation("list_communities", 200),
     Expectation("create_community", 201, body={"name": "Palma Engineers"}),
     Expectation("get_community", 200),
+    Expectation("update_community", 403, body={"name": "Riviera Deckhands"}),
     Expectation("list_members", 403),
     Expectation("join_community", 200, changed_tables=("community",)),
     Expectation("leave_community", 200, actor="crew"),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -17,28 +18,37 @@ import Illustration from '../../components/Illustration';
 import Note from '../../components/Note';
 import Screen from '../../components/Screen';
 import { createStyles } from '../../context/ThemeContext';
-import { useCreateCommunity } from './queries';
+import { useSaveCommunity } from './queries';
 
 const MAX_DESCRIPTION_LENGTH = 300;
 
 const schema = object({
-  name: shortTextRule.required(createMessage('communities.new.nameRequired')),
+  name: shortTextRule.required(createMessage('communities.editor.nameRequired')),
   description: createTextRule(MAX_DESCRIPTION_LENGTH),
 });
 
-export default function NewCommunityScreen({ navigation }) {
+/**
+ * Edits `community`, or creates a community when it is undefined.
+ *
+ * @param {{community?: import('../../services/api/schema').CommunityDetail}} props
+ */
+export default function CommunityEditor({ community }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const createCommunity = useCreateCommunity();
-  const form = useValidatedForm(schema, { name: '', description: '' });
+  const navigation = useNavigation();
+  const saveCommunity = useSaveCommunity(community?.id);
+  const form = useValidatedForm(schema, {
+    name: community?.name ?? '',
+    description: community?.description ?? '',
+  });
   const { control, formState } = form;
   const disableGuard = useDiscardGuard(formState.isDirty);
 
-  const handleCreate = form.handleSubmit(async (details) => {
+  const handleSave = form.handleSubmit(async (details) => {
     try {
-      const community = await createCommunity.mutateAsync(details);
+      const { id: communityId } = await saveCommunity.mutateAsync(details);
       disableGuard();
-      navigation.replace('Community', { communityId: community.id });
+      navigation.popTo('Community', { communityId });
     } catch (error) {
       applyServerErrors(form, error);
     }
@@ -47,7 +57,11 @@ export default function NewCommunityScreen({ navigation }) {
   const footer = (
     <>
       <FormError control={control} />
-      <Button label={t('communities.new.submit')} loading={formState.isSubmitting} onPress={handleCreate} />
+      <Button
+        label={t(community ? 'communities.editor.save' : 'communities.editor.create')}
+        loading={formState.isSubmitting}
+        onPress={handleSave}
+      />
     </>
   );
 
@@ -55,15 +69,20 @@ export default function NewCommunityScreen({ navigation }) {
     <Screen
       scroll
       background="surface"
-      header={<Header leading="close" title={t('communities.new.title')} />}
+      header={
+        <Header
+          leading="close"
+          title={t(community ? 'communities.editor.editTitle' : 'communities.editor.newTitle')}
+        />
+      }
       footer={footer}
     >
       <Illustration name="hero-sail" contentPosition="bottom" style={styles.art} />
       <TextField
         control={control}
         name="name"
-        label={t('communities.new.name')}
-        placeholder={t('communities.new.namePlaceholder')}
+        label={t('communities.editor.name')}
+        placeholder={t('communities.editor.namePlaceholder')}
         autoCapitalize="words"
       />
       <TextField
@@ -71,12 +90,12 @@ export default function NewCommunityScreen({ navigation }) {
         multiline
         control={control}
         name="description"
-        label={t('communities.new.description')}
-        placeholder={t('communities.new.descriptionPlaceholder')}
+        label={t('communities.editor.description')}
+        placeholder={t('communities.editor.descriptionPlaceholder')}
         limit={MAX_DESCRIPTION_LENGTH}
       />
       <Note tone="primary" icon="earth-outline">
-        {t('communities.new.note')}
+        {t('communities.editor.note')}
       </Note>
     </Screen>
   );
