@@ -1,5 +1,7 @@
 import { createUser, expect, test } from '../support';
+import { emulatePhone, REGULAR_PHONE } from '../support/emulatePhone';
 
+const HOME_BAR_Y = 810;
 const EXPECTED_PATHS = {
   Jobs: '/jobs',
   Crew: '/crew',
@@ -30,4 +32,17 @@ test('every link of the side menu opens its screen', async ({ openApp }) => {
     await menuButton.or(backButton).waitFor();
     if (await backButton.isVisible()) await backButton.click();
   }
+});
+
+test('every link of the side menu is above the home bar without scrolling', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/', {
+    beforeLoad: (newPage) => emulatePhone(newPage, REGULAR_PHONE),
+  });
+
+  await page.getByRole('button', { name: 'Open menu' }).click();
+
+  const menu = page.getByRole('dialog', { name: 'Menu' });
+  await menu.getByText('100 XP to level 2').waitFor();
+  const { y, height } = await menu.getByRole('link').last().boundingBox();
+  expect(y + height).toBeLessThanOrEqual(HOME_BAR_Y);
 });

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Divider from '../../components/Divider';
 import { Backdrop } from '../../context/ThemeContext';
 import { closeSideMenu } from '../../stores/sideMenu';
 import { useCurrentUser } from '../auth/queries';
-import { getMenuSections } from './menuSections';
+import { MENU_SECTIONS, SHORTCUTS_BY_MODE } from './menuLinks';
 import { TAB_ROUTE_NAMES, TABS_ROUTE_NAME } from './routes';
 import SideMenuHeader from './SideMenuHeader';
 import SideMenuLink from './SideMenuLink';
+import SideMenuShortcut from './SideMenuShortcut';
 
 /** @param {{focusedRouteName?: string}} props */
 export default function SideMenu({ focusedRouteName }) {
@@ -30,30 +31,34 @@ export default function SideMenu({ focusedRouteName }) {
     }
   }
 
+  function getLinkProps({ routeName, icon }) {
+    return { routeName, icon, isActive: routeName === focusedRouteName, onPress: () => openRoute(routeName) };
+  }
+
   return (
     <Backdrop color="surfaceRaised">
       <SideMenuHeader onProfilePress={() => openRoute('Profile')} />
-      <ScrollView contentContainerStyle={[styles.links, { paddingBottom: insets.bottom + 8 }]}>
-        {getMenuSections(mode).map((links, index) => (
+      <ScrollView contentContainerStyle={[styles.links, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+        {MENU_SECTIONS.map((links, index) => (
           <Fragment key={links[0].routeName}>
             {index > 0 ? <Divider style={styles.divider} /> : null}
-            {links.map(({ routeName, icon }) => (
-              <SideMenuLink
-                key={routeName}
-                routeName={routeName}
-                icon={icon}
-                isActive={routeName === focusedRouteName}
-                onPress={() => openRoute(routeName)}
-              />
+            {links.map((link) => (
+              <SideMenuLink key={link.routeName} {...getLinkProps(link)} />
             ))}
           </Fragment>
         ))}
+        <View style={styles.shortcuts}>
+          {SHORTCUTS_BY_MODE[mode].map((link) => (
+            <SideMenuShortcut key={link.routeName} {...getLinkProps(link)} />
+          ))}
+        </View>
       </ScrollView>
     </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { paddingTop: 10, paddingHorizontal: 8 },
+  links: { flexGrow: 1, paddingTop: 8, paddingHorizontal: 8 },
   divider: { marginVertical: 4, marginHorizontal: 12 },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 'auto', paddingTop: 4 },
 });

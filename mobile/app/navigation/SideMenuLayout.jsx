@@ -49,7 +49,7 @@ export default function SideMenuLayout({ children }) {
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (progress.get() - 1) * width }] }));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y" userSelect="auto">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.fill}>
         <View collapsable={false} aria-hidden={isOpen} style={styles.fill}>
           {children}

@@ -1,0 +1,7 @@
+import { captureScreen, test } from '../support';
+import { createButtonSteps } from '../support/createButtonSteps';
+
+const steps = createButtonSteps('Open menu');
+
+test('side-menu', captureScreen({ user: 'maya', path: '/', steps }));
+test('side-menu-employer', captureScreen({ user: 'tom', path: '/contracts', steps }));
