@@ -1,4 +1,15 @@
+import path from 'node:path';
 import { expect } from '@playwright/test';
+
+const PHOTO_PATH = path.resolve(__dirname, '../../server/dev/seed/photos/tern.jpg');
+
+/** Adds a photo in the open New post screen. */
+export async function addPostPhoto(page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+}
 
 /** Scrolls the pager to the first item for which `isMatch` is true, and returns that page's locator. */
 export async function scrollToFeedItem(page, user, isMatch) {

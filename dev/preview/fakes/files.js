@@ -1,6 +1,8 @@
 import { ApiError } from 'fairlead-mobile/services/api/ApiError';
 import { sanitizeFileName } from 'fairlead-mobile/utils/fileNames';
 
+const MAX_PHOTO_EDGE_PIXELS = 2048;
+
 function createPickedFile(file) {
   return {
     uri: URL.createObjectURL(file),
@@ -20,13 +22,17 @@ function chooseFile(accept) {
   });
 }
 
-/** Re-encodes an image file or a canvas as JPEG, as the device adapters do. */
+/** Re-encodes an image file or a canvas as JPEG. As on a device, the result can be stored as JSON. */
 export async function encodePhoto(source) {
   const bitmap = await createImageBitmap(source);
-  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
-  canvas.getContext('2d').drawImage(bitmap, 0, 0);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
-  return createPickedFile(new File([blob], 'photo.jpg', { type: blob.type }));
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.ceil(bitmap.width * scale);
+  canvas.height = Math.ceil(bitmap.height * scale);
+  canvas.getContext('2d').drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  const formPart = { uri: canvas.toDataURL('image/jpeg'), name: 'photo.jpg', type: 'image/jpeg' };
+  const { size } = await (await fetch(formPart.uri)).blob();
+  return { uri: formPart.uri, name: formPart.name, mimeType: formPart.type, size, formPart };
 }
 
 export const photoPicker = {

@@ -13,7 +13,7 @@ function setDraft(draftKey, values) {
  *
  * @param {string} draftKey Identifies the form and its subject, such as `job.${jobId}`.
  * @param {import('react-hook-form').UseFormReturn} form
- * @param {{omittedName?: string}} [options] A field that is not persisted, such as a picked file.
+ * @param {{omittedName?: string}} [options] A field that is not persisted, such as an identity document.
  * @returns {() => void} Deletes the draft and stops recording. Call it after a save or a discard.
  */
 export function useFormDraft(draftKey, { getValues, reset, subscribe }, { omittedName } = {}) {

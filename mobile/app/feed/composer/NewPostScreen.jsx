@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { mixed, object } from 'yup';
 
@@ -10,7 +9,6 @@ import {
   FormError,
   longTextRule,
   TextField,
-  useDiscardGuard,
   useFormDraft,
   useValidatedForm,
 } from '../../../components/form';
@@ -40,16 +38,13 @@ export default function NewPostScreen({ navigation, route }) {
   const createPost = useCreatePost(setUploadProgress);
   const form = useValidatedForm(schema, { communityId, text: '', photo: null });
   const { control, formState } = form;
-  const clearDraft = useFormDraft(`post.${communityId ?? 'network'}`, form, { omittedName: 'photo' });
-  // Closing keeps the text as a draft, so only a photo can be lost.
-  const disableGuard = useDiscardGuard(useWatch({ control, name: 'photo' }) !== null, clearDraft);
+  const clearDraft = useFormDraft(`post.${communityId ?? 'network'}`, form);
 
   const handlePost = form.handleSubmit(async (details) => {
     setUploadProgress(details.photo ? 0 : null);
     try {
       await createPost.mutateAsync({ ...details, clientId });
       clearDraft();
-      disableGuard();
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setUploadProgress(null);

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPickedFile, renderScreen } from '../../../test';
 import { createPage } from '../../../test/jobFactories';
@@ -10,6 +10,14 @@ function renderComposer(routes) {
 
 function pressButton(name) {
   return userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function reopenComposerWithPhoto() {
+  const { adapters } = await renderComposer();
+  adapters.photoPicker.pickPhoto.mockResolvedValue(createPickedFile());
+  await pressButton('Add a photo');
+  await screen.unmountAsync();
+  await renderComposer();
 }
 
 it('requires text or a photo', async () => {
@@ -28,6 +36,21 @@ it('shows progress while a photo without text uploads', async () => {
   await pressButton('Post');
 
   expect(await screen.findByRole('progressbar', { name: 'Uploading photo' })).toBeOnTheScreen();
+});
+
+it("restores a draft's photo", async () => {
+  await reopenComposerWithPhoto();
+
+  expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+});
+
+it("removes a draft's photo whose file no longer exists", async () => {
+  await reopenComposerWithPhoto();
+
+  fireEvent(await screen.findByLabelText('Photo'), 'error', { nativeEvent: { error: 'ENOENT' } });
+
+  await screen.findByText('Your draft’s photo is no longer on this phone. Add it again.');
+  expect(screen.getByRole('button', { name: 'Add a photo' })).toBeOnTheScreen();
 });
 
 it('sends nothing while offline', async () => {

@@ -8,6 +8,7 @@ import IconButton from '../../../components/IconButton';
 import IconTile from '../../../components/IconTile';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import { useToast } from '../../../context/OverlayContext';
 import { createStyles } from '../../../context/ThemeContext';
 import { usePickPhoto } from '../../../utils/usePickPhoto';
 
@@ -15,8 +16,15 @@ import { usePickPhoto } from '../../../utils/usePickPhoto';
 export default function PhotoField({ control, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const showToast = useToast();
   const { field, fieldState } = useController({ control, name: 'photo' });
   const pickPhoto = usePickPhoto(field.onChange);
+
+  // A draft's photo is in the cache directory, which the operating system can clear.
+  function handleLoadError() {
+    field.onChange(null);
+    showToast(t('feed.composer.photoMissing'));
+  }
 
   return (
     <Field optional label={t('feed.composer.photo')} error={fieldState.error?.message}>
@@ -26,6 +34,8 @@ export default function PhotoField({ control, disabled }) {
             source={{ uri: field.value.uri }}
             accessibilityLabel={t('feed.composer.photo')}
             contentFit="contain"
+            cachePolicy="none"
+            onError={handleLoadError}
             style={styles.preview}
           />
           <IconButton
