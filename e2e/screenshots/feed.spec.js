@@ -1,9 +1,11 @@
 import { captureScreen, getSeededUser, test } from '../support';
+import { createButtonSteps } from '../support/createButtonSteps';
+import { addPostPhoto } from '../support/feed';
 
 const ITEM_MATCHERS = {
   'feed-job': (item) => item.kind === 'job' && item.organization?.photoUrl,
   'feed-job-illustration': (item) => item.kind === 'job' && !item.organization?.photoUrl,
-  'feed-photo': (item) => item.kind === 'post' && item.photoUrl,
+  'feed-wide-photo': (item) => item.photoUrl && item.author.name === 'Freya Dunmore',
   'feed-badge': (item) => item.kind === 'badge',
   'feed-text': (item) => item.kind === 'post' && !item.photoUrl,
   'feed-long-text': (item) => item.text?.length > 300 && !item.photoUrl,
@@ -37,5 +39,22 @@ for (const [name, isMatch] of Object.entries(ITEM_MATCHERS)) {
     }),
   );
 }
-test('post', captureScreen({ user: 'maya', path: getPostPath, states: false }));
+test('post', captureScreen({ user: 'maya', path: getPostPath }));
+test(
+  'post-menu',
+  captureScreen({ user: 'maya', path: getPostPath, steps: createButtonSteps('More actions') }),
+);
+test(
+  'post-delete-dialog',
+  captureScreen({
+    user: 'sipho',
+    path: getPostPath,
+    steps: createButtonSteps('More actions', 'Delete post'),
+  }),
+);
 test('new-post', captureScreen({ user: 'maya', path: '/new-post', states: false }));
+test(
+  'new-post-audience',
+  captureScreen({ user: 'maya', path: '/new-post', steps: createButtonSteps(/^Who can see it/) }),
+);
+test('new-post-photo', captureScreen({ user: 'maya', path: '/new-post', steps: addPostPhoto }));

@@ -6,6 +6,7 @@ import QueryList from '../../components/QueryList';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
+import SkeletonUserCard from '../../components/SkeletonUserCard';
 import CommentComposer from './CommentComposer';
 import CommentRow from './CommentRow';
 import PostCard from './PostCard';
@@ -23,7 +24,7 @@ export default function PostScreen({ navigation, route }) {
 
   return (
     <Screen header={<Header title={t('feed.post')} />} footer={footer}>
-      <QueryView padded query={postQuery}>
+      <QueryView padded query={postQuery} skeleton={<SkeletonUserCard />}>
         {(post) => (
           <QueryList
             variant="rows"

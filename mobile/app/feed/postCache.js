@@ -9,6 +9,15 @@ export function getCommentsKey(postId) {
   return ['feed', 'comments', postId];
 }
 
+/** Returns the copy of the post in the cached feed or in a community's cached posts. */
+export function findListedPost(queryClient, postId) {
+  return [FEED_KEY, COMMUNITY_POSTS_KEY]
+    .flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.kind === 'post' && item.id === postId);
+}
+
 function updateLists(queryClient, updateItems) {
   const updatePages = (data) =>
     data && { ...data, pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })) };

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { fetchComments, fetchCommunityPosts, fetchFeed, fetchPost } from '../../services/api/feed';
 import { usePagedQuery } from '../../services/usePagedQuery';
-import { COMMUNITY_POSTS_KEY, FEED_KEY, getCommentsKey, getPostKey } from './postCache';
+import { COMMUNITY_POSTS_KEY, FEED_KEY, findListedPost, getCommentsKey, getPostKey } from './postCache';
 
 export function useFeed() {
   return usePagedQuery({ queryKey: FEED_KEY, fetchPage: fetchFeed });
@@ -15,17 +15,13 @@ export function useCommunityPosts(communityId) {
   });
 }
 
-/** Starts from the feed's copy, so that the post opens at once and offline. */
+/** Starts from a list's copy, so that the post opens at once and offline. */
 export function usePost(postId) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getPostKey(postId),
     queryFn: () => fetchPost(postId),
-    placeholderData: () =>
-      queryClient
-        .getQueryData(FEED_KEY)
-        ?.pages.flatMap((page) => page.items)
-        .find((item) => item.kind === 'post' && item.id === postId),
+    placeholderData: () => findListedPost(queryClient, postId),
   });
 }
 

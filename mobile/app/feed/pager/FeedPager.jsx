@@ -4,13 +4,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import FeedItem from './FeedItem';
-import NavyFade from './NavyFade';
 import PageIndicator from './PageIndicator';
 import PagerStatus from './PagerStatus';
 import { useHeaderInset } from './useHeaderInset';
 import { usePagerPosition } from './usePagerPosition';
-
-const HEADER_FADE_HEIGHT = 20;
 
 /** @param {{query: ReturnType<typeof import('../queries').useFeed>}} props */
 export default function FeedPager({ query }) {
@@ -55,12 +52,6 @@ export default function FeedPager({ query }) {
           showsVerticalScrollIndicator={false}
         />
       ) : null}
-      <NavyFade
-        edge="top"
-        solidHeight={headerInset - 12}
-        fadeHeight={HEADER_FADE_HEIGHT}
-        style={styles.headerFade}
-      />
       <PageIndicator pageIndex={pageIndex} pageCount={items.length} />
       <PagerStatus query={query} />
     </View>
@@ -69,5 +60,4 @@ export default function FeedPager({ query }) {
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  headerFade: { position: 'absolute', top: 0, right: 0, left: 0 },
 });

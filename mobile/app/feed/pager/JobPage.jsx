@@ -14,7 +14,7 @@ import { formatList, joinDetails } from '../../../utils/text';
 import { useCatalog } from '../../catalog/queries';
 import { formatLengthAndType } from '../../organizations/formatOrganizationType';
 import ProfileRow from '../../profiles/ProfileRow';
-import JobPicture from './JobPicture';
+import JobBackground from './JobBackground';
 import JobTerms from './JobTerms';
 import PageFrame from './PageFrame';
 
@@ -27,13 +27,11 @@ export default function JobPage({ job, ...frameProps }) {
   const navigation = useNavigation();
   const { getLicenseLabel } = useCatalog();
   const isCompact = frameProps.height <= MAX_COMPACT_HEIGHT;
-  const illustrationFadeHeight = isCompact ? 32 : 56;
   const buttonSize = isCompact ? 'small' : 'regular';
 
   return (
     <PageFrame
-      hero={<JobPicture organization={organization} />}
-      fadeHeight={organization?.photoUrl ? 0 : illustrationFadeHeight}
+      hero={<JobBackground photoUrl={organization?.photoUrl} fadeHeight={isCompact ? 36 : 72} />}
       {...frameProps}
     >
       <View style={isCompact ? styles.compactSummary : styles.summary}>

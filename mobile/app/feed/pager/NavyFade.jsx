@@ -3,18 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext';
 
+/** The opacity behind text. Over a white photo, secondary text then has a contrast of 5.17. */
+export const SCRIM_OPACITY = 0.8;
+
 // Hex alpha values at equal distances. They ease out, because a linear fade shows its edges.
-const FADE_ALPHAS = ['FF', 'EB', 'B8', '73', '38', '0F', '00'];
+const FADE_ALPHAS = ['FF', 'E0', 'A3', '61', '2E', '0D', '00'];
 
 /**
- * Navy that fades into a picture.
+ * A navy gradient along one edge of its parent.
  *
  * @param {object} props
  * @param {'top' | 'bottom'} props.edge The opaque edge.
  * @param {number} props.fadeHeight
  * @param {number} [props.solidHeight]
+ * @param {number} [props.opacity]
  */
-export default function NavyFade({ edge, fadeHeight, solidHeight = 0, style }) {
+export default function NavyFade({ edge, fadeHeight, solidHeight = 0, opacity = 1 }) {
   const { colors } = useTheme();
   const height = solidHeight + fadeHeight;
   const stepHeight = fadeHeight / (FADE_ALPHAS.length - 1);
@@ -25,11 +29,11 @@ export default function NavyFade({ edge, fadeHeight, solidHeight = 0, style }) {
       locations={FADE_ALPHAS.map((_alpha, index) => (solidHeight + index * stepHeight) / height)}
       start={{ x: 0, y: startY }}
       end={{ x: 0, y: 1 - startY }}
-      style={[styles.fade, { height }, style]}
+      style={[styles.fade, { [edge]: 0, height, opacity }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  fade: { pointerEvents: 'none' },
+  fade: { position: 'absolute', right: 0, left: 0, pointerEvents: 'none' },
 });

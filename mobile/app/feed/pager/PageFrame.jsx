@@ -7,7 +7,7 @@ import { createStyles } from '../../../context/ThemeContext';
 import NavyFade from './NavyFade';
 import { useHeaderInset } from './useHeaderInset';
 
-const HEADER_FADE_CLEARANCE = 4;
+const HEADER_FADE_HEIGHT = 12;
 const HINT_ICONS = { next: 'chevron-up', end: 'checkmark-done' };
 
 /**
@@ -17,26 +17,23 @@ const HINT_ICONS = { next: 'chevron-up', end: 'checkmark-done' };
  * @param {number} props.height
  * @param {'next' | 'end' | null} props.hint
  * @param {React.ReactNode} [props.hero] Takes the height that `children` leave, including that behind the header.
- * @param {number} [props.fadeHeight] The height of the fade from the picture to the navy behind `children`.
  */
-export default function PageFrame({ height, hint, hero, fadeHeight, testID, children }) {
+export default function PageFrame({ height, hint, hero, testID, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingTop = useHeaderInset() + HEADER_FADE_CLEARANCE;
+  const headerInset = useHeaderInset();
   const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > height + 1;
 
   return (
     <View role="article" testID={testID} style={[styles.page, { height }]}>
       <ScrollView
         bounces={false}
-        nestedScrollEnabled={contentHeight > height + 1}
+        nestedScrollEnabled={isScrollable}
         onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.hero, { paddingTop }]}>
-          {hero}
-          {fadeHeight ? <NavyFade edge="bottom" fadeHeight={fadeHeight} style={styles.fade} /> : null}
-        </View>
+        <View style={[styles.hero, { paddingTop: headerInset }]}>{hero}</View>
         <View style={styles.details}>
           {children}
           {hint ? (
@@ -44,15 +41,17 @@ export default function PageFrame({ height, hint, hero, fadeHeight, testID, chil
           ) : null}
         </View>
       </ScrollView>
+      {isScrollable ? (
+        <NavyFade edge="top" solidHeight={headerInset - HEADER_FADE_HEIGHT} fadeHeight={HEADER_FADE_HEIGHT} />
+      ) : null}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   page: { overflow: 'hidden' },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
-  fade: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  details: { paddingHorizontal: spacing.gutter, paddingBottom: 8, backgroundColor: colors.navy },
+  hero: { flexGrow: 1, justifyContent: 'center' },
+  details: { paddingHorizontal: spacing.gutter, paddingBottom: 8 },
   hint: { alignSelf: 'center', marginBottom: 2 },
 }));
