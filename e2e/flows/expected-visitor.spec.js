@@ -21,14 +21,15 @@ test('hired crew go from a funded contract to an offline roll call', async ({ op
   const ownerPage = await openApp(owner, '/on-site');
   await expect(ownerPage.getByText('Nobody is on site')).toBeVisible();
 
-  await test.step('an operator checks the expected crew member in with three taps', async () => {
+  await test.step('an operator checks the expected crew member in', async () => {
     const page = await openApp(operator, '/visitors');
+    await page.getByRole('button', { name: 'Expected 1' }).click();
     await expect(page.getByText('STCW', { exact: true })).toBeVisible();
     await page.getByRole('button', { name: 'Check in expected crew member Maya Lindqvist' }).click();
     await page.getByRole('checkbox', { name: ACKNOWLEDGEMENT_LABEL }).click();
     await page.getByRole('button', { name: 'Check in Maya', exact: true }).click();
     await expect(page.getByRole('button', { name: 'On site now 1' })).toBeVisible();
-    await expect(page.getByText('Expected crew')).toBeHidden();
+    await expect(page.getByRole('button', { name: /^Expected/ })).toBeHidden();
   });
 
   await test.step("the owner's list updates without a refresh", async () => {

@@ -1,4 +1,5 @@
 import { captureScreen, test } from '../support';
+import { createButtonSteps } from '../support/createButtonSteps';
 import { ACKNOWLEDGEMENT_LABEL } from '../support/sites';
 
 function captureOperatorScreen(path, steps) {
@@ -14,8 +15,13 @@ function createCheckInPath(visitorName) {
   };
 }
 
-function createClickStep(role, name) {
-  return (page) => page.getByRole(role, { name }).first().click();
+function createCheckboxStep(name) {
+  return (page) => page.getByRole('checkbox', { name }).click();
+}
+
+async function searchOperators(page) {
+  await page.getByRole('button', { name: 'Add operator' }).click();
+  await page.getByRole('searchbox').fill('ma');
 }
 
 test('visitors', captureOperatorScreen('/visitors'));
@@ -24,19 +30,47 @@ test(
   'visitors-search',
   captureOperatorScreen('/visitors', (page) => page.getByRole('searchbox').fill('mar')),
 );
-test('visitors-menu', captureOperatorScreen('/visitors', createClickStep('button', 'Site menu')));
-test('visitor-form', captureOperatorScreen('/visitors', createClickStep('button', /^Élodie Garnier/)));
+test('visitors-no-matches', captureOperatorScreen('/visitors', createCheckboxStep('Archived')));
+test('visitors-filter', captureOperatorScreen('/visitors', createButtonSteps('Company')));
+test('visitors-expected', captureOperatorScreen('/visitors', createButtonSteps(/^Expected \d/)));
+test('visitors-menu', captureOperatorScreen('/visitors', createButtonSteps('Site menu')));
+test('visitor-form', captureOperatorScreen('/visitors', createButtonSteps(/^Élodie Garnier/)));
+test(
+  'visitor-form-invalid',
+  captureOperatorScreen('/visitors', createButtonSteps('Add visitor', 'Save visitor')),
+);
+test(
+  'visitor-archive-dialog',
+  captureOperatorScreen('/visitors', createButtonSteps(/^Élodie Garnier/, 'Archive')),
+);
 test(
   'check-in',
-  captureOperatorScreen(createCheckInPath('Élodie'), createClickStep('checkbox', ACKNOWLEDGEMENT_LABEL)),
+  captureOperatorScreen(createCheckInPath('Élodie'), createCheckboxStep(ACKNOWLEDGEMENT_LABEL)),
 );
 test('check-in-expired-document', captureOperatorScreen(createCheckInPath('Marek')));
+test(
+  'check-in-refused',
+  captureOperatorScreen(createCheckInPath('Marek'), createButtonSteps('Check in Marek')),
+);
+test('check-in-site-picker', captureOperatorScreen('/check-in', createButtonSteps(/^Site/)));
 test('check-in-open-visit', captureScreen({ user: 'tom', path: createCheckInPath('Nadia'), states: false }));
-test('check-in-visitor-picker', captureOperatorScreen('/check-in', createClickStep('button', 'Visitor')));
+test('check-in-visitor-picker', captureOperatorScreen('/check-in', createButtonSteps('Visitor')));
 test('on-site', captureOperatorScreen('/on-site'));
-test('roll-call', captureOperatorScreen('/roll-call', createClickStep('checkbox', 'Henrik Aalto')));
+test('roll-call', captureOperatorScreen('/roll-call'));
+test('roll-call-progress', captureOperatorScreen('/roll-call', createCheckboxStep('Henrik Aalto')));
+test('roll-call-dialog', captureOperatorScreen('/roll-call', createButtonSteps('Finish roll call')));
 test('visitor-log', captureOperatorScreen('/visitor-log'));
-test('visitor-log-entry', captureOperatorScreen('/visitor-log', createClickStep('button', 'Anaïs Roche')));
+test('visitor-log-entry', captureOperatorScreen('/visitor-log', createButtonSteps(/^Anaïs Roche/)));
+test('visitor-log-dates', captureOperatorScreen('/visitor-log', createButtonSteps('Dates')));
 test('site-editor', captureScreen({ user: 'tom', path: '/edit-site', states: false }));
+test(
+  'site-editor-rule-menu',
+  captureOperatorScreen('/edit-site', createButtonSteps('Move or remove rule 4')),
+);
 test('site-operators', captureOperatorScreen('/site-operators'));
+test('site-operators-add', captureOperatorScreen('/site-operators', searchOperators));
+test(
+  'site-operators-dialog',
+  captureOperatorScreen('/site-operators', createButtonSteps('Remove Sipho Maseko')),
+);
 test('new-site', captureScreen({ user: 'maya', path: '/new-site', states: false }));

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
 import { ChoiceField, Field, FormError, PickerButton, useValidatedForm } from '../../components/form';
 import Header from '../../components/Header';
+import OnlineButton from '../../components/OnlineButton';
 import Screen from '../../components/Screen';
 import TextButton from '../../components/TextButton';
 import { getFirstName } from '../../utils/names';
@@ -26,6 +26,11 @@ function getFormValues(site, visitor) {
   };
 }
 
+/** `initialRole` comes first, so that the selection is visible without scrolling. */
+function getRoleOptions(site, initialRole) {
+  return [...new Set([initialRole, ...site.roles])].map((role) => ({ value: role, label: role }));
+}
+
 /** @param {{site: import('../../services/api/schema').SiteDetail, navigation: object, route: object}} props */
 export default function CheckInScreen({ site, navigation, route }) {
   const { t } = useTranslation();
@@ -37,6 +42,13 @@ export default function CheckInScreen({ site, navigation, route }) {
   // A change in `values` resets the form, so another visitor or rule text needs a new acknowledgement.
   const values = getFormValues(site, visitor);
   const { control, formState, handleSubmit } = useValidatedForm(checkInSchema, values, { values });
+  const scrollRef = useRef(null);
+  const isAcknowledgementMissing = Boolean(visitor && formState.errors.rulesAcknowledged);
+
+  // A long rule list pushes the checkbox and its error off the screen.
+  useEffect(() => {
+    if (isAcknowledgementMissing) scrollRef.current.scrollToEnd({ animated: false });
+  }, [isAcknowledgementMissing]);
 
   function handleCheckedIn() {
     if (route.params?.visitorId) navigation.goBack();
@@ -55,7 +67,7 @@ export default function CheckInScreen({ site, navigation, route }) {
   ) : (
     <>
       <FormError control={control} summary />
-      <Button
+      <OnlineButton
         icon="log-in-outline"
         label={
           visitor
@@ -71,6 +83,7 @@ export default function CheckInScreen({ site, navigation, route }) {
   return (
     <Screen
       scroll
+      scrollRef={scrollRef}
       background="surface"
       header={<Header title={t('sites.checkIn.title')} actions={exportButton} />}
       offlineDetail={t('sites.offlineDetail')}
@@ -95,10 +108,12 @@ export default function CheckInScreen({ site, navigation, route }) {
       ) : (
         <>
           <ChoiceField
+            key={visitorId}
+            scroll
             control={control}
             name="role"
             label={t('sites.checkIn.role')}
-            options={site.roles.map((role) => ({ value: role, label: role }))}
+            options={getRoleOptions(site, values.role)}
           />
           {site.rules.length > 0 ? <RulesAcknowledgement control={control} rules={site.rules} /> : null}
         </>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
+import OnlineButton from '../../components/OnlineButton';
 import { useCheckOut } from './mutations';
 
 /** @param {{siteId: string, checkIn: import('../../services/api/schema').CheckInSummary}} props Other props go to `Button`. */
@@ -8,7 +8,7 @@ export default function CheckOutButton({ siteId, checkIn, ...buttonProps }) {
   const { t } = useTranslation();
   const checkOut = useCheckOut(siteId);
   return (
-    <Button
+    <OnlineButton
       size="small"
       variant="outline"
       icon="log-out-outline"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import MetaItem from '../../components/MetaItem';
 import Note from '../../components/Note';
 import { formatDate } from '../../utils/dates';
-import { formatList } from '../../utils/text';
+import { formatDocumentTypes } from './formatting';
 
 /**
  * Warns of expired documents, and otherwise names the valid ones.
@@ -28,6 +28,8 @@ export default function DocumentStatus({ documents }) {
 
   const types = documents.map((document) => document.type);
   const label =
-    types.length > 0 ? t('sites.documents.valid', { types: formatList(types) }) : t('sites.documents.none');
+    types.length > 0
+      ? t('sites.documents.valid', { types: formatDocumentTypes(types) })
+      : t('sites.documents.none');
   return <MetaItem icon="document-text-outline" label={label} />;
 }

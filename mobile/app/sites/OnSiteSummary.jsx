@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/text';
 import CheckInAvatar from './CheckInAvatar';
 import { useOpenCheckIns } from './queries';
 
-const AVATAR_COUNT = 2;
+const MAX_AVATAR_COUNT = 2;
 const AVATAR_SIZE = 32;
 
 /** @param {{site: import('../../services/api/schema').SiteDetail}} props */
@@ -43,15 +43,15 @@ export default function OnSiteSummary({ site }) {
         </Text>
       </View>
       <View aria-hidden style={styles.avatars}>
-        {checkIns.slice(0, AVATAR_COUNT).map((checkIn) => (
+        {checkIns.slice(0, MAX_AVATAR_COUNT).map((checkIn) => (
           <View key={checkIn.id} style={styles.ring}>
             <CheckInAvatar checkIn={checkIn} size={AVATAR_SIZE} />
           </View>
         ))}
-        {checkIns.length > AVATAR_COUNT ? (
+        {checkIns.length > MAX_AVATAR_COUNT ? (
           <View style={[styles.ring, styles.remainder]}>
             <Text variant="caption" weight="semibold" allowFontScaling={false}>
-              {`+${checkIns.length - AVATAR_COUNT}`}
+              {`+${checkIns.length - MAX_AVATAR_COUNT}`}
             </Text>
           </View>
         ) : null}

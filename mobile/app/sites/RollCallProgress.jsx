@@ -10,8 +10,8 @@ import { formatDateTime } from '../../utils/dates';
 /** @param {{siteName: string, totalCount: number, missingCount: number, updatedAt: string}} props */
 export default function RollCallProgress({ siteName, totalCount, missingCount, updatedAt }) {
   const { t } = useTranslation();
-  const tickedCount = totalCount - missingCount;
-  const progressText = t('sites.rollCall.progress', { tickedCount, totalCount });
+  const presentCount = totalCount - missingCount;
+  const progressText = t('sites.rollCall.progress', { presentCount, totalCount });
 
   return (
     <>
@@ -30,7 +30,7 @@ export default function RollCallProgress({ siteName, totalCount, missingCount, u
           )}
         </View>
       </View>
-      <ProgressBar progress={totalCount > 0 ? tickedCount / totalCount : 1} label={progressText} />
+      <ProgressBar progress={totalCount > 0 ? presentCount / totalCount : 1} label={progressText} />
       <MetaItem
         icon="sync-outline"
         label={t('sites.rollCall.updatedAt', { time: formatDateTime(updatedAt) })}

@@ -8,8 +8,8 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { joinDetails } from '../../utils/text';
 import { useContactActions } from './useContactActions';
 
-/** @param {{checkIn: import('../../services/api/schema').OpenCheckIn, isTicked: boolean, onToggle: () => void}} props */
-export default function RollCallRow({ checkIn, isTicked, onToggle }) {
+/** @param {{checkIn: import('../../services/api/schema').OpenCheckIn, isPresent: boolean, onToggle: () => void}} props */
+export default function RollCallRow({ checkIn, isPresent, onToggle }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const { callVisitor } = useContactActions();
@@ -23,12 +23,12 @@ export default function RollCallRow({ checkIn, isTicked, onToggle }) {
   return (
     <ListRow
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isPresent}
       leading={
         <Icon
-          name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
+          name={isPresent ? 'checkmark-circle' : 'ellipse-outline'}
           size={34}
-          color={isTicked ? 'success' : 'borderStrong'}
+          color={isPresent ? 'success' : 'borderStrong'}
         />
       }
       title={<Text variant="headline">{name}</Text>}

@@ -16,10 +16,10 @@ export default function RollCallScreen({ site, navigation }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const query = useOpenCheckIns(site.id);
-  const { tickedIds, toggleTick, clearTicks } = useRollCall(site.id);
+  const { presentIds, togglePresence, resetRollCall } = useRollCall(site.id);
   const checkIns = query.data?.items ?? [];
   const missingNames = checkIns
-    .filter(({ id }) => !tickedIds.includes(id))
+    .filter(({ id }) => !presentIds.includes(id))
     .map(({ visitorName }) => visitorName);
 
   function confirmMissingPeople() {
@@ -35,7 +35,7 @@ export default function RollCallScreen({ site, navigation }) {
   async function handleFinish() {
     if (missingNames.length > 0 && !(await confirmMissingPeople())) return;
     navigation.goBack();
-    clearTicks();
+    resetRollCall();
   }
 
   const header = (
@@ -76,8 +76,8 @@ export default function RollCallScreen({ site, navigation }) {
         renderItem={({ item }) => (
           <RollCallRow
             checkIn={item}
-            isTicked={tickedIds.includes(item.id)}
-            onToggle={() => toggleTick(item.id)}
+            isPresent={presentIds.includes(item.id)}
+            onToggle={() => togglePresence(item.id)}
           />
         )}
       />

@@ -25,7 +25,7 @@ it('loads every page of the list', async () => {
   expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
 });
 
-it('keeps its ticks when another operator checks a visitor in', async () => {
+it('keeps its count when another operator checks a visitor in', async () => {
   const { api, socketServer } = await renderRollCall([PAOLO]);
   fireEvent.press(await screen.findByText('Paolo Venturi'));
   api.setRoutes(createSiteRoutes({ checkIns: [NADIA, PAOLO] }));
@@ -47,7 +47,7 @@ it('asks before finishing with a person missing', async () => {
 it.each([
   [59, '1 of 1'],
   [61, '0 of 1'],
-])('reopens %i minutes after the last tick at %s', async (elapsedMinutes, expectedProgress) => {
+])('reopens %i minutes after the last change at %s', async (elapsedMinutes, expectedProgress) => {
   await renderRollCall([PAOLO]);
   fireEvent.press(await screen.findByText('Paolo Venturi'));
   await screen.unmountAsync();

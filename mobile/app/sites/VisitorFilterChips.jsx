@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
 import { OptionSheet } from '../../components/form';
+import ExpectedVisitorsChip from './ExpectedVisitorsChip';
 import { useVisitorFilterOptions } from './queries';
 
 const OPTION_KEYS = { company: 'companies', service: 'services', document: 'documentTypes' };
 const TOGGLE_NAMES = ['expired', 'archived'];
 
-/** @param {{siteId: string, filters: object, onChange: (filters: object) => void}} props */
-export default function VisitorFilterChips({ siteId, filters, onChange }) {
+/** @param {{site: import('../../services/api/schema').SiteDetail, filters: object, onChange: (filters: object) => void}} props */
+export default function VisitorFilterChips({ site, filters, onChange }) {
   const { t } = useTranslation();
-  const { data: options } = useVisitorFilterOptions(siteId);
+  const { data: options } = useVisitorFilterOptions(site.id);
   const [openFilterName, setOpenFilterName] = useState(null);
   const setFilter = (name, value) => onChange({ ...filters, [name]: value });
 
@@ -28,6 +29,7 @@ export default function VisitorFilterChips({ siteId, filters, onChange }) {
           selected={!Object.values(filters).some(Boolean)}
           onPress={() => onChange({})}
         />
+        <ExpectedVisitorsChip site={site} />
         {Object.keys(OPTION_KEYS).map((name) =>
           filters[name] ? (
             <Chip key={name} selected removable label={filters[name]} onPress={() => setFilter(name, null)} />

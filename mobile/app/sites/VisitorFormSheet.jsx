@@ -73,7 +73,7 @@ export default function VisitorFormSheet({ siteId, visitor, initialName = '', on
     <>
       <FormError control={control} summary />
       <ButtonRow>
-        {visitor ? (
+        {visitor && !visitor.archived ? (
           <Button
             variant="destructive"
             label={t('sites.visitorForm.archive')}

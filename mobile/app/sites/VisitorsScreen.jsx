@@ -7,13 +7,12 @@ import IconButton from '../../components/IconButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import SkeletonUserCard from '../../components/SkeletonUserCard';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
-import ExpectedVisitors from './ExpectedVisitors';
 import OnSiteSummary from './OnSiteSummary';
 import { useVisitors } from './queries';
 import SiteMenu from './SiteMenu';
 import VisitorCard from './VisitorCard';
+import VisitorCardSkeleton from './VisitorCardSkeleton';
 import VisitorFilterChips from './VisitorFilterChips';
 import VisitorFormSheet from './VisitorFormSheet';
 
@@ -57,8 +56,7 @@ export default function VisitorsScreen({ site }) {
   const listHeader = (
     <>
       {query ? null : <OnSiteSummary site={site} />}
-      <VisitorFilterChips siteId={site.id} filters={filters} onChange={setFilters} />
-      {isFiltered ? null : <ExpectedVisitors site={site} />}
+      <VisitorFilterChips site={site} filters={filters} onChange={setFilters} />
     </>
   );
   const emptyState = isFiltered
@@ -75,7 +73,7 @@ export default function VisitorsScreen({ site }) {
     <Screen header={header} offlineDetail={t('sites.offlineDetail')}>
       <QueryList
         query={visitorsQuery}
-        skeleton={<SkeletonUserCard hasButton />}
+        skeleton={<VisitorCardSkeleton />}
         header={listHeader}
         empty={emptyState}
         renderItem={({ item: visitor }) => (

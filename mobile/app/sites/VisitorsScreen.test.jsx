@@ -50,3 +50,12 @@ it('filters by the chosen company', async () => {
   await screen.findByLabelText('Remove Venturi Marine');
   expect(api.getRequests('GET /sites/site-1/visitors').at(-1).params.company).toBe('Venturi Marine');
 });
+
+it('does not offer Archive for an archived visitor', async () => {
+  await renderDirectory({ archived: true });
+
+  fireEvent.press(await screen.findByText('Paolo Venturi'));
+
+  await screen.findByText('Save visitor');
+  expect(screen.queryByText('Archive')).toBeNull();
+});

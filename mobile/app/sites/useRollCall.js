@@ -4,7 +4,7 @@ import { toggleValue } from '../../components/form';
 import { getServerNow } from '../../services/serverClock';
 import { createUserStore } from '../../stores/createUserStore';
 
-// Ticks from an abandoned roll call must not count in the next one.
+// The ids of an unfinished roll call must not count in the next one.
 const ROLL_CALL_TTL_MS = millisecondsInHour;
 
 /** Maps a site id to `{checkInIds, changedAtMs}`. */
@@ -15,17 +15,17 @@ function getCurrentCheckInIds(rollCall) {
   return isCurrent ? rollCall.checkInIds : [];
 }
 
-/** The check-ins that are ticked off on this phone. They survive a restart and need no connection. */
+/** The ids of the check-ins marked present on this phone. They survive a restart and need no connection. */
 export function useRollCall(siteId) {
-  const tickedIds = getCurrentCheckInIds(useRollCallStore((state) => state[siteId]));
+  const presentIds = getCurrentCheckInIds(useRollCallStore((state) => state[siteId]));
 
-  function saveTicks(checkInIds) {
+  function savePresentIds(checkInIds) {
     useRollCallStore.setState({ [siteId]: { checkInIds, changedAtMs: getServerNow().getTime() } });
   }
 
   return {
-    tickedIds,
-    toggleTick: (checkInId) => saveTicks(toggleValue(tickedIds, checkInId)),
-    clearTicks: () => saveTicks([]),
+    presentIds,
+    togglePresence: (checkInId) => savePresentIds(toggleValue(presentIds, checkInId)),
+    resetRollCall: () => savePresentIds([]),
   };
 }

@@ -63,7 +63,7 @@ async def add_operator(uow: UnitOfWork, site: Site, *, viewer_id: UUID, user_id:
         user_id=user_id,
         subject=NotificationSubject.SITE,
         subject_id=site.id,
-        title=f"You're now an operator at {site.name}",
+        title=f"You’re now an operator at {site.name}",
         body="You can check visitors in and out, and see who is on site.",
     )
     await emit_site_update(uow, site)

@@ -77,7 +77,7 @@ async def test_add_operator_notifies_once(site, employer, operator, providers):
     await employer.put_json(f"{site.path}/operators/{operator.id}")
 
     notifications = providers.realtime.list_payloads(operator.id, "notification:new")
-    assert [entry["title"] for entry in notifications] == ["You're now an operator at M/Y Halcyon Reach"]
+    assert [entry["title"] for entry in notifications] == ["You’re now an operator at M/Y Halcyon Reach"]
 
 
 async def test_operator_cannot_add_operator(site, operator, crew):
