@@ -21,7 +21,7 @@ async def referred_user(crew, create_user):
     return await create_user(referralCode=(await crew.get_json("/me"))["referralCode"])
 
 
-async def test_level_changes_at_square_multiples_of_100():
+def test_level_changes_at_square_multiples_of_100():
     assert [calculate_level(xp) for xp in (0, 99, 100, 399, 400, 1599, 1600)] == [1, 1, 2, 2, 3, 4, 5]
 
 

@@ -35,10 +35,17 @@ async def test_second_opening_on_one_day_changes_nothing(crew, clock):
     assert await get_streak_and_xp(crew) == (1, 10)
 
 
-async def test_streak_is_zero_after_missed_day_until_next_opening(crew, clock):
+async def test_streak_is_zero_after_missed_day(crew, clock):
+    await open_app(crew)
+
+    clock.advance_time(days=2)
+
+    assert await get_streak_and_xp(crew) == (0, 0)
+
+
+async def test_opening_after_missed_day_starts_new_streak(crew, clock):
     await open_app(crew)
     clock.advance_time(days=2)
-    assert await get_streak_and_xp(crew) == (0, 0)
 
     await open_app(crew)
 
