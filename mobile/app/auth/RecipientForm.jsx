@@ -8,9 +8,7 @@ import {
   createMessage,
   emailRule,
   FormError,
-  PhoneField,
   phoneRule,
-  TextField,
   useValidatedForm,
 } from '../../components/form';
 import Note from '../../components/Note';
@@ -20,10 +18,11 @@ import { isConnectionError } from '../../services/api/ApiError';
 import { getErrorMessage } from '../../services/errors';
 import { useSessionStore } from '../../stores/session';
 import { useSignInStore } from '../../stores/signIn';
+import { CHANNEL_ICONS } from './channels';
 import { useConfigQuery } from './queries';
+import RecipientField from './RecipientField';
 import { useSendCode } from './signInQueries';
 
-const CHANNEL_ICONS = { email: 'mail-outline', phone: 'call-outline' };
 const RECIPIENT_RULES = {
   email: emailRule.required(createMessage('auth.welcome.emailRequired')),
   phone: phoneRule.required(createMessage('auth.welcome.phoneRequired')),
@@ -56,14 +55,9 @@ export default function RecipientForm() {
     form.setValue('channel', newChannel);
   }
 
-  const inputProps = { control, name: channel, enterKeyHint: 'send', onSubmitEditing: handleSubmit };
   return (
     <>
-      {endReason ? (
-        <Note tone="warning" icon="alert-circle">
-          {getErrorMessage({ code: endReason })}
-        </Note>
-      ) : null}
+      {endReason ? <Note icon="information-circle">{getErrorMessage({ code: endReason })}</Note> : null}
       {channels.length > 1 || channel === 'phone' ? (
         <SegmentedControl
           label={t('auth.welcome.channel')}
@@ -76,19 +70,13 @@ export default function RecipientForm() {
           onChange={handleChannelChange}
         />
       ) : null}
-      {channel === 'phone' ? (
-        <PhoneField label={t('auth.welcome.phone')} {...inputProps} />
-      ) : (
-        <TextField
-          label={t('auth.welcome.email')}
-          placeholder={t('auth.welcome.emailPlaceholder')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
-          {...inputProps}
-        />
-      )}
+      <RecipientField
+        channel={channel}
+        control={control}
+        name={channel}
+        enterKeyHint="send"
+        onSubmitEditing={handleSubmit}
+      />
       <FormError control={control} />
       <Button
         label={t(isConnectionError(sendCode.error) ? 'common.retry' : 'auth.welcome.sendCode')}

@@ -9,7 +9,7 @@ import { Backdrop, createStyles } from '../../context/ThemeContext';
 
 const ART_ASPECT_RATIO = 390 / 580;
 // Fractions of the width: the room left under the text for the yacht, and the water that is cropped.
-const FULL_SCENE = { heightRatio: 0.7, cropRatio: 0 };
+const FULL_SCENE = { heightRatio: 0.68, cropRatio: 0 };
 const COMPACT_SCENE = { heightRatio: 0.5, cropRatio: 0.1 };
 const MIN_FULL_SCENE_WINDOW_HEIGHT = 780;
 
@@ -23,7 +23,7 @@ export default function WelcomeHero() {
 
   return (
     <Backdrop color="navy">
-      <View style={[styles.hero, { paddingTop: insets.top + 16, paddingBottom: width * heightRatio }]}>
+      <View style={[styles.hero, { paddingTop: insets.top + 18, paddingBottom: width * heightRatio }]}>
         <Illustration
           name="welcome"
           style={[styles.art, { width, height: width / ART_ASPECT_RATIO, bottom: -width * cropRatio }]}
@@ -48,6 +48,6 @@ export default function WelcomeHero() {
 const useStyles = createStyles(({ colors }) => ({
   hero: { flexGrow: 1, paddingHorizontal: 24, overflow: 'hidden', backgroundColor: colors.navy },
   art: { position: 'absolute', left: 0 },
-  logo: { marginBottom: 22, marginLeft: -8 },
+  logo: { marginBottom: 26, marginLeft: -8 },
   tagline: { maxWidth: 310, marginTop: 12 },
 }));

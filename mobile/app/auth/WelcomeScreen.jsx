@@ -23,7 +23,7 @@ export default function WelcomeScreen() {
     >
       <StatusBar style="light" />
       <WelcomeHero />
-      <View style={[styles.panel, { paddingBottom: insets.bottom + 16 }]}>
+      <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom + 6, 16) }]}>
         <Backdrop color="surface">
           <RecipientForm />
         </Backdrop>

@@ -14,10 +14,16 @@ export function useSendCode() {
   });
 }
 
-export function useVerifyCode() {
+/** The mutation takes the code that was sent to `recipient`. */
+export function useVerifyCode({ channel, recipient }) {
   return useMutation({
-    mutationFn: (request) =>
-      createSession({ ...request, deviceName: Constants.deviceName?.slice(0, MAX_SHORT_TEXT_LENGTH) }),
+    mutationFn: (code) =>
+      createSession({
+        channel,
+        recipient,
+        code,
+        deviceName: Constants.deviceName?.slice(0, MAX_SHORT_TEXT_LENGTH),
+      }),
     onSuccess(session) {
       startSession(session);
       resetSignIn();

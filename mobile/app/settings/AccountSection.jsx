@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
+import { CHANNEL_ICONS } from '../auth/channels';
 import { useConfigQuery, useCurrentUser } from '../auth/queries';
-
-const CHANNEL_ICONS = { email: 'mail-outline', phone: 'call-outline' };
 
 export default function AccountSection() {
   const { t } = useTranslation();

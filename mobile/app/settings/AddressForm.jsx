@@ -2,18 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import Button from '../../components/Button';
-import {
-  applyServerErrors,
-  emailRule,
-  FormError,
-  PhoneField,
-  phoneRule,
-  TextField,
-  useValidatedForm,
-} from '../../components/form';
+import { applyServerErrors, emailRule, FormError, phoneRule, useValidatedForm } from '../../components/form';
 import Text from '../../components/Text';
-import { setPendingChange } from '../../stores/addressChange';
-import { useSendAddressCode } from './queries';
+import RecipientField from '../auth/RecipientField';
+import { useSendAddressCode } from './addressQueries';
 
 const SCHEMAS = {
   email: object({ recipient: emailRule.required() }),
@@ -23,19 +15,11 @@ const SCHEMAS = {
 /** @param {{channel: 'email' | 'phone', currentAddress: string | null}} props */
 export default function AddressForm({ channel, currentAddress }) {
   const { t } = useTranslation();
-  const sendCode = useSendAddressCode();
+  const sendCode = useSendAddressCode(channel);
   const form = useValidatedForm(SCHEMAS[channel], { recipient: '' });
-  const fieldProps = {
-    control: form.control,
-    name: 'recipient',
-    label: t(`settings.address.${channel}.field`),
-  };
 
   const handleSend = form.handleSubmit(({ recipient }) =>
-    sendCode
-      .mutateAsync({ channel, recipient })
-      .then((receipt) => setPendingChange(channel, { receipt: { ...receipt, channel } }))
-      .catch((error) => applyServerErrors(form, error)),
+    sendCode.mutateAsync({ channel, recipient }).catch((error) => applyServerErrors(form, error)),
   );
 
   return (
@@ -45,17 +29,13 @@ export default function AddressForm({ channel, currentAddress }) {
           ? t('settings.address.changeIntro', { current: currentAddress })
           : t('settings.address.addIntro')}
       </Text>
-      {channel === 'phone' ? (
-        <PhoneField {...fieldProps} />
-      ) : (
-        <TextField
-          {...fieldProps}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      )}
+      <RecipientField
+        channel={channel}
+        control={form.control}
+        name="recipient"
+        enterKeyHint="send"
+        onSubmitEditing={handleSend}
+      />
       <FormError control={form.control} />
       <Button label={t('settings.address.sendCode')} loading={sendCode.isPending} onPress={handleSend} />
     </>

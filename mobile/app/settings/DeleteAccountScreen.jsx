@@ -7,27 +7,32 @@ import ListRow from '../../components/ListRow';
 import Note from '../../components/Note';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import { useConfirm } from '../../context/OverlayContext';
+import Skeleton from '../../components/Skeleton';
+import SkeletonRow from '../../components/SkeletonRow';
 import ExportRow from './ExportRow';
 import { useDeleteAccount, useDeletionStatus } from './queries';
+import { useConfirmDeletion } from './useConfirmDeletion';
 
 const EFFECT_ICONS = { erased: 'trash-outline', closed: 'close-circle-outline', kept: 'receipt-outline' };
+const SKELETON = (
+  <>
+    <Skeleton height={34} radius={8} />
+    <Card divided>
+      {Object.keys(EFFECT_ICONS).map((effect) => (
+        <SkeletonRow key={effect} tile />
+      ))}
+    </Card>
+  </>
+);
 
 export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const statusQuery = useDeletionStatus();
   const deleteAccount = useDeleteAccount();
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
-      title: t('settings.deletion.confirmTitle'),
-      message: t('settings.deletion.irreversible'),
-      confirmLabel: t('settings.deletion.confirm'),
-      cancelLabel: t('settings.deletion.keep'),
-      destructive: true,
-    });
-    if (isConfirmed) deleteAccount.mutate();
+    if (await confirmDeletion()) deleteAccount.mutate();
   }
 
   const footer = (
@@ -41,7 +46,7 @@ export default function DeleteAccountScreen({ navigation }) {
   );
   return (
     <Screen scroll header={<Header title={t('settings.deletion.title')} />} footer={footer}>
-      <QueryView query={statusQuery}>
+      <QueryView query={statusQuery} skeleton={SKELETON}>
         {({ unsettledContractCount }) => (
           <>
             {unsettledContractCount > 0 ? (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import Header from '../../components/Header';
-import IconTile from '../../components/IconTile';
 import Screen from '../../components/Screen';
 import { useAddressChangeStore } from '../../stores/addressChange';
+import ChannelTile from '../auth/ChannelTile';
 import { useCurrentUser } from '../auth/queries';
 import AddressCodeForm from './AddressCodeForm';
 import AddressForm from './AddressForm';
@@ -17,7 +17,7 @@ export default function SignInAddressScreen({ route }) {
 
   return (
     <Screen scroll background="surface" header={<Header title={title} />}>
-      <IconTile icon={channel === 'phone' ? 'chatbox-ellipses-outline' : 'mail-unread-outline'} size={56} />
+      <ChannelTile channel={channel} />
       {pendingChange ? (
         <AddressCodeForm
           key={pendingChange.receipt.recipient}

@@ -6,7 +6,7 @@ import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
 import { useConfigQuery } from '../auth/queries';
 import ContactSupportRow from './ContactSupportRow';
-import ExternalLinkRow from './ExternalLinkRow';
+import LegalLinkRow from './LegalLinkRow';
 
 export default function SupportSection() {
   const { t } = useTranslation();
@@ -24,20 +24,8 @@ export default function SupportSection() {
           onPress={() => navigation.navigate('Help')}
         />
         {config ? <ContactSupportRow email={config.supportEmail} /> : null}
-        {config ? (
-          <ExternalLinkRow
-            icon="document-text-outline"
-            title={t('settings.support.terms')}
-            url={config.termsUrl}
-          />
-        ) : null}
-        {config ? (
-          <ExternalLinkRow
-            icon="lock-closed-outline"
-            title={t('settings.support.privacy')}
-            url={config.privacyUrl}
-          />
-        ) : null}
+        <LegalLinkRow name="terms" />
+        <LegalLinkRow name="privacy" />
       </Card>
     </>
   );

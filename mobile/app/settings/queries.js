@@ -9,13 +9,10 @@ import {
   fetchDevices,
   getExportRequest,
   updateAccountSettings,
-  updateSignInAddress,
 } from '../../services/api/account';
-import { requestSignInCode } from '../../services/api/auth';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { endSession } from '../../stores/session';
 import { getToday } from '../../utils/dates';
-import { CURRENT_USER_KEY } from '../auth/queries';
 
 const SETTINGS_KEY = ['account', 'settings'];
 const DEVICES_KEY = ['account', 'devices'];
@@ -30,22 +27,6 @@ export function useUpdateAccountSettings() {
   return useMutation({
     mutationFn: updateAccountSettings,
     onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
-  });
-}
-
-export function useSendAddressCode() {
-  return useMutation({
-    mutationFn: requestSignInCode,
-    meta: { showErrorToast: false },
-  });
-}
-
-export function useUpdateSignInAddress() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: updateSignInAddress,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY }),
-    meta: { showErrorToast: false },
   });
 }
 

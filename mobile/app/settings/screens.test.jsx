@@ -14,7 +14,7 @@ const ROUTES = { 'GET /config': CONFIG, 'GET /account/settings': { emailNotices:
 
 async function renderSettings() {
   const result = await renderScreen(screens.Settings, { routes: ROUTES });
-  await screen.findByText('Terms of use');
+  await screen.findByText('support@example.com');
   return result;
 }
 
@@ -84,7 +84,6 @@ describe('SignInAddress', () => {
   async function submitCode(recipient, code) {
     await screen.findByText(`we sent to ${recipient}`, { exact: false });
     fireEvent.changeText(screen.getByLabelText('Six-digit code'), code);
-    fireEvent.press(screen.getByText('Verify'));
   }
 
   it('explains that a verified address belongs to another account', async () => {
