@@ -14,8 +14,8 @@ test('a new user finishes onboarding with an empty feed and 0 XP', async ({ open
   await page.getByRole('radio', { name: 'Deckhand' }).click();
   await page.getByRole('searchbox', { name: 'Search ports' }).fill('antibes');
   await page.getByRole('radio', { name: 'Antibes' }).click();
-  await page.getByRole('checkbox', { name: /accept the terms/ }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Agree and join' }).click();
   await page.getByRole('button', { name: 'Finish' }).click();
 
   await expect(page.getByRole('heading', { name: 'Follow crew or join a community.' })).toBeVisible();

@@ -21,8 +21,8 @@ test('a new user signs up with a referral code and fills in the profile', async 
   await page.getByRole('searchbox', { name: 'Search ports' }).fill('gocek');
   await expect(page.getByRole('radio', { name: 'Göcek' })).toBeChecked();
   await page.getByRole('textbox', { name: 'Referral code' }).fill('NOBODY-2222');
-  await page.getByRole('checkbox', { name: /accept the terms/ }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Agree and join' }).click();
   await expect(page.getByText('We don’t know that code.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Referral code' }).fill(referrer.referralCode.toLowerCase());
   await expect(page.getByText('Applied')).toBeVisible();

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { boolean, object, string } from 'yup';
+import { object, string } from 'yup';
 
 import Button from '../../components/Button';
 import {
@@ -13,16 +14,15 @@ import {
   useValidatedForm,
 } from '../../components/form';
 import Screen from '../../components/Screen';
-import { useConfirm } from '../../context/OverlayContext';
 import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
-import { useSignOut } from '../auth/queries';
 import HomePortField from './HomePortField';
+import LeaveSheet from './LeaveSheet';
 import ModeField from './ModeField';
 import OnboardingHeader from './OnboardingHeader';
 import PrimaryRoleField from './PrimaryRoleField';
 import { useCreateProfile } from './queries';
 import ReferralCodeField from './ReferralCodeField';
-import TermsField from './TermsField';
+import TermsSheet from './TermsSheet';
 
 const DEFAULT_VALUES = {
   name: '',
@@ -38,42 +38,51 @@ const schema = object({
   role: string().required(createMessage('onboarding.roleRequired')),
   homePort: locationRule.required(createMessage('onboarding.homePortRequired')),
   referralCode: shortTextRule,
-  acceptedTerms: boolean().isTrue(createMessage('onboarding.termsRequired')),
 });
 
 export default function OnboardingScreen() {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const signOut = useSignOut();
   const createProfile = useCreateProfile();
   const form = useValidatedForm(schema, DEFAULT_VALUES);
   const { control } = form;
   const clearDraft = useFormDraft('onboarding', form);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
 
-  const handleContinue = form.handleSubmit((values) =>
-    createProfile
-      .mutateAsync({
+  const handleContinue = form.handleSubmit(async (values) => {
+    if (!values.acceptedTerms) {
+      setOpenSheet('terms');
+      return;
+    }
+    try {
+      await createProfile.mutateAsync({
         ...values,
         referralCode: values.referralCode || null,
         timeZone: getDeviceTimeZone(),
-      })
-      .then(clearDraft, (error) => applyServerErrors(form, error)),
-  );
+      });
+      clearDraft();
+    } catch (error) {
+      applyServerErrors(form, error);
+    }
+  });
 
-  async function handleBack() {
-    const isConfirmed = await confirm({
-      title: t('onboarding.leave.title'),
-      message: t('onboarding.leave.message'),
-      confirmLabel: t('app.signOut'),
-    });
-    if (isConfirmed) signOut.mutate();
+  function handleAcceptTerms() {
+    closeSheet();
+    form.setValue('acceptedTerms', true);
+    handleContinue();
   }
 
   return (
     <Screen
       scroll
       background="surface"
-      header={<OnboardingHeader step={1} title={t('onboarding.title')} onLeadingPress={handleBack} />}
+      header={
+        <OnboardingHeader
+          step={1}
+          title={t('onboarding.title')}
+          onLeadingPress={() => setOpenSheet('leave')}
+        />
+      }
       footer={
         <>
           <FormError summary control={control} />
@@ -94,7 +103,8 @@ export default function OnboardingScreen() {
       <HomePortField control={control} name="homePort" label={t('onboarding.homePort')} />
       <ModeField control={control} name="mode" label={t('onboarding.mode')} />
       <ReferralCodeField control={control} name="referralCode" label={t('onboarding.referralCode')} />
-      <TermsField control={control} name="acceptedTerms" label={t('onboarding.terms')} />
+      <TermsSheet visible={openSheet === 'terms'} onAccept={handleAcceptTerms} onClose={closeSheet} />
+      <LeaveSheet visible={openSheet === 'leave'} onClose={closeSheet} />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ export default function PrimaryRoleField({ control, name, label }) {
 
   return (
     <ChoiceField
+      scroll
       control={control}
       name={name}
       label={label}

@@ -21,6 +21,7 @@ export default function ReferralCodeField({ control, name, label }) {
       control={control}
       name={name}
       label={label}
+      placeholder={t('onboarding.referralPlaceholder')}
       icon="gift-outline"
       autoCapitalize="characters"
       autoCorrect={false}
