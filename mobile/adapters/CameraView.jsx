@@ -8,12 +8,11 @@ import { encodePhoto } from './pickedFile';
  *
  * @param {object} props
  * @param {import('react').Ref<{takePhoto: () => Promise<import('.').PickedFile>}>} props.ref
- * @param {'back' | 'front'} [props.facing]
  * @param {() => void} [props.onReady] `takePhoto` rejects before this is called.
  * @param {() => void} [props.onError] Called when the camera cannot start.
  * @param {import('react-native').ViewStyle} [props.style]
  */
-export default function CameraView({ ref, facing = 'back', onReady, onError, style }) {
+export default function CameraView({ ref, onReady, onError, style }) {
   const cameraRef = useRef(null);
 
   useImperativeHandle(ref, () => ({
@@ -23,13 +22,5 @@ export default function CameraView({ ref, facing = 'back', onReady, onError, sty
     },
   }));
 
-  return (
-    <ExpoCameraView
-      ref={cameraRef}
-      facing={facing}
-      onCameraReady={onReady}
-      onMountError={onError}
-      style={style}
-    />
-  );
+  return <ExpoCameraView ref={cameraRef} onCameraReady={onReady} onMountError={onError} style={style} />;
 }

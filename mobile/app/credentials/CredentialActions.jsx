@@ -14,12 +14,12 @@ export default function CredentialActions({ credential, visible, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { getLicense, getLicenseLabel } = useCatalog();
+  const { getLicense, getFullLicenseLabel } = useCatalog();
   const credentials = useCredentials().data;
   const deleteCredential = useDeleteCredential();
   const setPinned = useSetCredentialPinned();
   const [isDocumentOpen, setIsDocumentOpen] = useState(false);
-  const label = getLicenseLabel(credential.type);
+  const label = getFullLicenseLabel(credential.type);
 
   async function handleDelete() {
     const approvedIds = credentials.filter(

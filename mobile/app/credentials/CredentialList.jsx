@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -39,7 +40,7 @@ export default function CredentialList({ credentials }) {
   return (
     <>
       {hasId ? null : (
-        <Note icon="shield-checkmark" action={addIdAction}>
+        <Note icon="shield-checkmark" action={addIdAction} style={styles.prompt}>
           {t('credentials.verifyPrompt')}
         </Note>
       )}
@@ -54,7 +55,10 @@ export default function CredentialList({ credentials }) {
       ))}
       {onFile.length > 0 ? (
         <>
-          <SectionHeader title={t('credentials.onFile')}>
+          <SectionHeader
+            title={t('credentials.onFile')}
+            style={needingUpload.length > 0 ? styles.secondHeader : null}
+          >
             {verified ? (
               <MetaItem
                 icon="shield-checkmark"
@@ -74,3 +78,8 @@ export default function CredentialList({ credentials }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { marginBottom: 8 },
+  secondHeader: { marginTop: 8 },
+});

@@ -19,7 +19,7 @@ const STATUS_PILLS = {
 /** @param {{credential: import('./credentialStatus').OwnCredential}} props */
 export default function CredentialRow({ credential }) {
   const { t } = useTranslation();
-  const { getLicenseLabel } = useCatalog();
+  const { getFullLicenseLabel } = useCatalog();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const status = getCredentialStatus(credential);
   const detail = describeCredential(credential);
@@ -28,7 +28,7 @@ export default function CredentialRow({ credential }) {
     <>
       <ListRow
         leading={<LicenseTile code={credential.type} tone={STATUS_PILLS[status].tone} />}
-        title={getLicenseLabel(credential.type)}
+        title={getFullLicenseLabel(credential.type)}
         subtitle={credential.pinned ? t('credentials.details.pinned', { detail }) : detail}
         trailing={<Pill label={t(`credentials.states.${status}`)} {...STATUS_PILLS[status]} />}
         onPress={() => setIsMenuOpen(true)}

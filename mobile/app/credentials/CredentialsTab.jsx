@@ -8,6 +8,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import CredentialList from './CredentialList';
+import CredentialListSkeleton from './CredentialListSkeleton';
 import { invalidateCredentials, useCredentials } from './queries';
 
 /** @param {{header: React.ReactElement}} props The profile editor's header. */
@@ -35,15 +36,19 @@ export default function CredentialsTab({ header }) {
       scroll
       header={header}
       onRefresh={() => invalidateCredentials(queryClient)}
+      contentStyle={styles.content}
       footer={footer}
       footerStyle={styles.footer}
     >
-      <QueryView query={query}>{(credentials) => <CredentialList credentials={credentials} />}</QueryView>
+      <QueryView query={query} skeleton={<CredentialListSkeleton />}>
+        {(credentials) => <CredentialList credentials={credentials} />}
+      </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: 8 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
   button: { flexGrow: 1 },
 });

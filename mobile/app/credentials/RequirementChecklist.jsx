@@ -14,7 +14,7 @@ import RequirementRow from './RequirementRow';
  */
 export default function RequirementChecklist({ checklist, isOwn = false }) {
   const { t } = useTranslation();
-  const { getLicenseLabel } = useCatalog();
+  const { getFullLicenseLabel, getLicenseLabel } = useCatalog();
   const { licenses, experience, hasDateConflict, metCount, totalCount } = checklist;
   const context = isOwn ? 'own' : undefined;
 
@@ -22,8 +22,9 @@ export default function RequirementChecklist({ checklist, isOwn = false }) {
     if (state === 'verified' && heldCode !== code) {
       return t('credentials.checklist.coveredBy', { license: getLicenseLabel(heldCode) });
     }
-    if (state === 'verified' && expiry)
+    if (state === 'verified' && expiry) {
       return t('credentials.checklist.validTo', { date: formatDate(expiry) });
+    }
     return t(`credentials.checklist.states.${state}`, { date: expiry && formatDate(expiry) });
   }
 
@@ -42,7 +43,7 @@ export default function RequirementChecklist({ checklist, isOwn = false }) {
         <RequirementRow
           key={license.code}
           state={license.state}
-          label={getLicenseLabel(license.code)}
+          label={getFullLicenseLabel(license.code)}
           status={getLicenseStatus(license)}
         />
       ))}

@@ -28,7 +28,7 @@ export function describeCredential(credential) {
 
 /**
  * Return the credentials that need a new upload: the rejected ones, and the expiring or expired ones whose
- * type has no other credential that is pending or in good standing.
+ * type has no other credential that is pending, or approved and not expiring.
  *
  * @param {OwnCredential[]} credentials
  */

@@ -42,7 +42,7 @@ export function renderCertificates({ verifiedLicenses }, catalog) {
       ({ code, expiry }) => buildHtml`<div class="certificate">
         ${renderVerifiedMark()}
         <div>
-          <h3>${catalog.getLicenseLabel(code)}</h3>
+          <h3>${catalog.getFullLicenseLabel(code)}</h3>
           <p class="muted">${expiry ? t('validUntil', { date: formatDate(expiry, { year: true }) }) : t('noExpiry')}</p>
         </div>
       </div>`,

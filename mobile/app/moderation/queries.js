@@ -27,5 +27,5 @@ export function useUnblockUser() {
 }
 
 export function useCreateReport() {
-  return useMutation({ mutationFn: createReport, meta: { showErrorToast: false } });
+  return useMutation({ mutationFn: createReport, meta: { showErrorToast: false, playHaptic: true } });
 }

@@ -38,8 +38,9 @@ export default function DeviceNotifications() {
         const { subject } = notice.data;
         // An urgent job has an in-app banner, which a system banner would cover.
         const isRedundant = subject === 'urgent_job' || (isChatting && subject === 'conversation');
-        if (isPermitted && !isRedundant)
+        if (isPermitted && !isRedundant) {
           notifications.showNotification(notice).catch(crashReporter.captureError);
+        }
       }),
     [crashReporter, isChatting, isPermitted, notifications],
   );

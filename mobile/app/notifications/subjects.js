@@ -1,6 +1,6 @@
 import { useSessionStore } from '../../stores/session';
 
-// `idParam` is the route parameter that takes the subject's id. `areas` are the query keys that it outdates.
+// `idParam` is the route parameter that takes the subject's id. `areas` are the query keys that it invalidates.
 const SUBJECTS = {
   applicants: {
     icon: 'people-outline',
@@ -13,7 +13,6 @@ const SUBJECTS = {
   conversation: { icon: 'chatbubbles-outline', route: 'Chat', idParam: 'conversationId' },
   credentials: {
     icon: 'ribbon-outline',
-    tone: 'success',
     route: 'EditProfile',
     params: { tab: 'credentials' },
     areas: ['credentials', 'profiles', 'me'],

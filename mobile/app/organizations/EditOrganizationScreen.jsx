@@ -15,7 +15,7 @@ export default function EditOrganizationScreen({ route }) {
   if (query.data) return <OrganizationEditor header={header} organization={query.data} />;
 
   return (
-    <Screen scroll header={header}>
+    <Screen scroll background="surface" header={header}>
       <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );

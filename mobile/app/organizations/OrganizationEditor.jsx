@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import {
   applyServerErrors,
   Field,
@@ -14,7 +13,7 @@ import {
 import OrganizationHero from '../../components/OrganizationHero';
 import Screen from '../../components/Screen';
 import { createStyles } from '../../context/ThemeContext';
-import { usePickPhoto } from '../../utils/usePickPhoto';
+import PhotoButtons from '../profiles/PhotoButtons';
 import { getOrganizationValues, organizationSchema } from './organizationForm';
 import OrganizationFormFields from './OrganizationFormFields';
 import { useSetOrganizationPhoto, useUpdateOrganization } from './queries';
@@ -26,7 +25,6 @@ export default function OrganizationEditor({ organization, header }) {
   const navigation = useNavigation();
   const updateOrganization = useUpdateOrganization(organization.id);
   const setPhoto = useSetOrganizationPhoto(organization.id);
-  const pickPhoto = usePickPhoto(setPhoto.mutate);
   const form = useValidatedForm(organizationSchema, getOrganizationValues(organization));
   const clearDraft = useFormDraft(`organization.${organization.id}`, form);
   const disableGuard = useDiscardGuard(form.formState.isDirty, clearDraft);
@@ -53,25 +51,7 @@ export default function OrganizationEditor({ organization, header }) {
     <Screen scroll background="surface" header={header} footer={footer}>
       <Field label={t('organizations.edit.photo')} hint={t('organizations.edit.photoHint')}>
         <OrganizationHero organization={organization} style={styles.cover} />
-        <ButtonRow>
-          <Button
-            size="small"
-            variant="secondary"
-            icon="image-outline"
-            label={t(organization.photoUrl ? 'profiles.photo.change' : 'profiles.photo.add')}
-            loading={setPhoto.isPending}
-            onPress={pickPhoto}
-          />
-          {organization.photoUrl ? (
-            <Button
-              size="small"
-              variant="destructive"
-              label={t('profiles.photo.remove')}
-              disabled={setPhoto.isPending}
-              onPress={() => setPhoto.mutate(null)}
-            />
-          ) : null}
-        </ButtonRow>
+        <PhotoButtons hasPhoto={Boolean(organization.photoUrl)} mutation={setPhoto} />
       </Field>
       <OrganizationFormFields control={form.control} />
     </Screen>

@@ -35,7 +35,7 @@ export function useCreateOrganization() {
       }));
       queryClient.invalidateQueries({ queryKey: ['organizations'] });
     },
-    meta: { showErrorToast: false },
+    meta: { showErrorToast: false, playHaptic: true },
   });
 }
 

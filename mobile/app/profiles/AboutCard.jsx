@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import Divider from '../../components/Divider';
 import MetaItem from '../../components/MetaItem';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
@@ -11,9 +12,10 @@ import ProfileSection from './ProfileSection';
 const MAX_RANGE_COUNT = 3;
 
 /** @param {{profile: import('../../services/api/schema').PublicProfile}} props */
-export default function AboutCard({ profile: { bio, roles, homePort, currentPort, freeRanges } }) {
+export default function AboutCard({ profile }) {
+  const { bio, roles, homePort, currentPort, freeRanges, selfDeclaredLicenses } = profile;
   const { t } = useTranslation();
-  const { getRoleLabel } = useCatalog();
+  const { getLicenseLabel, getRoleLabel } = useCatalog();
   const dates = freeRanges.slice(0, MAX_RANGE_COUNT).map(({ start, end }) => formatDateRange(start, end));
 
   return (
@@ -40,6 +42,19 @@ export default function AboutCard({ profile: { bio, roles, homePort, currentPort
           icon="calendar-clear-outline"
           label={t('profiles.about.free', { dates: dates.join(', ') })}
         />
+      ) : null}
+      {selfDeclaredLicenses.length > 0 ? (
+        <>
+          <Divider />
+          <Text variant="meta" color="textSecondary">
+            {t('profiles.licenses.selfDeclared')}
+          </Text>
+          <PillRow>
+            {selfDeclaredLicenses.map((code) => (
+              <Pill key={code} tone="outline" label={getLicenseLabel(code)} />
+            ))}
+          </PillRow>
+        </>
       ) : null}
     </ProfileSection>
   );

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
@@ -14,13 +13,13 @@ import LicenseTile from '../credentials/LicenseTile';
 import ProfileSection from './ProfileSection';
 
 /**
- * Verified credentials, apart from self-declared licenses. Pinned ones get a row with their expiry.
+ * The verified credentials. Pinned ones get a row with their expiry.
  *
  * @param {{profile: import('../../services/api/schema').PublicProfile}} props
  */
-export default function LicensesCard({ profile: { verified, verifiedLicenses, selfDeclaredLicenses } }) {
+export default function LicensesCard({ profile: { verified, verifiedLicenses } }) {
   const { t } = useTranslation();
-  const { getLicenseLabel } = useCatalog();
+  const { getFullLicenseLabel, getLicenseLabel } = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
   const rowLicenses = verifiedLicenses.filter(({ pinned }) => pinned || isExpanded);
   const pillLabels = verifiedLicenses
@@ -45,7 +44,7 @@ export default function LicensesCard({ profile: { verified, verifiedLicenses, se
               key={code}
               compact
               leading={<LicenseTile code={code} tone="success" />}
-              title={getLicenseLabel(code)}
+              title={getFullLicenseLabel(code)}
               subtitle={
                 expiry
                   ? t('credentials.checklist.validTo', { date: formatDate(expiry, { year: true }) })
@@ -68,19 +67,6 @@ export default function LicensesCard({ profile: { verified, verifiedLicenses, se
           {t('profiles.licenses.none')}
         </Text>
       )}
-      {selfDeclaredLicenses.length > 0 ? (
-        <>
-          <Divider />
-          <Text variant="meta" color="textSecondary">
-            {t('profiles.licenses.selfDeclared')}
-          </Text>
-          <PillRow>
-            {selfDeclaredLicenses.map((code) => (
-              <Pill key={code} tone="outline" label={getLicenseLabel(code)} />
-            ))}
-          </PillRow>
-        </>
-      ) : null}
     </ProfileSection>
   );
 }

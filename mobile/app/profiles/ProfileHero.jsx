@@ -1,71 +1,52 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import Text from '../../components/Text';
 import UserName from '../../components/UserName';
-import Waves from '../../components/Waves';
-import { Backdrop, createStyles } from '../../context/ThemeContext';
 import { useCatalog } from '../catalog/queries';
+import HeroBand from './HeroBand';
 import ProfileStats from './ProfileStats';
 
 const MIN_REGULAR_WINDOW_WIDTH = 375;
 
-/**
- * The first child of a scrolling screen with a navy header. It extends through the screen's padding.
- *
- * @param {{profile: import('../../services/api/schema').PublicProfile}} props
- */
+/** @param {{profile: import('../../services/api/schema').PublicProfile}} props */
 export default function ProfileHero({ profile }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { getRoleLabel } = useCatalog();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const headline = profile.headline || getRoleLabel(profile.roles[0]);
   const port = (profile.currentPort ?? profile.homePort).name;
 
   return (
-    <Backdrop color="navy">
-      <View style={styles.hero}>
-        <Waves height={96} />
-        <View style={styles.identity}>
-          <Avatar user={profile} size={isNarrow ? 64 : 80} />
-          <View style={styles.text}>
-            <UserName
-              role="heading"
-              user={profile}
-              variant={isNarrow ? 'title' : 'titleLarge'}
-              numberOfLines={3}
-            />
-            <Text variant="bodySmall" color="textSecondary">
-              {t('profiles.headlineAndPort', { headline, port })}
-            </Text>
-            <PillRow style={styles.pills}>
-              <Pill tone="navy" label={t('profiles.levelAndXp', { level: profile.level, xp: profile.xp })} />
-              {profile.availableNow ? <Pill label={t('profiles.availableNow')} /> : null}
-            </PillRow>
-          </View>
+    <HeroBand>
+      <View style={styles.identity}>
+        <Avatar user={profile} size={isNarrow ? 64 : 80} />
+        <View style={styles.text}>
+          <UserName
+            role="heading"
+            user={profile}
+            variant={isNarrow ? 'title' : 'titleLarge'}
+            numberOfLines={3}
+          />
+          <Text variant="bodySmall" color="textSecondary">
+            {t('profiles.headlineAndPort', { headline, port })}
+          </Text>
+          <PillRow style={styles.pills}>
+            <Pill tone="navy" label={t('profiles.levelAndXp', { level: profile.level, xp: profile.xp })} />
+            {profile.availableNow ? <Pill label={t('profiles.availableNow')} /> : null}
+          </PillRow>
         </View>
-        <ProfileStats profile={profile} />
       </View>
-    </Backdrop>
+      <ProfileStats profile={profile} />
+    </HeroBand>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  hero: {
-    gap: 22,
-    marginTop: -spacing.gutter,
-    marginHorizontal: -spacing.gutter,
-    marginBottom: 4,
-    paddingTop: 8,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: 20,
-    backgroundColor: colors.navy,
-  },
+const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   text: { flex: 1 },
   pills: { marginTop: 8 },
-}));
+});

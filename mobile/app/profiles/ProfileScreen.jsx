@@ -11,6 +11,7 @@ import CompletenessCard from './CompletenessCard';
 import ProfileHero from './ProfileHero';
 import ProfileLinks from './ProfileLinks';
 import ProfileSections from './ProfileSections';
+import ProfileSectionsSkeleton from './ProfileSectionsSkeleton';
 import { usePublicProfile } from './queries';
 
 export default function ProfileScreen({ navigation }) {
@@ -51,7 +52,9 @@ export default function ProfileScreen({ navigation }) {
       <ProfileHero profile={{ ...publicProfile, ...user.profile, id: user.id }} />
       <CompletenessCard missingFields={user.profile.missingFields} />
       <ProfileLinks nextFreeRange={publicProfile?.freeRanges[0]} />
-      <QueryView query={publicQuery}>{(profile) => <ProfileSections profile={profile} />}</QueryView>
+      <QueryView query={publicQuery} skeleton={<ProfileSectionsSkeleton />}>
+        {(profile) => <ProfileSections profile={profile} />}
+      </QueryView>
     </Screen>
   );
 }

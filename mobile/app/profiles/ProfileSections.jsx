@@ -19,9 +19,9 @@ export default function ProfileSections({ profile }) {
   return (
     <>
       <LicensesCard profile={profile} />
-      <AboutCard profile={profile} />
       <BadgesCard userId={profile.id} />
       <ReviewsCard userId={profile.id} ratingCount={profile.ratingCount} />
+      <AboutCard profile={profile} />
       <JobHistoryCard userId={profile.id} />
       {profile.earlierVessels.length > 0 ? (
         <ProfileSection title={t('profiles.vessels.title')} detail={t('profiles.vessels.selfDeclared')}>

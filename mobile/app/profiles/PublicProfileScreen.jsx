@@ -5,7 +5,6 @@ import ButtonRow from '../../components/ButtonRow';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import SkeletonPage from '../../components/SkeletonPage';
 import { useUserId } from '../../stores/session';
 import { useOnlineAction } from '../../utils/useOnlineAction';
 import { useCurrentUser } from '../auth/queries';
@@ -15,7 +14,9 @@ import ShortlistButton from '../saved/ShortlistButton';
 import ShortlistSection from '../saved/ShortlistSection';
 import OpenJobsSection from './OpenJobsSection';
 import ProfileHero from './ProfileHero';
+import ProfileHeroSkeleton from './ProfileHeroSkeleton';
 import ProfileSections from './ProfileSections';
+import ProfileSectionsSkeleton from './ProfileSectionsSkeleton';
 import { usePublicProfile } from './queries';
 
 export default function PublicProfileScreen({ navigation, route }) {
@@ -54,12 +55,13 @@ export default function PublicProfileScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={footer}
     >
-      <QueryView query={query} skeleton={<SkeletonPage />}>
+      {query.isLoading ? <ProfileHeroSkeleton /> : null}
+      <QueryView query={query} skeleton={<ProfileSectionsSkeleton />}>
         {() => (
           <>
             <ProfileHero profile={profile} />
-            {canShortlist ? <ShortlistSection crew={profile} /> : null}
             <ProfileSections profile={profile} />
+            {canShortlist ? <ShortlistSection crew={profile} /> : null}
             <OpenJobsSection userId={userId} />
           </>
         )}

@@ -50,8 +50,8 @@ function useProfileMutation(mutationFn, meta) {
   });
 }
 
-export function useUpdateProfile({ showErrorToast = true } = {}) {
-  return useProfileMutation(updateProfile, { showErrorToast });
+export function useUpdateProfile(meta) {
+  return useProfileMutation(updateProfile, meta);
 }
 
 /** The mutation takes a picked file, or null to remove the photo. */

@@ -4,6 +4,7 @@ import Screen from '../../../components/Screen';
 import ProfileSwitchRow from '../ProfileSwitchRow';
 import { useAvailability } from '../queries';
 import AvailabilityEditor from './AvailabilityEditor';
+import AvailabilitySkeleton from './AvailabilitySkeleton';
 
 /** @param {{header: React.ReactElement}} props The profile editor's header. */
 export default function AvailabilityTab({ header }) {
@@ -14,7 +15,7 @@ export default function AvailabilityTab({ header }) {
         <ProfileSwitchRow field="online" />
         <ProfileSwitchRow field="hidden" />
       </Card>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<AvailabilitySkeleton />}>
         {(availability) => <AvailabilityEditor availability={availability} />}
       </QueryView>
     </Screen>

@@ -45,7 +45,7 @@ export function useDetailsForm() {
   const confirm = useConfirm();
   const showToast = useToast();
   const { profile } = useCurrentUser();
-  const updateProfile = useUpdateProfile({ showErrorToast: false });
+  const updateProfile = useUpdateProfile({ showErrorToast: false, playHaptic: true });
   const form = useValidatedForm(schema, getFormValues(profile));
   const clearDraft = useFormDraft('profile', form);
   const disableGuard = useDiscardGuard(form.formState.isDirty, clearDraft);
