@@ -1,11 +1,6 @@
 import { createUser, expect, getServerDate, test } from '../support';
-import { DOCUMENT_PATH, uploadCredential } from '../support/credentials';
-
-async function chooseFile(page, buttonName) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles(DOCUMENT_PATH);
-}
+import { chooseFile } from '../support/controls';
+import { uploadCredential } from '../support/credentials';
 
 test('completing the profile earns XP, and an employer sees the result', async ({ openApp }) => {
   const maya = await createUser();

@@ -1,4 +1,5 @@
-import { captureScreen, test } from '../support';
+import { captureScreen, getSeededUser, test } from '../support';
+import { pressButton } from '../support/controls';
 
 async function getReportPath({ api }) {
   const { items } = await api.get('/blocks');
@@ -7,9 +8,24 @@ async function getReportPath({ api }) {
 
 async function sendReport(page) {
   await page.getByRole('radio', { name: 'Scam or fake job' }).click();
-  await page.getByRole('button', { name: 'Send report' }).click();
+  await pressButton(page, 'Send report');
 }
 
+function getProfilePath() {
+  return `/public-profile?userId=${getSeededUser('sipho').id}`;
+}
+
+function openMenu(page) {
+  return pressButton(page, 'More actions');
+}
+
+async function openBlockDialog(page) {
+  await openMenu(page);
+  await pressButton(page, /^Block/);
+}
+
+test('moderation-menu', captureScreen({ user: 'maya', path: getProfilePath, steps: openMenu }));
+test('block-dialog', captureScreen({ user: 'maya', path: getProfilePath, steps: openBlockDialog }));
 test('report', captureScreen({ user: 'maya', path: getReportPath, states: false }));
 test('report-sent', captureScreen({ user: 'maya', path: getReportPath, steps: sendReport }));
 test('blocked-users', captureScreen({ user: 'maya', path: '/blocked-users' }));

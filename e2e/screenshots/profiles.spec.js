@@ -1,87 +1,73 @@
-import { captureScreen, createEmailAddress, getSeededUser, signInThroughScreens, test } from '../support';
+import { captureScreen, getSeededUser, test } from '../support';
+import { chooseFile, pressButton } from '../support/controls';
+import { createHiddenUser } from '../support/users';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
+function capturePublicProfile(steps) {
+  return captureScreen({
+    user: 'tom',
+    path: () => `/public-profile?userId=${getSeededUser('sipho').id}`,
+    steps,
+  });
 }
 
-async function fillOnboarding(page) {
-  await signInThroughScreens(page, createEmailAddress());
-  await page.getByRole('textbox', { name: 'Display name' }).fill('Maya Lindqvist');
-  await page.getByRole('radio', { name: 'Deckhand' }).click();
-  await page.getByRole('radio', { name: 'Antibes' }).click();
+function captureEditor(steps) {
+  return captureScreen({ user: 'maya', path: '/edit-profile', states: false, steps });
 }
 
-function getPublicProfilePath() {
-  return `/public-profile?userId=${getSeededUser('sipho').id}`;
+function scrollToHeading(page, name) {
+  return page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }
 
-test('welcome', captureScreen({ user: null, path: '/' }));
-
+test('profile', captureScreen({ user: 'maya', path: '/profile' }));
+test('public-profile', capturePublicProfile());
 test(
-  'code-entry',
+  'public-profile-dates',
+  capturePublicProfile((page) => pressButton(page, 'Show dates')),
+);
+test(
+  'public-profile-about',
+  capturePublicProfile((page) => scrollToHeading(page, 'About')),
+);
+test(
+  'public-profile-new',
   captureScreen({
-    user: null,
-    path: '/',
-    async steps(page) {
-      await page.getByRole('textbox', { name: 'Email address' }).fill('maya.lindqvist@example.com');
-      await pressButton(page, 'Send me a code');
-      await page.getByRole('textbox', { name: 'Six-digit code' }).fill('4827');
-    },
+    user: 'tom',
+    path: async () => `/public-profile?userId=${(await createHiddenUser({ name: 'Noa Keller' })).id}`,
+    states: false,
   }),
 );
-
-test('onboarding', captureScreen({ user: null, path: '/', steps: fillOnboarding }));
+test('edit-profile', captureEditor());
 test(
-  'onboarding-profile',
-  captureScreen({ user: 'ben', path: '/edit-profile?isOnboarding=true', states: false }),
+  'edit-profile-photo',
+  captureScreen({
+    user: createHiddenUser,
+    path: '/edit-profile',
+    steps: (page) => chooseFile(page, 'Add a photo'),
+  }),
 );
-test('profile', captureScreen({ user: 'maya', path: '/profile' }));
-test('public-profile', captureScreen({ user: 'tom', path: getPublicProfilePath }));
-test('edit-profile', captureScreen({ user: 'maya', path: '/edit-profile', states: false }));
+test(
+  'edit-profile-vessels',
+  captureEditor((page) => page.getByText(/^Work from before Fairlead/).scrollIntoViewIfNeeded()),
+);
+test(
+  'edit-profile-name-change',
+  captureEditor(async (page) => {
+    await page.getByRole('textbox', { name: 'Display name' }).fill('Maya Berg');
+    await pressButton(page, 'Save');
+  }),
+);
 test(
   'role-picker',
-  captureScreen({ user: 'maya', path: '/edit-profile', steps: (page) => pressButton(page, 'Add to Roles') }),
+  captureEditor((page) => pressButton(page, 'Add to Roles')),
 );
 test(
   'port-picker',
-  captureScreen({ user: 'maya', path: '/edit-profile', steps: (page) => pressButton(page, 'Home port') }),
+  captureEditor((page) => pressButton(page, 'Home port')),
 );
 test(
   'earlier-vessel',
-  captureScreen({ user: 'maya', path: '/edit-profile', steps: (page) => pressButton(page, /^M\/Y Solvind/) }),
+  captureEditor((page) => pressButton(page, /^M\/Y Solvind/)),
 );
 test('availability', captureScreen({ user: 'maya', path: '/edit-profile?tab=availability' }));
-test('credentials', captureScreen({ user: 'maya', path: '/edit-profile?tab=credentials' }));
-
-test(
-  'credential-document',
-  captureScreen({
-    user: 'maya',
-    path: '/edit-profile?tab=credentials',
-    async steps(page) {
-      await pressButton(page, /^Passport/);
-      await pressButton(page, 'View document');
-    },
-  }),
-);
-
-test(
-  'upload-credential',
-  captureScreen({ user: 'maya', path: '/upload-credential?type=eng1', states: false }),
-);
-test(
-  'date-picker',
-  captureScreen({
-    user: 'maya',
-    path: '/upload-credential',
-    steps: (page) => pressButton(page, 'Expiry date'),
-  }),
-);
-test(
-  'document-camera',
-  captureScreen({
-    user: 'maya',
-    path: '/upload-credential',
-    steps: (page) => pressButton(page, 'Take a photo'),
-  }),
-);
