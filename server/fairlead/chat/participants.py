@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, or_
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, or_, type_coerce
 
 from fairlead.chat.models import Conversation, Message
 from fairlead.moderation.visibility import is_visible_to
@@ -16,9 +16,10 @@ def has_participant(user_id: Any) -> ColumnElement[bool]:
 
 
 def has_participants(user_id: Any, peer_id: Any) -> ColumnElement[bool]:
+    user_ids = [type_coerce(user_id, Uuid), type_coerce(peer_id, Uuid)]
     return and_(
-        Conversation.first_user_id == func.least(user_id, peer_id),
-        Conversation.second_user_id == func.greatest(user_id, peer_id),
+        Conversation.first_user_id == func.least(*user_ids),
+        Conversation.second_user_id == func.greatest(*user_ids),
     )
 
 
