@@ -59,6 +59,12 @@ async function createFailedRelease(crew) {
   return getContractPath(contract);
 }
 
+async function cancelContract(page) {
+  await pressButton('Cancel contract')(page);
+  await pressButton('Cancel contract')(page.getByRole('alertdialog'));
+  await page.getByText('The contract was cancelled').waitFor();
+}
+
 function captureGroup(name) {
   const steps = (page) => page.getByRole('tab', { name }).click();
   return captureScreen({ user: 'tom', path: '/contracts', steps });
@@ -91,6 +97,7 @@ test(
 test('contract-dispute-decided', captureNewContract(createDecidedDispute));
 test('contract-completed', captureSeededContract('maya', 'completed'));
 test('contract-awaiting-bank-details', captureSeededContract('ben', 'completed'));
+test('contract-release-returned', captureSeededContract('sean', 'completed'));
 test('contract-refunded', captureSeededContract('maya', 'refunded'));
 test(
   'contract-transactions',
@@ -101,6 +108,7 @@ test(
 
 test('contract-hold-transfer', captureHold('pending'));
 test('contract-cancel-dialog', captureHold('pending', pressButton('Cancel contract')));
+test('contract-hold-closed', captureHold('pending', cancelContract));
 test('contract-hold-timed-out', captureHold('timeout'));
 test('contract-hold-failed', captureHold('fail'));
 test(

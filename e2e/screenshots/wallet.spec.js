@@ -12,6 +12,10 @@ test(
   'wallet-transactions',
   captureScreen({ user: 'kiri', path: '/wallet', steps: pressButton('Hull inspection') }),
 );
+test(
+  'wallet-returned',
+  captureScreen({ user: 'sean', path: '/wallet', steps: pressButton('Generator service') }),
+);
 test('wallet-currencies', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Currency') }));
 test('wallet-statement', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Statement') }));
 test('payout-account', captureScreen({ user: 'ben', path: '/payout-account' }));

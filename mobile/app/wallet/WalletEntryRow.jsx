@@ -5,6 +5,7 @@ import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
 import OrganizationThumbnail from '../../components/OrganizationThumbnail';
 import Text from '../../components/Text';
+import AmountStatus from './AmountStatus';
 import { describeEntry } from './describeEntry';
 import WalletEntrySheet from './WalletEntrySheet';
 
@@ -16,7 +17,6 @@ import WalletEntrySheet from './WalletEntrySheet';
 export default function WalletEntryRow({ entry, mode }) {
   const [isOpen, setIsOpen] = useState(false);
   const { counterparty, organization } = entry;
-  const { amount, label, color, isRefunded } = describeEntry(entry, mode);
   const showsOrganization = mode === 'crew' && organization !== null;
 
   return (
@@ -39,21 +39,7 @@ export default function WalletEntryRow({ entry, mode }) {
             {showsOrganization ? organization.name : counterparty.name}
           </Text>
         }
-        trailing={
-          <>
-            <Text
-              variant="label"
-              color={isRefunded ? 'textTertiary' : 'textPrimary'}
-              tabular
-              style={isRefunded ? styles.refunded : null}
-            >
-              {amount}
-            </Text>
-            <Text variant="caption" color={color} align="right">
-              {label}
-            </Text>
-          </>
-        }
+        trailing={<AmountStatus {...describeEntry(entry, mode)} />}
         onPress={() => setIsOpen(true)}
         style={styles.row}
       />
@@ -64,5 +50,4 @@ export default function WalletEntryRow({ entry, mode }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 64 },
-  refunded: { textDecorationLine: 'line-through' },
 });

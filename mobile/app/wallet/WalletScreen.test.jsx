@@ -72,6 +72,15 @@ it('does not show a failed payout as paid', async () => {
   expect(screen.queryByText('+€900.00')).toBeNull();
 });
 
+it('labels a payout that the bank returned', async () => {
+  const latestTransaction = createTransaction('release', 'awaiting_bank_details');
+  const items = [{ ...ENTRY, latestTransaction, wasReturned: true }];
+
+  await renderWallet([createTotals()], { 'GET /wallet/entries': { items, nextCursor: null } });
+
+  expect(screen.getByText('Returned by bank')).toBeOnTheScreen();
+});
+
 it('opens the transactions of a job', async () => {
   const contract = { ...ENTRY, transactions: [createTransaction('hold', 'succeeded')] };
   await renderWallet([createTotals()], { 'GET /contracts/contract-1': contract });

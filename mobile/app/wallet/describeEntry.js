@@ -19,6 +19,9 @@ export function describeEntry(entry, mode) {
     sign + formatMoney(isCrew ? entry.payoutMinor : entry.amountMinor, entry.currency, { exact: true });
 
   if (entry.state === 'disputed') return { amount, label: i18n.t('wallet.entry.disputed'), color: 'danger' };
+  if (entry.wasReturned && status === 'awaiting_bank_details') {
+    return { amount, label: i18n.t('wallet.entry.returned'), color: 'danger' };
+  }
   return {
     amount,
     label: i18n.t([`wallet.entry.${kind}.${status}`, `wallet.entry.${kind}.${state}`], {

@@ -11,6 +11,7 @@ import {
   savePayoutAccount,
 } from '../../services/api/wallet';
 import { usePagedQuery } from '../../services/usePagedQuery';
+import { getPrimaryAddress } from '../auth/channels';
 import { useCurrentUser } from '../auth/queries';
 import { renderStatement } from './renderStatement';
 
@@ -47,9 +48,9 @@ export function useSavePayoutAccount() {
 
 /** Sends a sign-in code to the user's email address, or to their phone if they have none. */
 export function useSendOwnCode() {
-  const { email, phone } = useCurrentUser();
+  const user = useCurrentUser();
   return useMutation({
-    mutationFn: () => requestSignInCode({ channel: email ? 'email' : 'phone', recipient: email ?? phone }),
+    mutationFn: () => requestSignInCode(getPrimaryAddress(user)),
     meta: { showErrorToast: false },
   });
 }

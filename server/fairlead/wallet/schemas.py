@@ -58,6 +58,8 @@ class WalletEntry(ApiModel):
     payout_minor: int
     # The latest hold, release or refund. The contract's detail lists every transaction.
     latest_transaction: EntryTransaction
+    # True if the bank has returned a release or refund of the contract.
+    was_returned: bool
 
 
 class StatementAmounts(ApiModel):

@@ -21,7 +21,7 @@ from fairlead.escrow.schemas import TransactionSummary
 from fairlead.organizations.service import load_organization_summaries
 from fairlead.profiles.models import Profile
 from fairlead.profiles.summaries import load_user_summaries
-from fairlead.providers.escrow import TransferState
+from fairlead.providers.escrow import FailureReason, TransferState
 from fairlead.wallet.schemas import CurrencyTotals, EntryTransaction, MonthTotal, Wallet, WalletEntry
 
 CHART_MONTH_COUNT = 6
@@ -164,6 +164,9 @@ async def list_wallet_entries(
             amount_minor=contract.amount_minor,
             payout_minor=contract.payout_minor,
             latest_transaction=build_entry_transaction(transactions[contract.id]),
+            was_returned=any(
+                row.failure_reason is FailureReason.RETURNED for row in transactions[contract.id]
+            ),
         )
         for contract in contracts
     ]

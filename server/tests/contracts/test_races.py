@@ -3,9 +3,9 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
 from fairlead.contracts.access import lock_contracts
+from fairlead.contracts.models import Contract
 from fairlead.contracts.tasks import apply_passed_deadlines, reconcile_pending_transactions
 from fairlead.core.unit_of_work import begin_unit_of_work
 from tests.clients import get_refusal
@@ -20,12 +20,9 @@ from tests.contracts.factories import (
     send_action,
 )
 from tests.jobs.factories import create_job
-from tests.polling import TIMEOUT_SECONDS
+from tests.races import run_race, wait_for_blocked_connections
 from tests.rewards.factories import fetch_xp
 
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 RELEASED_TRANSACTIONS = [
     ("hold", "succeeded", 100000),
     ("release", "succeeded", 90000),
@@ -33,44 +30,24 @@ RELEASED_TRANSACTIONS = [
 ]
 
 
-async def wait_for_blocked_connections(runtime, expected_count):
-    blocked_count = 0
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while blocked_count < expected_count:
-            async with runtime.engine.connect() as connection:
-                blocked_count = await connection.scalar(COUNT_BLOCKED_CONNECTIONS)
-
-
-@pytest.fixture
-def run_race(runtime):
-    """Return a function that queues operations, in order, on the contracts' locks and then releases them."""
-
-    async def run_operations(*operations):
-        tasks = []
-        async with begin_unit_of_work(runtime) as uow:
-            await lock_contracts(uow)
-            for operation in operations:
-                tasks.append(asyncio.create_task(operation))
-                await wait_for_blocked_connections(runtime, len(tasks))
-        return await asyncio.gather(*tasks)
-
-    return run_operations
-
-
-async def test_concurrent_funds_take_one_hold(employer, crew, providers, run_race, run_scheduler):
+async def test_concurrent_funds_take_one_hold(employer, crew, providers, runtime, run_scheduler):
     contract = await create_accepted_contract(employer, crew)
 
-    await run_race(send_action(employer, contract, "fund"), send_action(employer, contract, "fund"))
+    await run_race(
+        runtime, Contract, send_action(employer, contract, "fund"), send_action(employer, contract, "fund")
+    )
     await run_scheduler()
 
     assert list_transactions(await fetch_contract(employer, contract)) == [("hold", "succeeded", 100000)]
     assert providers.escrow.list_moved_amounts("hold") == [100000]
 
 
-async def test_concurrent_reconciliations_fund_contract_once(employer, crew, runtime, run_race):
+async def test_concurrent_reconciliations_fund_contract_once(employer, crew, runtime):
     contract = await perform_action(employer, await create_accepted_contract(employer, crew), "fund")
 
-    await run_race(reconcile_pending_transactions(runtime), reconcile_pending_transactions(runtime))
+    await run_race(
+        runtime, Contract, reconcile_pending_transactions(runtime), reconcile_pending_transactions(runtime)
+    )
 
     timeline = (await fetch_contract(employer, contract))["timeline"]
     assert [entry["action"] for entry in timeline] == ["propose", "accept", "fund"]
@@ -80,21 +57,23 @@ async def test_concurrent_reconciliations_fund_contract_once(employer, crew, run
     ("actions", "expected_code"),
     [(["accept", "counter"], "contract_action_not_allowed"), (["counter", "accept"], "offer_superseded")],
 )
-async def test_only_first_of_accept_and_counter_succeeds(employer, crew, run_race, actions, expected_code):
+async def test_only_first_of_accept_and_counter_succeeds(employer, crew, runtime, actions, expected_code):
     contract = await create_offer(employer, crew)
 
-    responses = await run_race(*(send_action(crew, contract, action) for action in actions))
+    responses = await run_race(
+        runtime, Contract, *(send_action(crew, contract, action) for action in actions)
+    )
 
     assert [get_refusal(response) for response in responses] == [(200, None), (409, expected_code)]
 
 
-async def test_only_one_acceptance_takes_last_position(employer, crew, unrelated_user, run_race):
+async def test_only_one_acceptance_takes_last_position(employer, crew, unrelated_user, runtime):
     job = await create_job(employer, positions=1)
     first = await create_offer(employer, crew, jobId=job["id"])
     second = await create_offer(employer, unrelated_user, jobId=job["id"])
 
     responses = await run_race(
-        send_action(crew, first, "accept"), send_action(unrelated_user, second, "accept")
+        runtime, Contract, send_action(crew, first, "accept"), send_action(unrelated_user, second, "accept")
     )
 
     assert {get_refusal(response) for response in responses} == {(200, None), (409, "job_filled")}
@@ -132,23 +111,25 @@ async def test_two_schedulers_complete_once(employer, payable_crew, clock, run_s
     ("actions", "expected_releases"), [(["dispute", "confirm"], []), (["confirm", "dispute"], [90000])]
 )
 async def test_only_first_of_dispute_and_release_succeeds(
-    employer, payable_crew, providers, run_race, run_scheduler, actions, expected_releases
+    employer, payable_crew, providers, runtime, run_scheduler, actions, expected_releases
 ):
     contract = await create_submitted_contract(employer, payable_crew)
 
-    responses = await run_race(*(send_action(employer, contract, action) for action in actions))
+    responses = await run_race(
+        runtime, Contract, *(send_action(employer, contract, action) for action in actions)
+    )
     await run_scheduler()
 
     assert [response.status_code for response in responses] == [200, 409]
     assert providers.escrow.list_moved_amounts("release") == expected_releases
 
 
-async def test_only_first_staff_resolution_moves_money(
-    employer, payable_crew, staff, run_race, run_scheduler
-):
+async def test_only_first_staff_resolution_moves_money(employer, payable_crew, staff, runtime, run_scheduler):
     contract = await create_disputed_contract(employer, payable_crew)
 
-    await run_race(send_action(staff, contract, "release"), send_action(staff, contract, "refund"))
+    await run_race(
+        runtime, Contract, send_action(staff, contract, "release"), send_action(staff, contract, "refund")
+    )
     await run_scheduler()
 
     assert list_transactions(await fetch_contract(employer, contract)) == RELEASED_TRANSACTIONS

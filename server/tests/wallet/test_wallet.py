@@ -2,6 +2,11 @@ from datetime import UTC, datetime
 
 import pytest
 
+from fairlead.contracts.access import lock_contracts
+from fairlead.core.unit_of_work import begin_unit_of_work
+from fairlead.escrow.models import TransactionKind
+from fairlead.escrow.results import record_return
+from fairlead.escrow.service import find_active_transaction
 from tests.clients import get_refusal
 from tests.contracts.factories import (
     create_accepted_contract,
@@ -39,6 +44,20 @@ async def test_entry_shows_the_release_and_not_the_later_fee(employer, crew):
         "release",
         "succeeded",
     )
+
+
+async def test_entry_reports_a_returned_release(employer, crew, runtime):
+    await create_payout_account(crew)
+    await create_completed_contract(employer, crew)
+    async with begin_unit_of_work(runtime) as uow:
+        [contract] = await lock_contracts(uow)
+        await record_return(
+            uow, contract, await find_active_transaction(uow, contract.id, TransactionKind.RELEASE)
+        )
+
+    [entry] = (await crew.get_json("/wallet/entries", mode="crew"))["items"]
+
+    assert entry["wasReturned"] is True
 
 
 async def test_employer_total_includes_the_fee(employer, crew):

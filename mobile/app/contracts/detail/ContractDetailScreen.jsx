@@ -19,6 +19,7 @@ import PaymentCard from './PaymentCard';
 import PayoutAccountCard from './PayoutAccountCard';
 import { getLatestTransfer } from './status';
 import StatusCard from './StatusCard';
+import StatusWarning from './StatusWarning';
 import TermsCard from './TermsCard';
 import TransferInstructionsCard from './TransferInstructionsCard';
 
@@ -47,6 +48,7 @@ function renderCards(contract) {
   return (
     <>
       <StatusCard contract={contract} />
+      <StatusWarning contract={contract} />
       {isAwaitingTransfer ? <TransferInstructionsCard hold={transfer} /> : null}
       {contract.dispute ? <DisputeCard contract={contract} /> : null}
       <PayoutAccountCard contract={contract} />

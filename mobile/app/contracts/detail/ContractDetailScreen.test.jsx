@@ -67,6 +67,40 @@ it.each([
   expect(onNavigate).toHaveBeenCalledWith('PayoutAccount', undefined);
 });
 
+it.each([
+  ['completed', 'release', 'awaiting_bank_details', 'crew', 'Your bank sent your pay back'],
+  ['completed', 'release', 'pending', 'crew', 'Your pay is on its way'],
+  ['refunded', 'refund', 'pending', 'employer', 'Your bank sent the refund back'],
+  ['refunded', 'refund', 'succeeded', 'employer', 'You’ve been refunded'],
+])(
+  'describes a contract that is %s, whose returned %s is now %s, to the %s',
+  async (state, kind, status, viewerRole, expectedText) => {
+    const returned = createTransaction(kind, 'failed', { failureReason: 'returned' });
+
+    await renderContract({ state, viewerRole, transactions: [returned, createTransaction(kind, status)] });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('omits the fee of a returned payout from the transactions', async () => {
+  const transactions = ['release', 'fee'].map((kind) =>
+    createTransaction(kind, 'failed', { failureReason: 'returned' }),
+  );
+
+  await renderContract({ state: 'completed', transactions });
+
+  expect(await screen.findAllByText('Returned')).toHaveLength(1);
+});
+
+it('tells the employer not to pay the closed hold of a cancelled contract', async () => {
+  const transactions = [createTransaction('hold', 'failed', { failureReason: 'cancelled' })];
+
+  await renderContract({ state: 'cancelled', cancelReason: 'by_crew', viewerRole: 'employer', transactions });
+
+  expect(await screen.findByText(/payment is closed, so don’t send the €1,000/)).toBeOnTheScreen();
+});
+
 it('shows no fee on a refunded contract', async () => {
   await renderContract({ state: 'refunded', transactions: [createTransaction('refund', 'succeeded')] });
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import Avatar from '../../../components/Avatar';
 import HeroCard from '../../../components/HeroCard';
-import Note from '../../../components/Note';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { formatDate, formatDateRange } from '../../../utils/dates';
@@ -35,40 +34,33 @@ export default function StatusCard({ contract }) {
   }
 
   return (
-    <>
-      <HeroCard style={styles.card}>
-        <View style={styles.header}>
-          <Avatar user={contract.otherParty} showOnline={false} />
-          <View style={styles.heading}>
-            <Text role="heading" aria-level={2} aria-live="polite" variant="headline">
-              {getStatusText('title')}
-            </Text>
-            <Text variant="meta" color="textSecondary">
-              {joinDetails(contract.title, formatDateRange(contract.startDate, contract.endDate))}
-            </Text>
-          </View>
+    <HeroCard style={styles.card}>
+      <View style={styles.header}>
+        <Avatar user={contract.otherParty} showOnline={false} />
+        <View style={styles.heading}>
+          <Text role="heading" aria-level={2} aria-live="polite" variant="headline">
+            {getStatusText('title')}
+          </Text>
+          <Text variant="meta" color="textSecondary">
+            {joinDetails(contract.title, formatDateRange(contract.startDate, contract.endDate))}
+          </Text>
         </View>
-        {figure ? (
-          <View accessible>
-            <Text variant="caption" color="textSecondary">
-              {getStatusText('label')}
-            </Text>
-            <Text variant="display">{figure.text}</Text>
-          </View>
-        ) : null}
-        {figure?.progress === undefined ? null : (
-          <ProgressBar progress={figure.progress} label={t('contracts.detail.timeElapsed')} />
-        )}
-        <Text variant="meta" color="textSecondary">
-          {getStatusText('hint')}
-        </Text>
-      </HeroCard>
-      {contract.state === 'submitted' && contract.submittedEarly ? (
-        <Note tone="warning" icon="alert-circle">
-          {t('contracts.detail.submittedEarly', { endDate: formatDate(contract.endDate) })}
-        </Note>
+      </View>
+      {figure ? (
+        <View accessible>
+          <Text variant="caption" color="textSecondary">
+            {getStatusText('label')}
+          </Text>
+          <Text variant="display">{figure.text}</Text>
+        </View>
       ) : null}
-    </>
+      {figure?.progress === undefined ? null : (
+        <ProgressBar progress={figure.progress} label={t('contracts.detail.timeElapsed')} />
+      )}
+      <Text variant="meta" color="textSecondary">
+        {getStatusText('hint')}
+      </Text>
+    </HeroCard>
   );
 }
 

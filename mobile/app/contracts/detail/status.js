@@ -7,6 +7,8 @@ import { isOfferOpen } from '../terms';
 
 /** @typedef {import('../../../services/api/schema').ContractDetail} ContractDetail */
 
+const STATUSES_AFTER_RETURN = { release: 'awaiting_bank_details', refund: 'pending' };
+
 /** Returns the newest hold, release or refund, if there is one. */
 export function getLatestTransfer(contract) {
   return contract.transactions.findLast(({ kind }) => kind !== 'fee');
@@ -14,6 +16,13 @@ export function getLatestTransfer(contract) {
 
 export function hasOwnStatement({ dispute, otherParty }) {
   return dispute.statements.some(({ authorId }) => authorId !== otherParty.id);
+}
+
+/** A returned release stays `returned` until it has new bank details, and a returned refund until it is paid. */
+function getSettlementStatusKey(contract) {
+  const { kind, status } = getLatestTransfer(contract);
+  const wasReturned = contract.transactions.some(({ failureReason }) => failureReason === 'returned');
+  return wasReturned && status === STATUSES_AFTER_RETURN[kind] ? `${kind}.returned` : `${kind}.${status}`;
 }
 
 /**
@@ -34,9 +43,11 @@ export function getStatusKey(contract) {
       return hasOwnStatement(contract) ? 'disputed' : 'disputeUnanswered';
     case 'completed':
     case 'refunded':
-      return `${transfer.kind}.${transfer.status}`;
+      return getSettlementStatusKey(contract);
     case 'cancelled':
-      return transfer?.kind === 'refund' ? `refund.${transfer.status}` : `cancelled.${contract.cancelReason}`;
+      return transfer?.kind === 'refund'
+        ? getSettlementStatusKey(contract)
+        : `cancelled.${contract.cancelReason}`;
     default:
       return contract.state;
   }
