@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
+import { findLowContrastText } from './contrastCheck';
 import {
   findOverflowingText,
   findPageOverflow,
@@ -28,7 +29,6 @@ const PHONE_AXE_RULES = [
   'aria-tab-name',
   'aria-toggle-field-name',
   'button-name',
-  'color-contrast',
   'label',
   'link-name',
 ];
@@ -66,6 +66,7 @@ export async function auditPage(page, phone) {
     elements.evaluate(findSplitWords),
     elements.evaluate(listTexts).then(findRawValues),
     phone ? elements.evaluate(findUnreachableControls, phone.insets) : [],
+    phone ? findLowContrastText(page, elements) : [],
     findAxeViolations(page, phone && PHONE_AXE_RULES),
   ]);
   return [...new Set(defects.flat())];
