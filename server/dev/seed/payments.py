@@ -9,7 +9,8 @@ from dev.seed.contract_steps import SeedContract, advance_contract, seed_contrac
 from dev.seed.wallet import build_example_iban
 from fairlead.admin.payments import service as payments
 from fairlead.banking.schemas import IncomingTransferInput
-from fairlead.contracts.models import ContractState
+from fairlead.contracts.disputes import dispute_contract, resolve_dispute
+from fairlead.contracts.models import ContractAction, ContractState
 from fairlead.contracts.tasks import reconcile_pending_transactions
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, TransactionKind
@@ -32,6 +33,7 @@ UNPAID_CONTRACTS = {
     "second_transfer_expected": build_seed("hugo", "corvina", "luca", "Charter chef", 30, 36, 34000),
     "transfer_short": build_seed("margaux", "yard", "kiri", "Propeller polish", 28, 29, 24000),
 }
+REFUNDED_CONTRACT = build_seed("margaux", "yard", "wes", "Yard daywork", -19, -17, 15000)
 SENDERS = {
     "tern": BankDetails(holder_name="Tern of Skye Ltd", iban=build_example_iban(101)),
     "yard": BankDetails(holder_name="Calanque Refit Yard SAS", iban=build_example_iban(102)),
@@ -84,6 +86,30 @@ async def complete_payout(context: SeedContext, key: str) -> UUID:
     return transfer_id
 
 
+async def seed_refunded_dispute(context: SeedContext) -> None:
+    seed = REFUNDED_CONTRACT
+    contract_id = context.contracts["dispute_refunded"] = await seed_contract(context, seed)
+    await record_credit(context, "dispute_refunded", seed)
+    await advance_contract(context, seed, contract_id, ContractState.IN_PROGRESS)
+    context.set_local_time(seed.start_day, 11, 40)
+    async with context.begin_unit_of_work() as uow:
+        await dispute_contract(
+            uow,
+            user_id=context.users[seed.employer],
+            contract_id=contract_id,
+            statement="Wes’s flight was cancelled and he can’t reach the yard this week.",
+        )
+    context.set_local_time(-1, 9, 25)
+    async with context.begin_unit_of_work() as uow:
+        await resolve_dispute(
+            uow,
+            staff_id=context.users["rosa"],
+            contract_id=contract_id,
+            resolution=ContractAction.REFUND,
+            note="No work was done, so the yard gets its money back.",
+        )
+
+
 async def seed_payments(context: SeedContext) -> None:
     staff_id = context.users["rosa"]
     for key, seed in COMPLETED_CONTRACTS.items():
@@ -109,6 +135,7 @@ async def seed_payments(context: SeedContext) -> None:
             uow, staff_id=staff_id, transfer_id=failed_id, note="Name does not match the account"
         )
     await export_payout(context, "payout_exported")
+    await seed_refunded_dispute(context)
 
     for key, seed in UNPAID_CONTRACTS.items():
         context.contracts[key] = await seed_contract(context, seed)

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from fairlead.auth.service import create_staff
+from fairlead.core.unit_of_work import begin_unit_of_work
 from tests.clients import get_refusal
 from tests.contracts.factories import create_funded_contract
 from tests.jobs.factories import create_job
@@ -65,6 +67,13 @@ async def test_detail_names_account_without_profile_by_address(staff):
     assert (await staff.get_json(f"/admin/users/{staff.id}"))["account"]["name"] == staff.email
 
 
+async def test_staff_account_is_listed_by_its_staff_name(staff, runtime):
+    async with begin_unit_of_work(runtime) as uow:
+        await create_staff(uow, staff.email, "Rosa Whitlock")
+
+    assert await list_account_names(staff, status="staff") == ["Rosa Whitlock"]
+
+
 async def test_detail_of_unknown_user_is_refused(staff):
     assert get_refusal(await staff.get(f"/admin/users/{uuid4()}")) == (404, "not_found")
 
@@ -76,8 +85,8 @@ async def test_audit_log_filters_by_subject(crew, employer, staff):
     assert await list_audit_subject_names(staff, subjectId=str(crew.id)) == ["Maya Lindqvist"]
 
 
-async def test_audit_log_filters_by_action_prefix(crew, staff):
+@pytest.mark.parametrize(("prefix", "expected_names"), [("user.", ["Maya Lindqvist"]), ("report.", [])])
+async def test_audit_log_filters_by_action_prefix(crew, staff, prefix, expected_names):
     await send_suspension(staff, crew)
 
-    assert await list_audit_subject_names(staff, actionPrefix="user.") == ["Maya Lindqvist"]
-    assert await list_audit_subject_names(staff, actionPrefix="report.") == []
+    assert await list_audit_subject_names(staff, actionPrefix=prefix) == expected_names

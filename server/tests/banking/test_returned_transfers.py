@@ -1,6 +1,6 @@
 import pytest
 
-from fairlead.escrow.tasks import check_money_invariant
+from fairlead.escrow.tasks import check_money_invariant, send_payout_account_reminders
 from tests.banking.factories import (
     create_pending_hold,
     create_queued_payout,
@@ -106,6 +106,28 @@ async def test_return_does_not_delay_the_result_of_another_payout(paid_payout, e
     await perform_transfer_action(staff, other_payout, "paid")
 
     assert (await fetch_ledger(crew, other_contract))[1] == ("release", "succeeded", 90000)
+
+
+async def test_deleted_crew_is_not_reminded_of_a_returned_payout(
+    paid_payout, crew, staff, clock, providers, runtime
+):
+    await crew.request_json("DELETE", "/account")
+    await perform_transfer_action(staff, paid_payout, "returned")
+    clock.advance_time(days=7)
+
+    await send_payout_account_reminders(runtime)
+
+    assert "Add your bank details to get paid" not in [notice.title for notice in providers.push.notices]
+
+
+async def test_staff_cannot_record_the_return_of_their_own_payout(create_user, employer, staff):
+    staff_crew = await create_user(is_staff=True)
+    await create_payout_account(staff_crew)
+    await create_queued_payout(employer, staff_crew, staff)
+    await resolve_queue(staff, "paid")
+    [transfer] = await fetch_transfers(staff, "paid")
+
+    assert get_refusal(await send_transfer_action(staff_crew, transfer, "returned")) == (403, "own_payment")
 
 
 async def test_unpaid_transfer_cannot_be_returned(payout, staff):
