@@ -2,7 +2,16 @@ import { emulateFontScale, emulatePhone, REGULAR_PHONE, SMALL_PHONE } from './em
 
 // The app cannot show any screen without these responses, so no variant withholds them.
 const SESSION_PATHS = ['/api/me', '/api/config', '/api/catalog', '/api/health'];
-const LONG_TEXT_KEYS = ['name', 'title', 'headline', 'organizationName', 'visitorName'];
+const LONG_TEXT_KEYS = [
+  'name',
+  'title',
+  'headline',
+  'organizationName',
+  'visitorName',
+  'holderName',
+  'staffName',
+  'failureNote',
+];
 const LONG_TEXT_SUFFIX = ' Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad';
 const EMPTY_LIST_KEYS = ['items', 'ledgers', 'credentials'];
 const NULL_KEYS = ['nextCursor', 'oldestCredentialAt', 'invariantCheck'];

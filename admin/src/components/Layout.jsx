@@ -1,11 +1,10 @@
-import { ShieldAlert } from 'lucide-react';
 import { Suspense } from 'react';
 import { Outlet } from 'react-router-dom';
 import { signOut, useCurrentUser } from '../services/auth';
 import Button from './Button';
-import EmptyState from './EmptyState';
 import QueryState from './QueryState';
 import Sidebar from './Sidebar';
+import SignedOutLayout from './SignedOutLayout';
 import PageSkeleton from './skeletons/PageSkeleton';
 
 export default function Layout({ sections }) {
@@ -13,16 +12,15 @@ export default function Layout({ sections }) {
 
   if (currentUserQuery.data?.isStaff === false) {
     return (
-      <main className="grid h-dvh place-items-center">
-        <title>Staff only · Fairlead</title>
-        <EmptyState
-          icon={ShieldAlert}
-          title="Staff only"
-          message="This account has no staff access. Sign in with your staff address."
-        >
-          <Button onClick={signOut}>Sign out</Button>
-        </EmptyState>
-      </main>
+      <SignedOutLayout title="Staff only">
+        <h1 className="text-2xl font-bold tracking-tight">Staff only</h1>
+        <p className="mt-1 text-secondary">
+          This account has no staff access. Sign in with your staff address.
+        </p>
+        <Button className="mt-4 w-full" onClick={signOut}>
+          Sign out
+        </Button>
+      </SignedOutLayout>
     );
   }
 

@@ -22,7 +22,7 @@ export default function QueryState({ query, skeleton, empty, children }) {
 
   if (query.isLoadingError) {
     return (
-      <div role="alert">
+      <div role="alert" className="m-auto">
         <EmptyState icon={CloudAlert} title="Could not load this" message={getErrorMessage(query.error)}>
           <Button icon={RotateCw} onClick={() => query.refetch()}>
             Try again

@@ -62,7 +62,7 @@ export default function Queue({ label, query, empty, describeItem, children }) {
         <div className={GRID_CLASSES}>
           <Card isFlush className="flex flex-col max-xl:max-h-72">
             <div className="flex-1 overflow-y-auto">
-              <ul aria-label={label} onKeyDown={handleListKeyDown}>
+              <ul aria-label={label} aria-keyshortcuts="J K" onKeyDown={handleListKeyDown}>
                 {items.map((item, index) => (
                   <QueueRow
                     key={item.id}
@@ -75,9 +75,6 @@ export default function Queue({ label, query, empty, describeItem, children }) {
               </ul>
               <LoadMoreButton query={query} />
             </div>
-            <p className="border-t border-border px-4 py-2 text-xs text-secondary *:rounded *:bg-surface-muted *:px-1.5 *:py-0.5 *:font-sans *:font-semibold">
-              <kbd>J</kbd> next · <kbd>K</kbd> previous
-            </p>
           </Card>
           <Fragment key={selectedItem.id}>{children(selectedItem)}</Fragment>
         </div>

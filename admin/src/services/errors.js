@@ -48,5 +48,8 @@ export function isStaleItemError(error) {
 /** Returns the text that staff see for a failed `apiClient` call. */
 export function getErrorMessage(error) {
   if (!error.response) return 'Cannot reach Fairlead. Check your connection and try again.';
+  if (error.response.data?.code === 'validation_failed' && error.response.data.fields.code) {
+    return 'Enter all six digits of the code.';
+  }
   return MESSAGE_BY_CODE[error.response.data?.code] ?? 'Something went wrong on our side. Try again.';
 }

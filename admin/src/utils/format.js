@@ -16,11 +16,11 @@ export function formatAge(isoText) {
   return formatDistanceStrict(parseISO(isoText), getServerNow(), { roundingMethod: 'floor' });
 }
 
-/** Formats the time since `isoText` as "5 min", "19 h" or "3 d". */
+/** Formats the time since `isoText` as "5 min", "30 h" or "3 d". */
 export function formatShortAge(isoText) {
   const minuteCount = Math.max(differenceInMinutes(getServerNow(), parseISO(isoText)), 1);
   if (minuteCount < minutesInHour) return `${minuteCount} min`;
-  if (minuteCount < minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h`;
+  if (minuteCount < 2 * minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h`;
   return `${Math.floor(minuteCount / minutesInDay)} d`;
 }
 

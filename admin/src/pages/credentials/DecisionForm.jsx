@@ -97,7 +97,7 @@ export default function DecisionForm({ credential }) {
           onChange={(event) => setNote(event.target.value)}
           error={hasTriedRejecting && !note.trim() && 'Write a note, so the holder knows what to fix.'}
         />
-        <div className="flex flex-wrap gap-1.5 text-meta">
+        <div className="flex flex-wrap gap-1.5 text-meta *:grow *:justify-center">
           {Object.entries(NOTE_BY_PRESET).map(([preset, presetNote]) => (
             <Chip key={preset} onClick={() => setNote(`${note} ${presetNote}`.trim())}>
               {preset}

@@ -7,7 +7,7 @@ import ImagePage from './ImagePage';
 const PdfPage = lazy(() => import('./PdfPage'));
 
 // At 100% zoom, the page takes this fraction of the viewer's width.
-const FITTED_WIDTH_FRACTION = 0.85;
+const FITTED_WIDTH_FRACTION = 0.8;
 const ZOOM_LEVELS = [0.5, 0.75, 1, 1.5, 2, 3, 4];
 
 export default function DocumentViewer({ file, isPdf, label }) {

@@ -54,7 +54,7 @@ export default function DashboardPage() {
               <QueueSizes />
               <LedgerTable ledgers={ledgers} className="lg:col-span-2" />
               <Card title="New members" className="min-w-0">
-                <MonthlyBarChart rows={signUps} series={SIGN_UP_SERIES} height={180} />
+                <MonthlyBarChart rows={signUps} series={SIGN_UP_SERIES} height={220} />
               </Card>
             </div>
           </>

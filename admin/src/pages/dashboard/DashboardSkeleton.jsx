@@ -21,7 +21,7 @@ export default function DashboardSkeleton() {
         <CardSkeleton />
         <CardSkeleton className="lg:col-span-2" />
         <CardSkeleton>
-          <SkeletonBlock className="h-45 rounded-xl opacity-50" />
+          <SkeletonBlock className="h-53 rounded-xl opacity-50" />
         </CardSkeleton>
       </div>
     </>

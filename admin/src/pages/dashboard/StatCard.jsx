@@ -1,20 +1,19 @@
 import Card from '../../components/Card';
+import Pill from '../../components/Pill';
 
 export default function StatCard({ icon: Icon, label, count, detailCount, detailLabel }) {
   return (
-    <Card className="flex items-center gap-4">
+    <Card className="flex flex-wrap items-center gap-x-4 gap-y-2">
       <span className="grid size-12 shrink-0 place-items-center rounded-xl bg-primary-soft text-primary-text">
         <Icon size={22} />
       </span>
-      <div>
+      <div className="grow">
         <h2 className="text-meta text-secondary">{label}</h2>
-        <p className="text-meta text-secondary">
-          <span className="mr-1 text-3xl font-bold tracking-tight text-text">
-            {count.toLocaleString('en')}
-          </span>{' '}
-          {detailCount.toLocaleString('en')} {detailLabel}
-        </p>
+        <p className="text-3xl font-bold tracking-tight">{count.toLocaleString('en')}</p>
       </div>
+      <Pill>
+        {detailCount.toLocaleString('en')} {detailLabel}
+      </Pill>
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import ResolutionCard from './ResolutionCard';
 import StatementsCard from './StatementsCard';
 import TermsCard from './TermsCard';
 
-const SCROLLING_COLUMN = 'flex min-h-0 flex-col gap-4 xl:-m-2 xl:overflow-y-auto xl:p-2';
+const SCROLLING_COLUMN_CLASSES = 'flex min-h-0 flex-1 flex-col gap-4 xl:-m-2 xl:overflow-y-auto xl:p-2';
 
 /** The middle and right columns for one queue item. */
 export default function DisputeCase({ contract }) {
@@ -23,14 +23,14 @@ export default function DisputeCase({ contract }) {
     <QueryState query={query} skeleton={<QueueDetailSkeleton />}>
       {(dispute) => (
         <>
-          <div className={SCROLLING_COLUMN}>
+          <div className={SCROLLING_COLUMN_CLASSES}>
             <StatementsCard contract={contract} dispute={dispute} />
             <ChatCard contract={contract} />
           </div>
           <div className="flex min-h-0 flex-col gap-4">
-            <div className={SCROLLING_COLUMN}>
+            <div className={SCROLLING_COLUMN_CLASSES}>
               <TermsCard title={contract.title} offer={dispute.offer} />
-              <Card title="Timeline">
+              <Card title="Timeline" className="grow">
                 <DetailList
                   rows={dispute.timeline.map(({ state, createdAt }) => [
                     formatCode(state),

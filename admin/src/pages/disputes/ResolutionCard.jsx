@@ -1,14 +1,17 @@
 import { Check, Undo2 } from 'lucide-react';
-import { useState } from 'react';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DialogButton from '../../components/DialogButton';
 import NoteDialog from '../../components/NoteDialog';
 import Pill from '../../components/Pill';
 import { resolveDispute } from '../../services/disputes';
 import { formatDateTime, formatMoney } from '../../utils/format';
 
+const RESOLUTIONS = [
+  { resolution: 'refund', label: 'Refund', icon: Undo2 },
+  { resolution: 'release', label: 'Release', icon: Check },
+];
+
 export default function ResolutionCard({ contract, dispute }) {
-  const [resolution, setResolution] = useState(null);
   const { amountMinor, feeMinor, payoutMinor, currency } = dispute.offer;
   const dialogProps = {
     release: {
@@ -46,31 +49,25 @@ export default function ResolutionCard({ contract, dispute }) {
           : 'Read both sides and the chat first. Both parties see your note.'}
       </p>
       <div className="mt-3 grid grid-cols-2 gap-2">
-        <Button
-          variant="secondary"
-          icon={Undo2}
-          disabled={dispute.isOwn}
-          onClick={() => setResolution('refund')}
-        >
-          Refund
-        </Button>
-        <Button
-          variant="secondary"
-          icon={Check}
-          disabled={dispute.isOwn}
-          onClick={() => setResolution('release')}
-        >
-          Release
-        </Button>
+        {RESOLUTIONS.map(({ resolution, label, icon }) => (
+          <DialogButton
+            key={resolution}
+            variant="secondary"
+            icon={icon}
+            disabled={dispute.isOwn}
+            renderDialog={(onClose) => (
+              <NoteDialog
+                {...dialogProps[resolution]}
+                noteLabel="Note to both parties"
+                onConfirm={(note) => resolveDispute(contract.id, { resolution, note })}
+                onClose={onClose}
+              />
+            )}
+          >
+            {label}
+          </DialogButton>
+        ))}
       </div>
-      {resolution && (
-        <NoteDialog
-          {...dialogProps[resolution]}
-          noteLabel="Note to both parties"
-          onConfirm={(note) => resolveDispute(contract.id, { resolution, note })}
-          onClose={() => setResolution(null)}
-        />
-      )}
     </Card>
   );
 }

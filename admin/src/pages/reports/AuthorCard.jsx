@@ -10,7 +10,7 @@ import ActivityList from '../users/ActivityList';
 export default function AuthorCard({ author }) {
   const detailQuery = useAccountDetail(author.id);
   return (
-    <Card>
+    <Card className="grow">
       <AccountHeading account={author} />
       <CardSection title={`Member since ${formatDate(author.createdAt)}`}>
         <QueryState query={detailQuery} skeleton={<DetailListSkeleton />}>

@@ -1,8 +1,7 @@
 import { Ban, Check, Trash2 } from 'lucide-react';
-import { useState } from 'react';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailList from '../../components/DetailList';
+import DialogButton from '../../components/DialogButton';
 import NoteDialog from '../../components/NoteDialog';
 import { resolveReport } from '../../services/reports';
 import { formatDateTime } from '../../utils/format';
@@ -55,8 +54,6 @@ function listDecisions(report) {
 }
 
 export default function ReportDecision({ report }) {
-  const [openDecision, setOpenDecision] = useState(null);
-
   if (report.state !== 'open') {
     return (
       <Card title="Decision">
@@ -76,30 +73,29 @@ export default function ReportDecision({ report }) {
         It closes every open report of this {report.targetType}.
       </p>
       <div className="mt-3 grid gap-2">
-        {listDecisions(report).map((decision) => (
-          <Button
-            key={decision.action}
-            variant={decision.variant}
-            icon={decision.icon}
-            onClick={() => setOpenDecision(decision)}
+        {listDecisions(report).map(({ action, label, icon, variant, title, effect, successMessage }) => (
+          <DialogButton
+            key={action}
+            variant={variant}
+            icon={icon}
+            renderDialog={(onClose) => (
+              <NoteDialog
+                title={title}
+                noteLabel="Note for the log"
+                confirmLabel={label}
+                confirmVariant={variant}
+                successMessage={successMessage}
+                onConfirm={(note) => resolveReport(report.id, { action, note })}
+                onClose={onClose}
+              >
+                {effect}
+              </NoteDialog>
+            )}
           >
-            {decision.label}
-          </Button>
+            {label}
+          </DialogButton>
         ))}
       </div>
-      {openDecision && (
-        <NoteDialog
-          title={openDecision.title}
-          noteLabel="Note for the log"
-          confirmLabel={openDecision.label}
-          confirmVariant={openDecision.variant}
-          successMessage={openDecision.successMessage}
-          onConfirm={(note) => resolveReport(report.id, { action: openDecision.action, note })}
-          onClose={() => setOpenDecision(null)}
-        >
-          {openDecision.effect}
-        </NoteDialog>
-      )}
     </Card>
   );
 }

@@ -38,7 +38,10 @@ export default function UserListPage() {
     },
     { header: 'Roles', renderCell: (account) => account.roles.map(getRoleLabel).join(', ') },
     { header: 'Home port', renderCell: (account) => account.homePortName },
-    { header: 'Joined', renderCell: (account) => formatDate(account.createdAt) },
+    {
+      header: 'Joined',
+      renderCell: (account) => <span className="whitespace-nowrap">{formatDate(account.createdAt)}</span>,
+    },
     { header: 'Status', renderCell: (account) => <AccountStatePill account={account} /> },
   ];
 

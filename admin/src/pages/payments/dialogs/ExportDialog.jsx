@@ -22,7 +22,7 @@ export default function ExportDialog({ transfers, onClose }) {
       onClose={onClose}
     >
       <p className="text-secondary">
-        Check that the bank shows the same figures before you authorize the file.
+        Note these figures. The bank must show the same ones before you authorize the file.
       </p>
       <DetailPanel rows={[['Transfers', transfers.length], ...listTotals(transfers)]} />
       <Warning>Upload the file once, then delete it. A second upload can pay everyone in it twice.</Warning>
