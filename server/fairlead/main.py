@@ -11,6 +11,7 @@ from fairlead.admin.site import serve_admin_site
 from fairlead.auth.middleware import UploadAuthenticationMiddleware
 from fairlead.auth.sockets import register_socket_events
 from fairlead.chat import events as chat
+from fairlead.core.body_limit import BodyLimitMiddleware
 from fairlead.core.clock import Clock
 from fairlead.core.error_handlers import register_error_handlers
 from fairlead.core.middleware import SERVER_TIME_HEADER, ResponseHeadersMiddleware
@@ -22,7 +23,6 @@ from fairlead.scheduler import create_scheduler, stop_scheduler
 
 logger = structlog.get_logger()
 
-MAX_JSON_BODY_BYTES = 256 * 1024
 SOCKET_EVENTS = [*chat.SOCKET_EVENTS, *profiles.SOCKET_EVENTS]
 
 
@@ -42,7 +42,6 @@ def create_app(settings: Settings, providers: Providers, clock: Clock) -> FastAP
     app = FastAPI(
         title="Fairlead API",
         lifespan=lifespan,
-        max_body_size=MAX_JSON_BODY_BYTES,
         # iOS drops the Authorization header on a redirect.
         redirect_slashes=False,
         openapi_url=None,
@@ -51,6 +50,7 @@ def create_app(settings: Settings, providers: Providers, clock: Clock) -> FastAP
     runtime = app.state.runtime = Runtime(settings, providers, clock)
 
     app.add_middleware(UploadAuthenticationMiddleware, runtime=runtime)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     app.add_middleware(
         CORSMiddleware,

@@ -79,7 +79,7 @@ function isCaptivePortalResponse({ headers }) {
 function createResponseError(response) {
   const { status, data } = response;
   if (typeof data?.code === 'string') return new ApiError({ ...data, status });
-  // The body size limit and proxies answer with plain text or HTML.
+  // A proxy answers with plain text or HTML.
   if (status === 413) return new ApiError({ code: 'payload_too_large', status });
   if (GATEWAY_ERROR_STATUSES.includes(status)) return new ApiError({ code: 'service_unavailable', status });
   if (isCaptivePortalResponse(response)) return new ApiError({ code: 'offline', status });

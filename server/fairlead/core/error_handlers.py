@@ -11,8 +11,15 @@ from fastapi.responses import JSONResponse
 from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
-from fairlead.core.errors import ApiError, InternalError, InvalidInputError, ServiceUnavailableError
+from fairlead.core.errors import (
+    ApiError,
+    BodyTooLargeError,
+    InternalError,
+    InvalidInputError,
+    ServiceUnavailableError,
+)
 from fairlead.core.faults import is_retryable_failure
 from fairlead.core.schemas import ErrorResponse, FieldError
 
@@ -56,6 +63,8 @@ async def render_exception(request: Request, error: Exception) -> JSONResponse:
     # FastAPI reports a failure to buffer an upload on the disk as the client's error.
     if isinstance(error, HTTPException) and isinstance(error.__cause__, OSError):
         error = error.__cause__
+    if isinstance(error, HTTPException) and error.status_code == BodyTooLargeError.status_code:
+        error = BodyTooLargeError(request.scope[MAX_BODY_SIZE_SCOPE_KEY])
     if isinstance(error, HTTPException):
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail, fields={})
         return JSONResponse(body.model_dump(mode="json"), error.status_code, error.headers)

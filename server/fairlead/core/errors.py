@@ -40,6 +40,14 @@ class ConflictError(ApiError):
     code = "conflict"
 
 
+class BodyTooLargeError(ApiError):
+    status_code = 413
+    code = "payload_too_large"
+
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(f"body exceeds max_bytes={max_bytes}", field="body", limit=max_bytes)
+
+
 class InvalidInputError(ApiError):
     status_code = 422
     code = "validation_failed"

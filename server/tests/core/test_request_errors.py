@@ -35,7 +35,24 @@ async def test_malformed_json_is_refused(employer):
 async def test_json_body_over_256_kb_is_refused(employer):
     response = await employer.post("/organizations", json={"kind": "company", "name": "x" * 256 * 1024})
 
-    assert response.status_code == 413
+    assert get_refusal(response) == (413, "payload_too_large")
+    assert response.json()["fields"]["body"]["limit"] == 262_144
+
+
+async def test_streamed_body_over_256_kb_is_refused(employer):
+    async def stream_body():
+        yield b" " * 300_000
+
+    response = await employer.post("/organizations", content=stream_body(), headers=JSON_HEADERS)
+
+    assert get_refusal(response) == (413, "payload_too_large")
+    assert response.json()["fields"]["body"]["limit"] == 262_144
+
+
+async def test_oversized_upload_names_the_limit_of_its_route(crew):
+    response = await crew.post("/credentials", files={"file": bytes(11_000_000)})
+
+    assert response.json()["fields"]["body"]["limit"] == 10_551_296
 
 
 async def test_trailing_slash_is_not_redirected(employer):
