@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import Skeleton from '../../components/Skeleton';
 import SkeletonForm from '../../components/SkeletonForm';
 import OrganizationEditor from './OrganizationEditor';
 import { useOrganization } from './queries';
@@ -16,7 +17,15 @@ export default function EditOrganizationScreen({ route }) {
 
   return (
     <Screen scroll background="surface" header={header}>
-      <QueryView query={query} skeleton={<SkeletonForm />} />
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={179} />
+            <SkeletonForm />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import Text from '../../components/Text';
 import { createStyles } from '../../context/ThemeContext';
+import { useUserId } from '../../stores/session';
 import { joinDetails } from '../../utils/text';
 import FollowButton from './FollowButton';
 import { formatLengthAndType } from './formatOrganizationType';
@@ -15,7 +16,9 @@ import { formatLengthAndType } from './formatOrganizationType';
 export default function OrganizationCard({ organization }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name, kind, flag, commercial, followerCount } = organization;
+  const { name, kind, flag, commercial, followerCount, managers } = organization;
+  const viewerId = useUserId();
+  const isManager = managers.some(({ id }) => id === viewerId);
 
   return (
     <Card style={styles.card}>
@@ -41,7 +44,7 @@ export default function OrganizationCard({ organization }) {
             {flag ? <Pill icon="flag" label={flag} /> : null}
           </PillRow>
         ) : null}
-        <FollowButton organization={organization} />
+        {isManager ? null : <FollowButton organization={organization} />}
       </View>
     </Card>
   );

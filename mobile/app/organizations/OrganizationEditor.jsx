@@ -42,7 +42,7 @@ export default function OrganizationEditor({ organization, header }) {
 
   const footer = (
     <>
-      <FormError control={form.control} />
+      <FormError summary control={form.control} />
       <Button label={t('common.save')} loading={form.formState.isSubmitting} onPress={handleSave} />
     </>
   );

@@ -5,7 +5,6 @@ import QueryList from '../../components/QueryList';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
-import SkeletonPage from '../../components/SkeletonPage';
 import TextButton from '../../components/TextButton';
 import { useUserId } from '../../stores/session';
 import JobSummaryCard from '../jobs/JobSummaryCard';
@@ -13,6 +12,7 @@ import { useOrganizationJobs } from '../jobs/queries';
 import ModerationMenu from '../moderation/ModerationMenu';
 import ManagersCard from './ManagersCard';
 import OrganizationCard from './OrganizationCard';
+import OrganizationSkeleton from './OrganizationSkeleton';
 import { useOrganization } from './queries';
 
 /** Route params: `{organizationId}`. */
@@ -28,7 +28,7 @@ export default function OrganizationScreen({ navigation, route }) {
   if (!organization) {
     return (
       <Screen scroll header={<Header />}>
-        <QueryView query={query} skeleton={<SkeletonPage />} />
+        <QueryView query={query} skeleton={<OrganizationSkeleton />} />
       </Screen>
     );
   }
