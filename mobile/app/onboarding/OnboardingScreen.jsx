@@ -85,7 +85,8 @@ export default function OnboardingScreen() {
       }
       footer={
         <>
-          <FormError summary control={control} />
+          {/* The summary would cover the message of the last field. */}
+          <FormError summary={!form.formState.errors.referralCode} control={control} />
           <Button label={t('common.continue')} loading={createProfile.isPending} onPress={handleContinue} />
         </>
       }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Chip from '../../components/Chip';
 import { CatalogSheet, ChoiceField } from '../../components/form';
 import { useCatalog } from '../catalog/queries';
 
@@ -14,17 +13,21 @@ export default function PrimaryRoleField({ control, name, label }) {
   const { getRoleLabel } = useCatalog();
   const { field } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const codes = [...new Set([...COMMON_ROLE_CODES, field.value])].filter(Boolean);
+  const isOtherRole = field.value !== '' && !COMMON_ROLE_CODES.includes(field.value);
+  const codes = isOtherRole ? [field.value, ...COMMON_ROLE_CODES] : COMMON_ROLE_CODES;
 
   return (
-    <ChoiceField
-      scroll
-      control={control}
-      name={name}
-      label={label}
-      options={codes.map((code) => ({ value: code, label: getRoleLabel(code) }))}
-    >
-      <Chip dropdown label={t('onboarding.moreRoles')} onPress={() => setIsOpen(true)} />
+    <>
+      {/* A new key scrolls the row back to its start, where a role from the sheet is inserted. */}
+      <ChoiceField
+        key={codes[0]}
+        scroll
+        control={control}
+        name={name}
+        label={label}
+        options={codes.map((code) => ({ value: code, label: getRoleLabel(code) }))}
+        action={{ label: t('onboarding.moreRoles'), onPress: () => setIsOpen(true) }}
+      />
       <CatalogSheet
         kind="roles"
         visible={isOpen}
@@ -33,6 +36,6 @@ export default function PrimaryRoleField({ control, name, label }) {
         value={field.value}
         onChange={field.onChange}
       />
-    </ChoiceField>
+    </>
   );
 }

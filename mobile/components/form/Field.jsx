@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../context/ThemeContext';
 import Text from '../Text';
+import TextButton from '../TextButton';
 import FieldMessage from './FieldMessage';
 
 /**
@@ -24,8 +25,9 @@ import FieldMessage from './FieldMessage';
  * @param {string} [props.hint]
  * @param {string} [props.error]
  * @param {React.ReactNode} [props.counter]
+ * @param {object} [props.action] The props of a `TextButton` beside the label.
  */
-export default function Field({ label, optional = false, hint, error, counter, style, children }) {
+export default function Field({ label, optional = false, hint, error, counter, action, style, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -39,6 +41,7 @@ export default function Field({ label, optional = false, hint, error, counter, s
             {t('common.optional')}
           </Text>
         ) : null}
+        {action ? <TextButton inline {...action} /> : null}
       </View>
       {children}
       {error || hint || counter ? (
