@@ -10,6 +10,12 @@ textarea {
   field-sizing: content;
 }
 
+/* Yoga breaks a long word of a text instead of widening its parent. */
+:where([dir='auto']) {
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* Gesture Handler disables touch scrolling and text selection inline on each view that it observes. */
 [style*='touch-action'] {
   touch-action: pan-y !important;
