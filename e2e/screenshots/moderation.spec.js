@@ -1,5 +1,6 @@
-import { captureScreen, getSeededUser, test } from '../support';
+import { captureScreen, test } from '../support';
 import { pressButton } from '../support/controls';
+import { createHiddenUser } from '../support/users';
 
 async function getReportPath({ api }) {
   const { items } = await api.get('/blocks');
@@ -11,8 +12,9 @@ async function sendReport(page) {
   await pressButton(page, 'Send report');
 }
 
-function getProfilePath() {
-  return `/public-profile?userId=${getSeededUser('sipho').id}`;
+async function getProfilePath() {
+  const { id } = await createHiddenUser({ name: 'Noa Keller' });
+  return `/public-profile?userId=${id}`;
 }
 
 function openMenu(page) {

@@ -1,8 +1,15 @@
-import { captureScreen, test } from '../support';
+import { captureScreen, signInUser, test } from '../support';
+import { pressButton } from '../support/controls';
+import { createHiddenUser } from '../support/users';
+
+async function createUserWithTwoDevices() {
+  const { email } = await createHiddenUser();
+  return signInUser(email);
+}
 
 async function requestPhoneCode(page) {
   await page.getByRole('textbox', { name: 'Phone number' }).fill('+33639981299');
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await pressButton(page, 'Send code');
   await page.getByRole('button', { name: 'Verify' }).waitFor();
 }
 
@@ -28,10 +35,10 @@ test(
   captureScreen({
     user: 'maya',
     path: '/settings',
-    steps: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
+    steps: (page) => pressButton(page, 'Sign out'),
   }),
 );
-test('settings-devices', captureScreen({ user: 'maya', path: '/devices' }));
+test('settings-devices', captureScreen({ user: createUserWithTwoDevices, path: '/devices' }));
 test(
   'settings-help',
   captureScreen({
@@ -41,3 +48,11 @@ test(
   }),
 );
 test('settings-delete-account', captureScreen({ user: 'maya', path: '/delete-account' }));
+test(
+  'delete-account-dialog',
+  captureScreen({
+    user: createHiddenUser,
+    path: '/delete-account',
+    steps: (page) => pressButton(page, 'Delete my account'),
+  }),
+);

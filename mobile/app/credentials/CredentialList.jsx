@@ -74,7 +74,6 @@ export default function CredentialList({ credentials }) {
           </Card>
         </>
       ) : null}
-      <MetaItem icon="lock-closed-outline" label={t('credentials.privacy')} />
     </>
   );
 }

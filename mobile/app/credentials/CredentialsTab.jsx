@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import { useIsLargeText } from '../../utils/useIsLargeText';
 import CredentialList from './CredentialList';
 import CredentialListSkeleton from './CredentialListSkeleton';
 import { invalidateCredentials, useCredentials } from './queries';
@@ -17,6 +18,7 @@ export default function CredentialsTab({ header }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useCredentials();
+  const isLargeText = useIsLargeText();
 
   const footer = (
     <>
@@ -26,9 +28,11 @@ export default function CredentialsTab({ header }) {
         onPress={() => navigation.navigate('UploadCredential')}
         style={styles.button}
       />
-      <Text variant="caption" color="textSecondary">
-        {t('credentials.formats')}
-      </Text>
+      {isLargeText ? null : (
+        <Text variant="caption" color="textSecondary">
+          {t('credentials.formats')}
+        </Text>
+      )}
     </>
   );
   return (

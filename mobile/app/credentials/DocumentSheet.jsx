@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
 import Note from '../../components/Note';
 import RemoteImage from '../../components/RemoteImage';
 import Sheet from '../../components/Sheet';
@@ -41,6 +42,13 @@ export default function DocumentSheet({ credential, title, onClose }) {
   );
   return (
     <Sheet visible onClose={onClose} title={title} footer={footer}>
+      {isPdf ? (
+        <ListRow
+          icon="document-text-outline"
+          title={t('credentials.viewer.pdfTitle')}
+          subtitle={t('credentials.viewer.pdfHint')}
+        />
+      ) : null}
       {isPdf || hasFailed ? null : (
         <RemoteImage
           path={credential.fileUrl}

@@ -33,8 +33,11 @@ export default function UploadCredentialScreen({ navigation, route }) {
   const { replacesId, type = '', expiry = null } = route.params ?? {};
   const { t } = useTranslation();
   const showToast = useToast();
-  const { getLicense } = useCatalog();
-  const typeOptions = useCatalogOptions('documents');
+  const { getFullLicenseLabel, getLicense } = useCatalog();
+  const typeOptions = useCatalogOptions('documents').map((option) => ({
+    ...option,
+    label: getFullLicenseLabel(option.value),
+  }));
   const upload = useUploadCredential();
   const [progress, setProgress] = useState(0);
   const form = useValidatedForm(uploadSchema, { type, expiry, file: null });
@@ -65,7 +68,7 @@ export default function UploadCredentialScreen({ navigation, route }) {
   const progressLabel = t('credentials.upload.progress', { percent: Math.round(progress * 100) });
   const footer = (
     <>
-      <FormError control={control} />
+      <FormError summary control={control} />
       {upload.isPending ? (
         <>
           <MetaItem icon="cloud-upload-outline" label={progressLabel} />

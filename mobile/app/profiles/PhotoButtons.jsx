@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
-import TextButton from '../../components/TextButton';
+import IconButton from '../../components/IconButton';
 import { usePickPhoto } from '../../utils/usePickPhoto';
 
 /**
@@ -28,10 +28,10 @@ export default function PhotoButtons({ hasPhoto, mutation, isSquare = false }) {
         onPress={pickPhoto}
       />
       {hasPhoto ? (
-        <TextButton
+        <IconButton
+          icon="trash-outline"
           color="danger"
-          label={t('common.remove')}
-          aria-label={t('profiles.photo.remove')}
+          label={t('profiles.photo.remove')}
           disabled={mutation.isPending}
           onPress={() => mutation.mutate(null)}
         />

@@ -6,6 +6,7 @@ import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import Text from '../../components/Text';
 import UserName from '../../components/UserName';
+import { useIsLargeText } from '../../utils/useIsLargeText';
 import { useCatalog } from '../catalog/queries';
 import HeroBand from './HeroBand';
 import ProfileStats from './ProfileStats';
@@ -17,14 +18,15 @@ export default function ProfileHero({ profile }) {
   const { t } = useTranslation();
   const { getRoleLabel } = useCatalog();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isStacked = useIsLargeText();
   const headline = profile.headline || getRoleLabel(profile.roles[0]);
   const port = (profile.currentPort ?? profile.homePort).name;
 
   return (
     <HeroBand>
-      <View style={styles.identity}>
+      <View style={[styles.identity, isStacked && styles.stackedIdentity]}>
         <Avatar user={profile} size={isNarrow ? 64 : 80} />
-        <View style={styles.text}>
+        <View style={isStacked ? null : styles.text}>
           <UserName
             role="heading"
             user={profile}
@@ -47,6 +49,7 @@ export default function ProfileHero({ profile }) {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  stackedIdentity: { flexDirection: 'column', alignItems: 'stretch', gap: 8 },
   text: { flex: 1 },
   pills: { marginTop: 8 },
 });

@@ -11,13 +11,18 @@ import { listCredentialsNeedingUpload } from '../credentials/credentialStatus';
 import { useCredentials } from '../credentials/queries';
 import ProfileSwitchRow from './ProfileSwitchRow';
 
-/** @param {{nextFreeRange?: import('../../services/api/schema').DateRange}} props */
-export default function ProfileLinks({ nextFreeRange }) {
+/** @param {{freeRanges?: import('../../services/api/schema').DateRange[]}} props Undefined until loaded. */
+export default function ProfileLinks({ freeRanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: userId, profile } = useCurrentUser();
   const credentials = useCredentials().data;
   const attentionCount = listCredentialsNeedingUpload(credentials ?? []).length;
+
+  function describeNextRange(range) {
+    if (!range) return t('profiles.links.availability');
+    return t('profiles.about.free', { dates: formatDateRange(range.start, range.end) });
+  }
 
   return (
     <Card divided>
@@ -39,11 +44,7 @@ export default function ProfileLinks({ nextFreeRange }) {
         chevron
         leading={<IconTile icon="calendar-clear-outline" />}
         title={t('profiles.editor.tabs.availability')}
-        subtitle={
-          nextFreeRange
-            ? t('profiles.about.free', { dates: formatDateRange(nextFreeRange.start, nextFreeRange.end) })
-            : t('profiles.links.availability')
-        }
+        subtitle={freeRanges ? describeNextRange(freeRanges[0]) : null}
         onPress={() => navigation.navigate('EditProfile', { tab: 'availability' })}
       />
       <ListRow

@@ -51,7 +51,7 @@ export default function ProfileScreen({ navigation }) {
     >
       <ProfileHero profile={{ ...publicProfile, ...user.profile, id: user.id }} />
       <CompletenessCard missingFields={user.profile.missingFields} />
-      <ProfileLinks nextFreeRange={publicProfile?.freeRanges[0]} />
+      <ProfileLinks freeRanges={publicProfile?.freeRanges} />
       <QueryView query={publicQuery} skeleton={<ProfileSectionsSkeleton />}>
         {(profile) => <ProfileSections profile={profile} />}
       </QueryView>

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
-import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
 import SegmentedControl from '../../components/SegmentedControl';
-import Switch from '../../components/Switch';
 import Text from '../../components/Text';
 import {
   APPEARANCES,
@@ -14,8 +12,7 @@ import {
   setDistanceUnit,
   usePreferencesStore,
 } from '../../stores/preferences';
-import { useCurrentUser } from '../auth/queries';
-import { useAccountSettings, useUpdateAccountSettings } from './queries';
+import NoticesRow from './NoticesRow';
 
 /** @param {{name: 'appearance' | 'distanceUnit', values: string[], onChange: (value: string) => void}} props */
 function PreferenceRow({ name, values, onChange }) {
@@ -28,30 +25,6 @@ function PreferenceRow({ name, values, onChange }) {
       <Text variant="label">{label}</Text>
       <SegmentedControl label={label} options={options} value={selectedValue} onChange={onChange} />
     </View>
-  );
-}
-
-function NoticesRow() {
-  const { t } = useTranslation();
-  const { email } = useCurrentUser();
-  const settingsQuery = useAccountSettings();
-  const updateSettings = useUpdateAccountSettings();
-  const settings = updateSettings.isPending ? updateSettings.variables : settingsQuery.data;
-  const title = t(email ? 'settings.preferences.emailNotices' : 'settings.preferences.textNotices');
-  return (
-    <ListRow
-      icon="notifications-outline"
-      title={title}
-      subtitle={t('settings.preferences.noticesHint')}
-      action={
-        <Switch
-          label={title}
-          value={settings?.emailNotices ?? false}
-          disabled={!settings}
-          onValueChange={(emailNotices) => updateSettings.mutate({ emailNotices })}
-        />
-      }
-    />
   );
 }
 

@@ -33,6 +33,15 @@ describe('Settings', () => {
     expect(adapters.links.openUrl).toHaveBeenCalledWith('https://example.com/terms');
   });
 
+  it('shows no notices switch while its value is unknown', async () => {
+    const failure = createErrorResponse('forbidden', { status: 403 });
+    await renderScreen(screens.Settings, { routes: { ...ROUTES, 'GET /account/settings': failure } });
+
+    await screen.findByRole('button', { name: 'Try again' });
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
   it('warns before a sign-out that would lose queued messages', async () => {
     await renderSettings();
     act(() => enqueueMessage({ recipientId: 'user-tom', body: 'On my way' }));
