@@ -28,6 +28,8 @@
   --color-on-navy: #ffffff;
   --color-on-navy-muted: #b9cce0;
   --color-accent: #44dbe9;
+  --color-danger-on-navy: #ff9c94;
+  --color-wave: #0077b624;
   --color-scrim: #06142699;
 
   --text-meta: 0.8125rem;

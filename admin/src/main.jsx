@@ -2,9 +2,9 @@ import '@fontsource-variable/inter';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { Toaster } from 'react-hot-toast';
 import { BrowserRouter } from 'react-router-dom';
 import App from './App';
+import Toasts from './components/Toasts';
 import './index.css';
 import { queryClient } from './services/queryClient';
 
@@ -17,10 +17,7 @@ createRoot(document.getElementById('root')).render(
       <BrowserRouter basename="/admin">
         <App />
       </BrowserRouter>
-      <Toaster
-        position="bottom-center"
-        toastOptions={{ className: 'bg-navy-raised! text-on-navy! rounded-xl!' }}
-      />
+      <Toasts />
     </QueryClientProvider>
   </StrictMode>,
 );

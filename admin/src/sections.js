@@ -1,5 +1,5 @@
 import { BadgeCheck, ChartColumn, Flag, History, Landmark, Scale, Users } from 'lucide-react';
-import { lazy } from 'react';
+import { createLazyComponent } from './utils/createLazyComponent';
 
 /** The sidebar's links and their pages. `countKey` names a field of `GET /api/admin/counts`. */
 export const SECTIONS = [
@@ -8,45 +8,45 @@ export const SECTIONS = [
     label: 'Credentials',
     icon: BadgeCheck,
     countKey: 'credentials',
-    Component: lazy(() => import('./pages/credentials/CredentialsPage')),
+    Component: createLazyComponent(() => import('./pages/credentials/CredentialsPage')),
   },
   {
     path: '/disputes',
     label: 'Disputes',
     icon: Scale,
     countKey: 'disputes',
-    Component: lazy(() => import('./pages/disputes/DisputesPage')),
+    Component: createLazyComponent(() => import('./pages/disputes/DisputesPage')),
   },
   {
     path: '/reports',
     label: 'Reports',
     icon: Flag,
     countKey: 'reports',
-    Component: lazy(() => import('./pages/reports/ReportsPage')),
+    Component: createLazyComponent(() => import('./pages/reports/ReportsPage')),
   },
   {
     path: '/payments',
     label: 'Payments',
     icon: Landmark,
     countKey: 'payments',
-    Component: lazy(() => import('./pages/payments/PaymentsPage')),
+    Component: createLazyComponent(() => import('./pages/payments/PaymentsPage')),
   },
   {
     path: '/dashboard',
     label: 'Dashboard',
     icon: ChartColumn,
-    Component: lazy(() => import('./pages/dashboard/DashboardPage')),
+    Component: createLazyComponent(() => import('./pages/dashboard/DashboardPage')),
   },
   {
     path: '/users',
     label: 'Members',
     icon: Users,
-    Component: lazy(() => import('./pages/users/UserRoutes')),
+    Component: createLazyComponent(() => import('./pages/users/UserRoutes')),
   },
   {
     path: '/audit-log',
     label: 'Decision log',
     icon: History,
-    Component: lazy(() => import('./pages/auditLog/AuditLogPage')),
+    Component: createLazyComponent(() => import('./pages/auditLog/AuditLogPage')),
   },
 ];

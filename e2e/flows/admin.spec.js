@@ -86,3 +86,15 @@ test('staff are told when a colleague decided the report first', async ({ openAd
   await page.getByText('No open reports').waitFor();
   await expect(page.getByText('A colleague has already decided this report.')).toBeVisible();
 });
+
+test('a page that is requested offline opens when the connection returns', async ({ openAdmin }) => {
+  const page = await openAdmin(await createStaff(), '/users');
+  await page.getByRole('table', { name: 'Members' }).waitFor();
+  await page.context().setOffline(true);
+
+  await page.getByRole('link', { name: 'Disputes' }).click();
+  await expect(page.getByText('You’re offline.')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('No open disputes')).toBeVisible();
+});

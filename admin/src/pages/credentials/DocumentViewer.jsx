@@ -1,10 +1,11 @@
 import { ChevronLeft, ChevronRight, Maximize2, RotateCw, ZoomIn, ZoomOut } from 'lucide-react';
-import { lazy, Suspense, useEffect, useRef, useState } from 'react';
+import { Suspense, useEffect, useRef, useState } from 'react';
 import IconButton from '../../components/IconButton';
+import { createLazyComponent } from '../../utils/createLazyComponent';
 import DocumentSkeleton from './DocumentSkeleton';
 import ImagePage from './ImagePage';
 
-const PdfPage = lazy(() => import('./PdfPage'));
+const PdfPage = createLazyComponent(() => import('./PdfPage'));
 
 // At 100% zoom, the page takes this fraction of the viewer's width.
 const FITTED_WIDTH_FRACTION = 0.8;
