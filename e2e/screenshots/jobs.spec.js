@@ -146,4 +146,9 @@ test('applicants', captureScreen({ user: 'tom', path: buildOwnJobPath('/applican
 
 test('crew', captureScreen({ user: 'tom', path: '/crew' }));
 
+test(
+  'crew-no-results',
+  captureScreen({ user: 'tom', path: '/crew', steps: (page) => page.getByRole('searchbox').fill('pilot') }),
+);
+
 test('crew-filters', captureScreen({ user: 'tom', path: '/crew', steps: pressButtons(/^Filters/) }));

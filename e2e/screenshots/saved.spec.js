@@ -25,6 +25,6 @@ test(
   captureScreen({
     user: 'tom',
     path: async ({ api }) => `/public-profile?userId=${(await api.get('/me/shortlist')).items[1].id}`,
-    states: false,
+    steps: (page) => page.getByText('On your shortlist').scrollIntoViewIfNeeded(),
   }),
 );

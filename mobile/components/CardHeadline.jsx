@@ -31,7 +31,7 @@ export default function CardHeadline({ leading, title, subtitle, amount, amountC
         <Text variant="headline" numberOfLines={3}>
           {title}
         </Text>
-        <Text variant="meta" color="textSecondary" numberOfLines={1}>
+        <Text variant="meta" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
           {subtitle}
         </Text>
         {isLargeText ? amountBlock : null}

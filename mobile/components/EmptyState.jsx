@@ -7,7 +7,7 @@ import Illustration from './Illustration';
 import Text from './Text';
 
 const MIN_HEIGHT_FOR_FULL_ART = 700;
-const TEXT_WIDTH = 310;
+const TEXT_WIDTH = 280;
 
 /**
  * @param {object} props

@@ -28,7 +28,6 @@ export default function Text({
     <NativeText
       maxFontSizeMultiplier={Math.min(maxFontScale, MAX_HEADING_FONT_SCALES[variant] ?? maxFontScale)}
       style={[
-        styles.text,
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fonts[weight] },
@@ -42,7 +41,5 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
-  // A word that is longer than its parent breaks instead of widening it.
-  text: { minWidth: 0, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

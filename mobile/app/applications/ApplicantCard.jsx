@@ -8,6 +8,7 @@ import Rating from '../../components/Rating';
 import Text from '../../components/Text';
 import UserRow from '../../components/UserRow';
 import { formatRelativeTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { useCatalog } from '../catalog/queries';
 import ChecklistSummary from '../credentials/ChecklistSummary';
 import ShortlistButton from '../saved/ShortlistButton';
@@ -19,10 +20,11 @@ export default function ApplicantCard({ applicant, children }) {
   const navigation = useNavigation();
   const { getRoleLabel } = useCatalog();
   const { crew, note, checklist, createdAt } = applicant;
+  const isRated = crew.ratingCount > 0;
 
   function renderStatus() {
     if (applicant.hired) return <ApplicationStatusPill status="hired" />;
-    if (applicant.contractId) return <ApplicationStatusPill status="offered" />;
+    if (applicant.contractId) return <ApplicationStatusPill status="offered" icon={null} />;
     if (applicant.state === 'declined') return <Pill label={t('applications.applicants.declined')} />;
     if (!applicant.viewedAt) return <Pill tone="primary" label={t('applications.applicants.new')} />;
     return formatRelativeTime(createdAt);
@@ -35,9 +37,9 @@ export default function ApplicantCard({ applicant, children }) {
         subtitle={
           <View style={styles.details}>
             <Text variant="meta" color="textSecondary">
-              {`${getRoleLabel(crew.roles[0])} ·`}
+              {joinDetails(getRoleLabel(crew.roles[0]), !isRated && t('common.rating.none'))}
             </Text>
-            <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+            {isRated ? <Rating average={crew.ratingAvg} count={crew.ratingCount} /> : null}
           </View>
         }
         trailing={renderStatus()}
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
   card: { gap: 12, paddingVertical: 14 },
   user: { marginVertical: -10 },
   bookmark: { marginRight: -12, marginLeft: -8 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

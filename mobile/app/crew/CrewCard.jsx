@@ -19,6 +19,7 @@ import CrewReasons from '../recommendations/CrewReasons';
 import LocationMeta from '../search/LocationMeta';
 
 const MAX_ROLE_COUNT = 2;
+const MIN_WIDTH_FOR_REVIEW_COUNT = 156;
 
 /**
  * @param {object} props
@@ -53,7 +54,11 @@ function CrewCard({ member, width }) {
         {member.reasons?.length > 0 ? <CrewReasons reasons={member.reasons} /> : null}
       </View>
       <View style={styles.footer}>
-        <Rating average={member.ratingAvg} count={member.ratingCount} />
+        <Rating
+          average={member.ratingAvg}
+          count={member.ratingCount}
+          detail={width < MIN_WIDTH_FOR_REVIEW_COUNT ? '' : undefined}
+        />
         <LevelPill level={member.level} />
       </View>
       {member.featured ? (

@@ -32,25 +32,25 @@ export default function AudienceCard({ control }) {
 
   return (
     <HeroCard waveHeight={40} aria-live="polite" style={styles.card}>
-      <View style={styles.text}>
+      <View style={styles.titleRow}>
         <Text variant="title">
           {t('daywork.audience.title')}{' '}
           <Text variant="title" color="accent">
             {size?.count}
           </Text>
         </Text>
-        <Text variant="meta" color="textSecondary">
-          {t(getMessageKey(size), { distance: formatDistance(RADIUS_KM) })}
-        </Text>
+        {size?.onlineCount ? (
+          <Pill tone="navy" label={t('daywork.audience.online', { count: size.onlineCount })} />
+        ) : null}
       </View>
-      {size?.onlineCount ? (
-        <Pill tone="navy" label={t('daywork.audience.online', { count: size.onlineCount })} />
-      ) : null}
+      <Text variant="meta" color="textSecondary">
+        {t(getMessageKey(size), { distance: formatDistance(RADIUS_KM) })}
+      </Text>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 14 },
-  text: { flex: 1 },
+  card: { gap: 2, paddingVertical: 14 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -18,10 +18,16 @@ export default function UrgentResponsesScreen({ navigation, route: { params } })
   const { t } = useTranslation();
   const jobQuery = useJob(params.jobId);
   const job = jobQuery.data;
-  const notifiedCount = useFanOutSummary(params.jobId).data?.notifiedCount;
+  const summaryQuery = useFanOutSummary(params.jobId);
+  const notifiedCount = summaryQuery.data?.notifiedCount;
   const query = useApplicants(params.jobId);
   useMarkApplicantsViewed(params.jobId, query.items);
   const isHiring = !job || isJobOpen(job);
+
+  /** The offer buttons need the job, so a retry of the list fetches it too. */
+  function refetchAll() {
+    return Promise.all([query.refetch(), jobQuery.refetch(), summaryQuery.refetch()]);
+  }
 
   function getEmptyKey() {
     if (!isHiring) return 'daywork.responses.ended';
@@ -42,7 +48,7 @@ export default function UrgentResponsesScreen({ navigation, route: { params } })
   return (
     <Screen header={<ResponsesHeader jobQuery={jobQuery} notifiedCount={notifiedCount} />}>
       <QueryList
-        query={query}
+        query={{ ...query, refetch: refetchAll }}
         skeleton={<SkeletonUserCard hasButton />}
         header={isHiring && query.items.length > 0 ? orderHint : null}
         empty={{

@@ -64,22 +64,24 @@ describe('Need crew now', () => {
 
 describe('Responses', () => {
   const applicant = createApplicant({ viewedAt: '2027-03-01T13:00:00Z' });
+  const job = createJob({ urgent: true, endDate: '2099-03-10', startTime: '08:00:00' });
 
-  function renderResponses(...applicants) {
+  function renderResponses(routes) {
     return renderScreen(UrgentResponsesScreen, {
       params: { jobId: 'job-1' },
       socketHandlers,
       routes: {
-        'GET /jobs/job-1': createJob({ urgent: true, endDate: '2099-03-10', startTime: '08:00:00' }),
+        'GET /jobs/job-1': job,
         'GET /daywork/jobs/job-1': { jobId: 'job-1', notifiedCount: 7 },
-        'GET /jobs/job-1/applications': createPage(...applicants),
+        'GET /jobs/job-1/applications': createPage(applicant),
         'POST /offers': { id: 'contract-1' },
+        ...routes,
       },
     });
   }
 
   it('shows an answer when its event arrives', async () => {
-    const { api, socketServer } = await renderResponses();
+    const { api, socketServer } = await renderResponses({ 'GET /jobs/job-1/applications': createPage() });
     await screen.findByText('Waiting for answers');
     api.setRoutes({ 'GET /jobs/job-1/applications': createPage(applicant) });
 
@@ -88,8 +90,22 @@ describe('Responses', () => {
     expect(await screen.findByText('Jonas Ekdahl')).toBeOnTheScreen();
   });
 
+  it('shows the offer button after a failed load is retried', async () => {
+    const failure = createErrorResponse('internal_error', { status: 500 });
+    const { api } = await renderResponses({
+      'GET /jobs/job-1': failure,
+      'GET /jobs/job-1/applications': failure,
+    });
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    api.setRoutes({ 'GET /jobs/job-1': job, 'GET /jobs/job-1/applications': createPage(applicant) });
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByRole('button', { name: 'Offer €180' })).toBeOnTheScreen();
+  });
+
   it('sends the advertised terms in one tap', async () => {
-    const { api } = await renderResponses(applicant);
+    const { api } = await renderResponses();
 
     fireEvent.press(await screen.findByRole('button', { name: 'Offer €180' }));
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import FloatingButton from '../../components/FloatingButton';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
+import SkeletonCard from '../../components/SkeletonCard';
 import TabStrip from '../../components/TabStrip';
 import TextButton from '../../components/TextButton';
 import { useCurrentUser } from '../auth/queries';
@@ -61,6 +62,7 @@ export default function JobsScreen({ navigation, route }) {
         search={search}
         query={queries[tab]}
         AlertSwitch={AlertSwitch}
+        skeleton={<SkeletonCard footerHeight={tab === 'picks' ? 24 : 0} />}
         hasFloatingButton={isEmployer}
         renderItem={({ item }) => <JobResult job={item} />}
       />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -51,7 +52,13 @@ export default function FiltersSheet({ search, sectionName, AlertSwitch, onClose
   );
 
   return (
-    <Sheet visible onClose={onClose} title={t('search.filters')} footer={footer}>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('search.filters')}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       {sectionNames.map((name) => {
         const { Component } = SECTIONS[name];
         return <Component key={name} name={name} kind={kind} filters={filters} onChange={addChanges} />;
@@ -62,3 +69,7 @@ export default function FiltersSheet({ search, sectionName, AlertSwitch, onClose
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 20 },
+});

@@ -11,7 +11,7 @@ export default function FieldMessage({ error, hint, style }) {
   if (error) {
     return (
       <View accessible role="alert" aria-live="polite" style={[styles.error, style]}>
-        <Icon name="alert-circle" size={16} color="danger" style={styles.icon} />
+        <Icon name="alert-circle" size={16} color="danger" />
         <Text variant="meta" color="danger" style={styles.text}>
           {error}
         </Text>
@@ -27,7 +27,6 @@ export default function FieldMessage({ error, hint, style }) {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 5 },
-  icon: { marginTop: 1 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   text: { flexShrink: 1 },
 });

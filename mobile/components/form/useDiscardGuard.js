@@ -18,7 +18,7 @@ function useConfirmDiscard() {
 }
 
 /**
- * Ask before the screen is left while `isDirty`.
+ * Asks before the screen is left while `isDirty`.
  *
  * @param {boolean} isDirty
  * @param {() => void} [onDiscard] Called when the user discards, such as to delete a draft.

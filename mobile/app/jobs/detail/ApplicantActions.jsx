@@ -45,7 +45,7 @@ export default function ApplicantActions({ job }) {
         />
       );
     }
-    if (job.urgent) return <AvailableButton jobId={job.id} />;
+    if (job.urgent) return <AvailableButton jobId={job.id} icon={null} />;
     return (
       <OnlineButton
         label={t(application ? 'applications.apply.again' : 'applications.apply.label')}

@@ -20,7 +20,7 @@ it('shows the payout that the server quotes', async () => {
 it('offers no Apply button on an ended job', async () => {
   await renderJob(createJob({ ended: true }));
 
-  expect(await screen.findByRole('button', { name: 'No longer hiring' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Hiring ended' })).toBeDisabled();
 });
 
 it('keeps the note when the application is refused', async () => {

@@ -5,16 +5,18 @@ import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Text from '../../../components/Text';
 import { formatMoney } from '../../../utils/money';
+import { useIsLargeText } from '../../../utils/useIsLargeText';
 
 /** @param {{job: import('../../../services/api/schema').JobDetail, isOwn: boolean}} props */
 export default function PayCard({ job, isOwn }) {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   const { currency, rateQuote, totalQuote, dayCount, employerCoversFee } = job;
   const context = isOwn ? 'own' : undefined;
 
   function renderColumn(label, quoteField, color) {
     return (
-      <View accessible style={styles.column}>
+      <View accessible style={isStacked ? null : styles.column}>
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
@@ -31,9 +33,9 @@ export default function PayCard({ job, isOwn }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.row]}>
       {renderColumn(t(`jobs.pay.rate.${job.rateUnit}`), 'payMinor')}
-      <Divider vertical />
+      <Divider vertical={!isStacked} />
       {renderColumn(
         t(employerCoversFee ? 'jobs.pay.payoutFeeCovered' : 'jobs.pay.payoutAfterFee', { context }),
         'payoutMinor',
@@ -44,6 +46,7 @@ export default function PayCard({ job, isOwn }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 14, paddingVertical: 14 },
+  card: { gap: 14, paddingVertical: 14 },
+  row: { flexDirection: 'row' },
   column: { flex: 1, justifyContent: 'flex-end' },
 });

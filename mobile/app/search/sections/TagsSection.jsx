@@ -9,12 +9,12 @@ import { useCatalog } from '../../catalog/queries';
 
 const COMMON_CODES = {
   roles: ['deckhand', 'tender_driver', 'bosun', 'steward', 'engineer', 'chef'],
-  licenses: ['stcw', 'eng1', 'tender'],
+  licenses: ['stcw', 'eng1', 'powerboat_2', 'tender'],
 };
 const LICENSE_CATALOG_KINDS = { jobs: 'licenses', crew: 'certificates' };
 
 /**
- * Roles or licenses: the common ones as chips, and the whole catalog behind "More".
+ * Roles or licenses: the common ones as chips, and the whole catalog in a sheet.
  *
  * @param {import('.').SectionProps} props
  */
@@ -26,7 +26,10 @@ export default function TagsSection({ name, kind, filters, onChange }) {
   const getLabel = name === 'roles' ? getRoleLabel : getLicenseLabel;
 
   return (
-    <Field label={t(`search.sections.${name}`)}>
+    <Field
+      label={t(`search.sections.${name}`)}
+      action={{ label: t(`search.moreTags.${name}`), onPress: () => setIsCatalogOpen(true) }}
+    >
       <ChipRow>
         {[...new Set([...COMMON_CODES[name], ...selectedCodes])].map((code) => (
           <Chip
@@ -38,11 +41,6 @@ export default function TagsSection({ name, kind, filters, onChange }) {
             onPress={() => onChange({ [name]: toggleValue(selectedCodes, code) })}
           />
         ))}
-        <Chip
-          label={t('search.more')}
-          aria-label={t(`search.moreTags.${name}`)}
-          onPress={() => setIsCatalogOpen(true)}
-        />
       </ChipRow>
       <CatalogSheet
         multiple
