@@ -85,6 +85,11 @@ module.exports = defineConfig([
           selector: "Property[key.name='notation'][value.value='compact']",
           message: 'Hermes on iOS does not implement compact notation.',
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A string outside Text is an error on iOS and Android.',
+        },
       ],
       // `{count && <View />}` renders a bare 0, which throws on iOS and Android.
       'react/jsx-no-leaked-render': 'error',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles } from '../context/ThemeContext';
+import { useIsOnline } from '../stores/connectivity';
 import { getAvatarTint } from '../utils/avatars';
 import { getInitials } from '../utils/names';
 import RemoteImage from './RemoteImage';
@@ -18,6 +19,8 @@ import Text from './Text';
 export default function Avatar({ user, size = 44, showOnline = true, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Without a connection, `user.online` is stale.
+  const isPresenceKnown = useIsOnline();
   const tint = getAvatarTint(user.id);
   const dotSize = Math.min(18, Math.max(12, Math.round(size * 0.27)));
   const initialsStyle = { color: tint.foreground, fontSize: size * 0.36, lineHeight: size * 0.5 };
@@ -30,7 +33,7 @@ export default function Avatar({ user, size = 44, showOnline = true, style }) {
         </Text>
         {user.photoUrl ? <RemoteImage path={user.photoUrl} style={StyleSheet.absoluteFill} /> : null}
       </View>
-      {showOnline && user.online ? (
+      {showOnline && isPresenceKnown && user.online ? (
         <View
           accessible
           role="img"

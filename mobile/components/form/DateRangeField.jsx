@@ -7,8 +7,8 @@ import FieldMessage from './FieldMessage';
 import FieldRow from './FieldRow';
 
 /**
- * A start date and an end date side by side, bound to two form fields. The error of the end date concerns
- * both, so it spans the row.
+ * A start date and an end date side by side, bound to two form fields. The error of an end before the
+ * start concerns both, so it spans the row.
  *
  * @param {object} props
  * @param {import('react-hook-form').Control} props.control
@@ -32,11 +32,12 @@ export default function DateRangeField({
   ...dateFieldProps
 }) {
   const { t } = useTranslation();
-  const start = useWatch({ control, name: startName });
+  const [start, end] = useWatch({ control, name: [startName, endName] });
   const { errors } = useFormState({ control, name: endName });
+  const endError = get(errors, endName)?.message;
+  const isReversed = Boolean(start && end) && end < start;
   return (
     <View style={styles.range}>
-      {' '}
       <FieldRow>
         <DateField
           control={control}
@@ -51,12 +52,12 @@ export default function DateRangeField({
           name={endName}
           label={endLabel ?? t('form.date.end')}
           optional={optionalEnd}
-          error={null}
+          error={isReversed ? null : endError}
           minDate={start || minDate}
           {...dateFieldProps}
         />
       </FieldRow>
-      <FieldMessage error={get(errors, endName)?.message} style={styles.error} />
+      <FieldMessage error={isReversed ? endError : null} style={styles.error} />
     </View>
   );
 }
