@@ -6,10 +6,7 @@ import {
   createHiddenEmployer,
   createOffer,
 } from '../support/contracts';
-
-function pressButton(name) {
-  return (page) => page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/pressButton';
 
 function getChatPath(name) {
   return async ({ api }) => {
@@ -32,7 +29,7 @@ async function queueMessageOffline(page) {
   await page.context().setOffline(true);
   await page.getByText('Messages will send when you reconnect.').waitFor();
   await sendChatMessage(page, 'Leaving the yard now. No signal in the shed, with you in 15.');
-  await pressButton('Offer')(page);
+  await pressButton(/^Offer$/)(page);
 }
 
 async function sendRefusedMessage(page, { api }) {
@@ -45,6 +42,20 @@ async function createDeclinedAndOwnOffers(employer, crew) {
   const contract = await createOffer(employer, crew);
   await crew.api.post(`/contracts/${contract.id}/decline`, { version: 1 });
   await createOffer(crew, employer, { authorRole: 'crew', rateMinor: 18000, employerCoversFee: true });
+}
+
+async function createChangedTerms(employer, crew) {
+  const contract = await createOffer(crew, employer, {
+    authorRole: 'crew',
+    terms: 'Own cabin, all meals, and flights from Nice paid in advance. One day off in every six.',
+  });
+  await employer.api.post(`/contracts/${contract.id}/counter`, {
+    ...contract.offers[0],
+    rateUnit: 'fixed',
+    rateMinor: 95000,
+    employerCoversFee: true,
+    terms: 'Shared cabin and all meals. Flights are refunded with the receipt.',
+  });
 }
 
 async function createOverlappingOffer(employer, crew) {
@@ -93,6 +104,7 @@ test(
   captureNewChat((employer, crew) => employer.api.put(`/blocks/${crew.id}`)),
 );
 test('chat-own-offer', captureNewChat(createDeclinedAndOwnOffers));
+test('chat-changed-terms', captureNewChat(createChangedTerms));
 test('chat-decline-dialog', captureNewChat(createOffer, pressButton('Decline')));
 test('chat-overlap-dialog', captureNewChat(createOverlappingOffer, pressButton('Accept')));
 test('chat-payout-dialog', captureNewChat(createOffer, pressButton('Accept')));

@@ -9,21 +9,22 @@ import {
   findContract,
   getContractPath,
 } from '../support/contracts';
-
-function pressButton(name) {
-  return (page) => page.getByRole('button', { name }).click();
-}
+import { pressButton } from '../support/pressButton';
 
 /** Captures the user's newest seeded contract in `state`. States load and fail alike, so one has the data variants. */
 function captureSeededContract(user, state, steps) {
-  const path = async (seededUser) => getContractPath(await findContract(seededUser, state));
-  return captureScreen({ user, path, steps, states: state === 'submitted' });
+  async function getPath(seededUser) {
+    const { id } = await findContract(seededUser, state);
+    return `/contract-detail?contractId=${id}`;
+  }
+  return captureScreen({ user, path: getPath, steps, states: state === 'submitted' });
 }
 
 /** Captures, for its employer, the contract that `createContract(employer, crew)` resolves to. */
 function captureNewContract(createContract, steps) {
-  const path = async (employer) => getContractPath(await createContract(employer, await createHiddenCrew()));
-  return captureScreen({ user: createHiddenEmployer, path, steps, states: false });
+  const createPath = async (employer) =>
+    getContractPath(await createContract(employer, await createHiddenCrew()));
+  return captureScreen({ user: createHiddenEmployer, path: createPath, steps, states: false });
 }
 
 function captureHold(escrowMode, steps) {

@@ -9,7 +9,7 @@ function getPromptPath(jobIndex) {
 }
 
 test('review-prompt', captureScreen({ user: 'maya', path: getPromptPath(0) }));
-test('review-prompt-closed', captureScreen({ user: 'maya', path: getPromptPath(-1), states: false }));
+test('review-prompt-reviewed', captureScreen({ user: 'maya', path: getPromptPath(-1), states: false }));
 test(
   'review-prompt-rated',
   captureScreen({

@@ -1,8 +1,5 @@
 import { captureScreen, test } from '../support';
-
-function pressButton(name) {
-  return (page) => page.getByRole('button', { name }).click();
-}
+import { pressButton } from '../support/pressButton';
 
 test('wallet', captureScreen({ user: 'maya', path: '/wallet' }));
 test('wallet-employer', captureScreen({ user: 'tom', path: '/wallet', states: false }));

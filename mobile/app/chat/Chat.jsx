@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +12,7 @@ import ChatSkeleton from './ChatSkeleton';
 import ClosedChat from './ClosedChat';
 import EmptyChat from './EmptyChat';
 import MessageList from './MessageList';
-import { useConversation, useMessages } from './queries';
+import { refreshChat, useConversation, useMessages } from './queries';
 import { useReadMark } from './useReadMark';
 
 const NO_MESSAGES = [];
@@ -18,11 +20,19 @@ const NO_MESSAGES = [];
 /** @param {{peerId: string}} props */
 export default function Chat({ peerId }) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const { data: conversation } = useConversation(peerId);
   const messagesQuery = useMessages(peerId);
   const messages = messagesQuery.data ?? NO_MESSAGES;
   const entries = useOutboxEntries(peerId);
+  const hasRefusedEntry = entries.some((entry) => entry.errorCode === 'conversation_unavailable');
   useReadMark(peerId, messages);
+
+  useEffect(() => {
+    // A block sends no event, so a refused message can be the first sign of it.
+    if (hasRefusedEntry) refreshChat(queryClient, peerId);
+  }, [hasRefusedEntry, peerId, queryClient]);
+
   if (conversation === null) return <ClosedChat peerId={peerId} entries={entries} />;
 
   function renderBody() {
@@ -33,7 +43,11 @@ export default function Chat({ peerId }) {
     }
     if (messagesQuery.data) return <EmptyChat conversation={conversation} />;
     return (
-      <QueryPlaceholder query={messagesQuery} skeleton={<ChatSkeleton />} skeletonStyle={styles.skeleton} />
+      <QueryPlaceholder
+        query={{ ...messagesQuery, refetch: () => refreshChat(queryClient, peerId) }}
+        skeleton={<ChatSkeleton />}
+        skeletonStyle={styles.skeleton}
+      />
     );
   }
 

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import MessageComposer from '../../components/MessageComposer';
-import OnlineButton from '../../components/OnlineButton';
 import { setChatDraft, useChatDraft } from '../../stores/chatDrafts';
 import { enqueueMessage } from '../../stores/outbox';
+import OfferButton from './OfferButton';
 
 /** @param {{peerId: string}} props */
 export default function ChatComposer({ peerId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const draft = useChatDraft(peerId);
 
   function handleSend(body) {
@@ -24,17 +22,7 @@ export default function ChatComposer({ peerId }) {
       value={draft}
       onChangeText={(text) => setChatDraft(peerId, text)}
       onSend={handleSend}
-      leading={
-        <OnlineButton
-          round
-          size="small"
-          variant="secondary"
-          icon="document-text-outline"
-          label={t('chat.composer.offer')}
-          offlineMessage={t('contracts.offer.offline')}
-          onPress={() => navigation.navigate('OfferComposer', { userId: peerId })}
-        />
-      }
+      leading={<OfferButton peerId={peerId} isCompact={draft !== ''} />}
     />
   );
 }

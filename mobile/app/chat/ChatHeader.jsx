@@ -60,6 +60,6 @@ export default function ChatHeader({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  identity: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 4 },
   text: { flex: 1 },
 });

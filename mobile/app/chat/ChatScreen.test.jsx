@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderScreen } from '../../test';
+import { createErrorResponse, renderScreen } from '../../test';
 import {
   createChatRoutes,
   createClosedChatRoutes,
@@ -125,4 +125,31 @@ it('hides the history and the composer after a block', async () => {
 
   expect(await screen.findByText('This chat is closed')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Send message')).toBeNull();
+});
+
+it('closes when a message is refused because of a block', async () => {
+  const acknowledge = () => ({ error: { code: 'conversation_unavailable' } });
+  const { api } = await renderChat({ messages: createMessages(1), acknowledge });
+  await screen.findByText('Message 1');
+  api.setRoutes(createClosedChatRoutes());
+
+  await sendText('Are you there?');
+
+  expect(await screen.findByText(/can’t message each other any more/)).toBeOnTheScreen();
+});
+
+it('loads the header too when a failed chat is retried', async () => {
+  const failure = createErrorResponse('internal_error', { status: 500 });
+  const { api } = await renderChat({
+    routes: {
+      'GET /conversations/with/user-tom': failure,
+      'GET /conversations/with/user-tom/messages': failure,
+    },
+  });
+  const retryButton = await screen.findByText('Try again');
+  api.setRoutes(createChatRoutes());
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Tom Harding')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
 } from '../../test/chatFactories';
 import Chat from './Chat';
 import ChatSync from './ChatSync';
-import { isCachedAsClosed, prefetchChat } from './queries';
+import { isCachedAsClosed, refreshChat } from './queries';
 
 const OPEN_CHAT_ROUTES = {
   ...createChatRoutes(createMessages(1)),
@@ -31,7 +31,7 @@ function ChatOpener() {
 /** Caches the chat under `cachedRoutes`, then refetches the conversation list under `currentRoutes`. */
 async function renderOutdatedChat(cachedRoutes, currentRoutes) {
   const result = await renderScreen(ChatOpener, { routes: cachedRoutes });
-  await act(() => prefetchChat(result.queryClient, 'user-tom'));
+  await act(() => refreshChat(result.queryClient, 'user-tom'));
   await act(() => jest.advanceTimersByTimeAsync(0));
   result.api.setRoutes(currentRoutes);
   await act(() => result.queryClient.invalidateQueries({ queryKey: ['chat', 'conversations'] }));

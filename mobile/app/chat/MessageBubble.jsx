@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { useAdapters } from '../../context/AdaptersContext';
 import { createStyles } from '../../context/ThemeContext';
 import { isOutboxEntry } from './messageRows';
 
@@ -20,7 +21,13 @@ function getAppearance(row, isOwn) {
 export default function MessageBubble({ row, isOwn, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { haptics } = useAdapters();
   const appearance = getAppearance(row, isOwn);
+
+  function handleLongPress() {
+    haptics.playSelection();
+    onSelect();
+  }
 
   return (
     <Touchable
@@ -29,7 +36,7 @@ export default function MessageBubble({ row, isOwn, onSelect }) {
       accessibilityHint={t('chat.actions.hint')}
       disabled={row.removed}
       onPress={appearance === 'failed' ? onSelect : undefined}
-      onLongPress={onSelect}
+      onLongPress={handleLongPress}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onSelect}
       style={[styles.bubble, isOwn ? styles.ownCorner : styles.peerCorner, styles[appearance]]}
@@ -41,7 +48,7 @@ export default function MessageBubble({ row, isOwn, onSelect }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   bubble: {
-    maxWidth: 284,
+    maxWidth: '81%',
     paddingHorizontal: 13,
     paddingVertical: 8,
     borderWidth: 1,

@@ -52,8 +52,8 @@ function getMessagesOptions(peerId) {
   };
 }
 
-/** Caches the header and the messages of a chat, so that it opens offline. */
-export function prefetchChat(queryClient, peerId) {
+/** Fetches and caches the header and the messages of a chat, whether or not it is on screen. */
+export function refreshChat(queryClient, peerId) {
   return Promise.all([
     queryClient.prefetchQuery(getConversationOptions(peerId)),
     queryClient.prefetchQuery(getMessagesOptions(peerId)),

@@ -1,7 +1,7 @@
 import { useSessionStore } from '../../stores/session';
 import { getContractOptions } from '../contracts/queries';
 import { cacheMessages, findGap, getMessagesKey } from './messageCache';
-import { prefetchChat, scheduleConversationRefresh } from './queries';
+import { refreshChat, scheduleConversationRefresh } from './queries';
 
 function getPeerId({ participantIds }) {
   return participantIds.find((userId) => userId !== useSessionStore.getState().userId);
@@ -11,7 +11,7 @@ function handleNewMessage(queryClient, event) {
   const peerId = getPeerId(event);
   const messages = cacheMessages(queryClient, peerId, [event.message]);
   const isFirstCachedMessage = messages.length === 1;
-  if (isFirstCachedMessage || findGap(messages)) prefetchChat(queryClient, peerId);
+  if (isFirstCachedMessage || findGap(messages)) refreshChat(queryClient, peerId);
   if (event.message.kind === 'offer') queryClient.prefetchQuery(getContractOptions(event.message.contractId));
   scheduleConversationRefresh(queryClient);
 }

@@ -3,7 +3,7 @@ import { startOutboxSender } from '../../services/outboxSender';
 import { addConnectListener } from '../../services/socket';
 import { getContractOptions } from '../contracts/queries';
 import { cacheMessages } from './messageCache';
-import { prefetchChat } from './queries';
+import { refreshChat } from './queries';
 
 /** Caches every unread chat with its contract, so that it opens offline. */
 async function prefetchUnreadChats(queryClient) {
@@ -12,7 +12,7 @@ async function prefetchUnreadChats(queryClient) {
     const page = await fetchConversations({ filter: 'unread', cursor });
     await Promise.all(
       page.items.flatMap(({ peer, contract }) => [
-        prefetchChat(queryClient, peer.id),
+        refreshChat(queryClient, peer.id),
         contract && queryClient.prefetchQuery(getContractOptions(contract.id)),
       ]),
     );

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { isCachedAsClosed, prefetchChat } from './queries';
+import { isCachedAsClosed, refreshChat } from './queries';
 
 /**
  * Refetches each chat that leaves `conversations` or returns to it. The server sends no event when a chat
@@ -18,6 +18,6 @@ export function useClosedChatSync(conversations) {
     const removedPeerIds = previousPeerIdsRef.current.filter((peerId) => !peerIds.includes(peerId));
     const reopenedPeerIds = peerIds.filter((peerId) => isCachedAsClosed(queryClient, peerId));
     previousPeerIdsRef.current = peerIds;
-    for (const peerId of [...removedPeerIds, ...reopenedPeerIds]) prefetchChat(queryClient, peerId);
+    for (const peerId of [...removedPeerIds, ...reopenedPeerIds]) refreshChat(queryClient, peerId);
   }, [conversations, queryClient]);
 }

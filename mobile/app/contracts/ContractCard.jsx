@@ -8,9 +8,10 @@ import CardHeadline from '../../components/CardHeadline';
 import MetaItem from '../../components/MetaItem';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
-import { formatDateRange } from '../../utils/dates';
+import { formatDateRange, getToday } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import ContractStatePill from './ContractStatePill';
+import { isOfferOpen } from './terms';
 import TimeLeftPill from './TimeLeftPill';
 
 /** @param {{contract: import('../../services/api/schema').ContractSummary}} props */
@@ -18,8 +19,9 @@ export default function ContractCard({ contract }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { organization, otherParty, viewerRole } = contract;
-  // Work in progress awaits the crew member, but nothing in the app is due until it ends.
-  const isViewersTurn = contract.awaitedActor === viewerRole && contract.state !== 'in_progress';
+  // Work in progress awaits the crew member, but no action is due until its end date has passed.
+  const isWorkOngoing = contract.state === 'in_progress' && getToday() <= contract.endDate;
+  const isActionDue = contract.awaitedActor === viewerRole && !isWorkOngoing;
 
   return (
     <Card
@@ -51,8 +53,10 @@ export default function ContractCard({ contract }) {
       </View>
       <PillRow>
         <ContractStatePill {...contract} />
-        {isViewersTurn ? <Pill tone="navy" label={t('contracts.list.yourTurn')} /> : null}
-        {isViewersTurn ? <TimeLeftPill tone="neutral" deadlineAt={contract.deadlineAt} /> : null}
+        {isActionDue ? <Pill tone="navy" label={t('contracts.list.yourTurn')} /> : null}
+        {isActionDue || isOfferOpen(contract) ? (
+          <TimeLeftPill tone="neutral" deadlineAt={contract.deadlineAt} />
+        ) : null}
       </PillRow>
     </Card>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
-import SkeletonRow from '../../components/SkeletonRow';
 import CompletedJobRow from './CompletedJobRow';
+import CompletedJobSkeleton from './CompletedJobSkeleton';
 import { useJobHistory } from './queries';
 
 export default function JobHistoryScreen({ route }) {
@@ -15,7 +15,7 @@ export default function JobHistoryScreen({ route }) {
     <Screen background="surface" header={<Header title={t('reviews.history.title')} />}>
       <QueryList
         variant="rows"
-        skeleton={<SkeletonRow tile />}
+        skeleton={<CompletedJobSkeleton />}
         query={query}
         empty={{
           art: 'empty-document',

@@ -82,7 +82,7 @@ export default function PayoutAccountScreen({ navigation }) {
           <>
             {account ? (
               <Card divided>
-                <PayoutAccountRow account={account} />
+                <PayoutAccountRow account={account} title={t('wallet.account.current')} />
               </Card>
             ) : null}
             <View style={styles.introduction}>

@@ -1,18 +1,19 @@
 import { object, string } from 'yup';
 
-import { shortTextRule } from '../../components/form';
+import { createMessage, shortTextRule } from '../../components/form';
 
-function createRuleForFormat(format) {
-  return shortTextRule.when('format', { is: format, then: (rule) => rule.required() });
+function createRuleForFormat(format, requiredMessageKey) {
+  const message = createMessage(requiredMessageKey);
+  return shortTextRule.when('format', { is: format, then: (rule) => rule.required(message) });
 }
 
 /** The server checks the numbers themselves. */
 export const payoutAccountSchema = object({
   format: string(),
   holderName: shortTextRule.required(),
-  iban: createRuleForFormat('iban'),
-  accountNumber: createRuleForFormat('accountNumber'),
-  bankCode: createRuleForFormat('accountNumber'),
+  iban: createRuleForFormat('iban', 'wallet.account.ibanRequired'),
+  accountNumber: createRuleForFormat('accountNumber', 'wallet.account.accountNumberRequired'),
+  bankCode: createRuleForFormat('accountNumber', 'wallet.account.bankCodeRequired'),
 });
 
 /** @returns {import('../../services/api/schema').PayoutAccountInput} */

@@ -130,7 +130,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingBottom: 6,
     paddingLeft: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   header: { gap: 12, paddingHorizontal: spacing.gutter, paddingBottom: 12 },
   body: { flexGrow: 1, flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border },
   content: { gap: spacing.fieldGap, padding: spacing.gutter },

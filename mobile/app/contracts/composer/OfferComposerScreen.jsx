@@ -4,6 +4,7 @@ import Header from '../../../components/Header';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import SkeletonForm from '../../../components/SkeletonForm';
+import SkeletonRow from '../../../components/SkeletonRow';
 import { useContract, useOfferOptions } from '../queries';
 import OfferForm from './OfferForm';
 
@@ -40,8 +41,16 @@ export default function OfferComposerScreen({ route }) {
     );
   }
   return (
-    <Screen scroll header={header}>
-      <QueryView query={contractId ? contractQuery : optionsQuery} skeleton={<SkeletonForm />} />
+    <Screen scroll background="surface" header={header}>
+      <QueryView
+        query={contractId ? contractQuery : optionsQuery}
+        skeleton={
+          <>
+            <SkeletonRow />
+            <SkeletonForm />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -105,3 +105,35 @@ it('restores the terms of an offer that was not sent', async () => {
 
   expect(screen.getByLabelText('Terms')).toHaveDisplayValue('Own cabin');
 });
+
+it('sends a pasted rate that has its currency', async () => {
+  const { api } = await renderComposer({ userId: 'user-tom' });
+
+  fireEvent.changeText(screen.getByLabelText('Day rate'), '180 €');
+  fireEvent.press(screen.getByText('Send offer'));
+
+  await waitFor(() =>
+    expect(api.getRequests('POST /offers')).toMatchObject([{ body: { rateMinor: 18000 } }]),
+  );
+});
+
+it('names the cause when a pasted rate has another currency', async () => {
+  await renderComposer({ userId: 'user-tom' });
+
+  fireEvent.changeText(screen.getByLabelText('Day rate'), '$180');
+  fireEvent.press(screen.getByText('Send offer'));
+
+  expect(await screen.findByText('That’s in another currency, not EUR.')).toBeOnTheScreen();
+});
+
+it('clears the error of a pasted rate when its currency is selected', async () => {
+  await renderComposer({ userId: 'user-tom' });
+  fireEvent.changeText(screen.getByLabelText('Day rate'), '$180');
+  fireEvent.press(screen.getByText('Send offer'));
+  await screen.findByText(/another currency/);
+
+  fireEvent.press(screen.getByText('EUR'));
+  fireEvent.press(await screen.findByText('USD'));
+
+  await waitFor(() => expect(screen.queryByText(/another currency/)).toBeNull());
+});

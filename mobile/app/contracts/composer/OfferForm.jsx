@@ -20,7 +20,9 @@ import { MAX_LONG_TEXT_LENGTH } from '../../../config/limits';
 import { getFirstName } from '../../../utils/names';
 import { joinDetails } from '../../../utils/text';
 import { useCurrentUser } from '../../auth/queries';
+import { createBlankValues } from '../../jobs/form/jobForm';
 import { useManagedOrganizations } from '../../organizations/queries';
+import { useViewerPort } from '../../search/useSearch';
 import {
   EMPTY_VALUES,
   getContractValues,
@@ -49,6 +51,7 @@ export default function OfferForm({ header, kind, recipient, contract, jobs = []
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
+  const viewerPort = useViewerPort();
   const managedOrganizations = useManagedOrganizations().data?.items ?? [];
   const findJob = (jobId) => jobs.find(({ id }) => id === jobId);
   const initialJob = findJob(initialJobId);
@@ -56,6 +59,7 @@ export default function OfferForm({ header, kind, recipient, contract, jobs = []
   const form = useValidatedForm(offerSchema, {
     ...EMPTY_VALUES,
     authorRole: currentUser.mode,
+    currency: createBlankValues(viewerPort).currency,
     ...(initialJob && getJobValues(initialJob, currentUser.id)),
     ...(contract && getContractValues(contract, kind)),
   });

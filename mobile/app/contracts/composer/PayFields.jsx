@@ -42,12 +42,17 @@ export default function PayFields({ form, minDate }) {
     return subscription.unsubscribe;
   }, [form]);
 
+  function revalidateRate() {
+    if (form.formState.isSubmitted) form.trigger('rate');
+  }
+
   const currencySelect = (
     <InlineSelect
       control={control}
       name="currency"
       label={t('contracts.composer.currency')}
       options={currencies.map(({ code }) => ({ value: code, label: code }))}
+      onChange={revalidateRate}
     />
   );
 
@@ -55,6 +60,7 @@ export default function PayFields({ form, minDate }) {
     <>
       <DateRangeField control={control} startName="startDate" endName="endDate" minDate={minDate} />
       <ChoiceField
+        scroll
         control={control}
         name="rateUnit"
         label={t('contracts.composer.rateUnit')}

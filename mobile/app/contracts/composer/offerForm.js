@@ -48,7 +48,6 @@ export const EMPTY_VALUES = {
   startDate: null,
   endDate: null,
   rate: '',
-  currency: 'EUR',
   rateUnit: 'day',
   quantity: null,
   employerCoversFee: false,

@@ -43,7 +43,7 @@ export default function ContractActions({ contract, actions }) {
   return (
     <>
       {canOnlyDispute && contract.viewerRole === 'employer' ? (
-        <Text variant="meta" color="textSecondary" align="center">
+        <Text variant="meta" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('contracts.detail.refundHint', {
             context: contract.state,
             amount: formatMoney(contract.amountMinor, contract.currency),
