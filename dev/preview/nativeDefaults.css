@@ -10,8 +10,8 @@ textarea {
   field-sizing: content;
 }
 
-/* Yoga breaks a long word of a text instead of widening its parent. */
-:where([dir='auto']) {
+/* Yoga breaks a long word of a text instead of widening its parent. Icons are hidden text. */
+:where([dir='auto']:not([aria-hidden])) {
   min-width: 0;
   max-width: 100%;
 }
