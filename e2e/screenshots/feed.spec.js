@@ -22,6 +22,11 @@ async function filterFeed(page, isMatch) {
   );
 }
 
+async function getUncommentedPostPath(user) {
+  const { items } = await user.api.get('/feed', { params: { limit: 50 } });
+  return `/post?postId=${items.find((item) => item.commentCount === 0).id}`;
+}
+
 async function getPostPath(user) {
   const { items } = await user.api.get('/feed');
   return `/post?postId=${items.find((item) => item.photoUrl).id}`;
@@ -40,6 +45,7 @@ for (const [name, isMatch] of Object.entries(ITEM_MATCHERS)) {
   );
 }
 test('post', captureScreen({ user: 'maya', path: getPostPath }));
+test('post-no-comments', captureScreen({ user: 'maya', path: getUncommentedPostPath, states: false }));
 test(
   'post-menu',
   captureScreen({ user: 'maya', path: getPostPath, steps: createButtonSteps('More actions') }),

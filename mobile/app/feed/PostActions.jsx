@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import TextButton from '../../components/TextButton';
 import { useAdapters } from '../../context/AdaptersContext';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useUserId } from '../../stores/session';
 import { useOnlineAction } from '../../utils/useOnlineAction';
 import ModerationMenu from '../moderation/ModerationMenu';
@@ -34,19 +35,21 @@ export default function PostActions({ post, onComment, onRemoved }) {
 
   return (
     <View style={styles.row}>
-      <TextButton
-        icon={liked ? 'heart' : 'heart-outline'}
-        color={liked ? 'primaryText' : 'textSecondary'}
-        label={t('feed.likes', { count: likeCount })}
-        aria-label={t(liked ? 'feed.liked' : 'feed.likes', { count: likeCount })}
-        onPress={toggleLike}
-      />
-      <TextButton
-        icon="chatbox-outline"
-        color="textSecondary"
-        label={t('feed.comments.count', { count: commentCount })}
-        onPress={onComment ?? (() => navigation.navigate('Post', { postId: id }))}
-      />
+      <MaxFontScaleContext value={1.5}>
+        <TextButton
+          icon={liked ? 'heart' : 'heart-outline'}
+          color={liked ? 'primaryText' : 'textSecondary'}
+          label={t('feed.likes', { count: likeCount })}
+          aria-label={t(liked ? 'feed.liked' : 'feed.likes', { count: likeCount })}
+          onPress={toggleLike}
+        />
+        <TextButton
+          icon="chatbox-outline"
+          color="textSecondary"
+          label={t('feed.comments.count', { count: commentCount })}
+          onPress={onComment ?? (() => navigation.navigate('Post', { postId: id }))}
+        />
+      </MaxFontScaleContext>
       <ModerationMenu
         targetType="post"
         targetId={id}

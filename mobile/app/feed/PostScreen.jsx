@@ -6,11 +6,22 @@ import QueryList from '../../components/QueryList';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
+import SkeletonRow from '../../components/SkeletonRow';
 import SkeletonUserCard from '../../components/SkeletonUserCard';
 import CommentComposer from './CommentComposer';
 import CommentRow from './CommentRow';
 import PostCard from './PostCard';
 import { useComments, usePost } from './queries';
+
+function PostSkeleton() {
+  return (
+    <>
+      <SkeletonUserCard />
+      <SkeletonRow />
+      <SkeletonRow />
+    </>
+  );
+}
 
 /** Route params: `{postId}`. */
 export default function PostScreen({ navigation, route }) {
@@ -24,7 +35,7 @@ export default function PostScreen({ navigation, route }) {
 
   return (
     <Screen header={<Header title={t('feed.post')} />} footer={footer}>
-      <QueryView padded query={postQuery} skeleton={<SkeletonUserCard />}>
+      <QueryView padded query={postQuery} skeleton={<PostSkeleton />}>
         {(post) => (
           <QueryList
             variant="rows"

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Divider from '../../components/Divider';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { Backdrop } from '../../context/ThemeContext';
 import { closeSideMenu } from '../../stores/sideMenu';
 import { useCurrentUser } from '../auth/queries';
@@ -37,7 +38,9 @@ export default function SideMenu({ focusedRouteName }) {
 
   return (
     <Backdrop color="surfaceRaised">
-      <SideMenuHeader onProfilePress={() => openRoute('Profile')} />
+      <MaxFontScaleContext value={1.4}>
+        <SideMenuHeader onProfilePress={() => openRoute('Profile')} />
+      </MaxFontScaleContext>
       <ScrollView contentContainerStyle={[styles.links, { paddingBottom: Math.max(insets.bottom, 12) }]}>
         {MENU_SECTIONS.map((links, index) => (
           <Fragment key={links[0].routeName}>

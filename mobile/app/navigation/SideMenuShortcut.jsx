@@ -21,7 +21,7 @@ export default function SideMenuShortcut({ routeName, icon, isActive, onPress })
         size={18}
         color={isActive ? 'primaryText' : 'textSecondary'}
       />
-      <Text variant="caption" color={isActive ? 'primaryText' : 'textPrimary'}>
+      <Text variant="caption" color={isActive ? 'primaryText' : 'textPrimary'} maxFontSizeMultiplier={1.2}>
         {t(`navigation.routes.${routeName}`)}
       </Text>
     </Touchable>
@@ -31,7 +31,7 @@ export default function SideMenuShortcut({ routeName, icon, isActive, onPress })
 const useStyles = createStyles(({ colors, radii }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 80,
+    minWidth: 72,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 8,

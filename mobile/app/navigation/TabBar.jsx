@@ -21,7 +21,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <Backdrop color={tone}>
-      <View style={[styles[tone], { paddingBottom: insets.bottom }]}>
+      <View style={[styles[tone], { paddingBottom: Math.max(insets.bottom, 4) }]}>
         <Divider />
         <View role="tablist" style={styles.items}>
           {state.routes.map((route) => (

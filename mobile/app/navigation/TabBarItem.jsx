@@ -46,6 +46,6 @@ export default function TabBarItem({ routeName, isFocused, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  item: { flex: 1, minHeight: 48, alignItems: 'center', paddingTop: 5, paddingBottom: 3 },
+  item: { flex: 1, minHeight: 48, alignItems: 'center', gap: 2, paddingTop: 6 },
   badge: { position: 'absolute', top: -5, left: 15 },
 });

@@ -33,7 +33,6 @@ export default function PhotoField({ control, disabled }) {
           <Image
             source={{ uri: field.value.uri }}
             accessibilityLabel={t('feed.composer.photo')}
-            contentFit="contain"
             cachePolicy="none"
             onError={handleLoadError}
             style={styles.preview}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -21,7 +21,8 @@ export default function BadgePage({ announcement, ...frameProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const emblemSize = Math.round(frameProps.height / 6.5);
+  const { fontScale } = useWindowDimensions();
+  const emblemSize = Math.round(frameProps.height / 6.5 / fontScale);
   const getRingStyle = (scale) => [styles.ring, { width: emblemSize * scale, height: emblemSize * scale }];
 
   const hero = (

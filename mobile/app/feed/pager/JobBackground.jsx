@@ -5,8 +5,8 @@ import RemoteImage from '../../../components/RemoteImage';
 import HeaderScrim from './HeaderScrim';
 import NavyFade from './NavyFade';
 
-// A 3:2 photo keeps at least 77% of its width, however tall the hero is.
-const MIN_PHOTO_ASPECT_RATIO = 1.16;
+// A 3:2 photo keeps at least 80% of its width, however tall the hero is.
+const MIN_PHOTO_ASPECT_RATIO = 1.2;
 
 /**
  * Fills a page's hero, behind the header, with the organization's photo or else with the illustration.
@@ -15,12 +15,13 @@ const MIN_PHOTO_ASPECT_RATIO = 1.16;
  */
 export default function JobBackground({ photoUrl, fadeHeight }) {
   const { width } = useWindowDimensions();
-  const maxHeight = photoUrl ? Math.floor(width / MIN_PHOTO_ASPECT_RATIO) : undefined;
-
   return (
-    <View style={[StyleSheet.absoluteFill, styles.background, { maxHeight }]}>
+    <View style={[StyleSheet.absoluteFill, styles.background]}>
       {photoUrl ? (
-        <RemoteImage path={photoUrl} style={StyleSheet.absoluteFill} />
+        <View style={[styles.photo, { maxHeight: Math.floor(width / MIN_PHOTO_ASPECT_RATIO) }]}>
+          <RemoteImage path={photoUrl} style={StyleSheet.absoluteFill} />
+          <NavyFade edge="top" fadeHeight={fadeHeight * 2} />
+        </View>
       ) : (
         // The offset crops the square of open water at the bottom, which leaves the yacht above the details.
         <Illustration name="job" style={[styles.illustration, { width, bottom: -width }]} />
@@ -32,6 +33,7 @@ export default function JobBackground({ photoUrl, fadeHeight }) {
 }
 
 const styles = StyleSheet.create({
-  background: { overflow: 'hidden' },
+  background: { justifyContent: 'flex-end', overflow: 'hidden' },
+  photo: { flex: 1 },
   illustration: { position: 'absolute', aspectRatio: 390 / 761 },
 });

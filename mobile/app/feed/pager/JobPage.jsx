@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -26,7 +26,8 @@ export default function JobPage({ job, ...frameProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getLicenseLabel } = useCatalog();
-  const isCompact = frameProps.height <= MAX_COMPACT_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = frameProps.height / fontScale <= MAX_COMPACT_HEIGHT;
   const buttonSize = isCompact ? 'small' : 'regular';
 
   return (

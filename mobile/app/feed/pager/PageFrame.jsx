@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import MetaItem from '../../../components/MetaItem';
+import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { createStyles } from '../../../context/ThemeContext';
 import NavyFade from './NavyFade';
 import { useHeaderInset } from './useHeaderInset';
@@ -37,7 +38,9 @@ export default function PageFrame({ height, hint, hero, testID, children }) {
         <View style={styles.details}>
           {children}
           {hint ? (
-            <MetaItem icon={HINT_ICONS[hint]} label={t(`feed.hints.${hint}`)} style={styles.hint} />
+            <MaxFontScaleContext value={1.3}>
+              <MetaItem icon={HINT_ICONS[hint]} label={t(`feed.hints.${hint}`)} style={styles.hint} />
+            </MaxFontScaleContext>
           ) : null}
         </View>
       </ScrollView>

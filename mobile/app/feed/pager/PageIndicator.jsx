@@ -36,7 +36,16 @@ export default function PageIndicator({ pageIndex, pageCount }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  indicator: { position: 'absolute', right: 7, gap: 4, marginTop: 20, pointerEvents: 'none' },
+  indicator: {
+    position: 'absolute',
+    right: 5,
+    gap: 4,
+    marginTop: 18,
+    padding: 2,
+    borderRadius: 4,
+    backgroundColor: `${colors.navy}66`,
+    pointerEvents: 'none',
+  },
   mark: { width: 4, height: 6, borderRadius: 2, opacity: 0.45, backgroundColor: colors.onNavy },
   currentMark: { height: 22, opacity: 1 },
 }));

@@ -12,7 +12,7 @@ export default function PhotoPostPage({ post, ...frameProps }) {
   const hero = (
     <PhotoBackground
       path={post.photoUrl}
-      pageHeight={frameProps.height}
+      fadeHeight={Math.round(frameProps.height / 7)}
       label={t('feed.photoBy', { name: post.author.name })}
     />
   );

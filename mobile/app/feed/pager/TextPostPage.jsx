@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, useTheme } from '../../../context/ThemeContext';
 import ExpandableText from '../ExpandableText';
@@ -21,7 +21,8 @@ function getTextVariant(length, textHeight) {
 export default function TextPostPage({ post, ...frameProps }) {
   const styles = useStyles();
   const { typography } = useTheme();
-  const textHeight = frameProps.height - useHeaderInset() - RESERVED_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const textHeight = (frameProps.height - useHeaderInset() - RESERVED_HEIGHT) / fontScale;
   const variant = getTextVariant(post.text.length, textHeight);
   const lineCount = Math.max(3, Math.floor(textHeight / typography[variant].lineHeight));
 
