@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -7,24 +7,15 @@ import { useToast } from '../../context/OverlayContext';
 import BadgeEmblem from './BadgeEmblem';
 import { describeBadgeRule } from './descriptions';
 
-const MAX_COLUMN_COUNT = 5;
-// Includes a share of the gutters and the card's padding.
-const MIN_COLUMN_WIDTH = 75;
-
-export function useBadgeColumnCount() {
-  const { width, fontScale } = useWindowDimensions();
-  return Math.max(2, Math.min(MAX_COLUMN_COUNT, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale))));
-}
-
 /**
  * A tap on a badge explains it. A badge without `earnedAt` is locked.
  *
- * @param {{badges: import('../../services/api/schema').BadgeProgress[]}} props
+ * @param {{badges: import('../../services/api/schema').BadgeProgress[], columnCount: number}} props
  */
-export default function BadgeGrid({ badges }) {
+export default function BadgeGrid({ badges, columnCount }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const width = `${100 / useBadgeColumnCount()}%`;
+  const width = `${100 / columnCount}%`;
 
   function describeBadge(badge) {
     const key = badge.earnedAt ? 'rewards.badges.earnedSummary' : 'rewards.badges.lockedSummary';
@@ -40,7 +31,12 @@ export default function BadgeGrid({ badges }) {
           style={[styles.cell, { width }]}
         >
           <BadgeEmblem badge={badge} locked={!badge.earnedAt} />
-          <Text variant="caption" color={badge.earnedAt ? 'textSecondary' : 'textTertiary'} align="center">
+          <Text
+            variant="caption"
+            color={badge.earnedAt ? 'textSecondary' : 'textTertiary'}
+            align="center"
+            numberOfLines={1}
+          >
             {badge.name}
           </Text>
         </Touchable>

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import SectionHeader from '../../components/SectionHeader';
-import BadgeGrid, { useBadgeColumnCount } from './BadgeGrid';
+import BadgeGrid from './BadgeGrid';
 import { groupBadges } from './groupBadges';
+import { useBadgeColumnCount } from './useBadgeColumnCount';
 
 /**
  * One row of earned badges, which ends with the locked ones that are nearest to being earned.
@@ -26,7 +27,7 @@ export default function BadgeHighlightsCard({ badges }) {
         detail={t('rewards.badges.earnedCount', { count: earned.length })}
         action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Badges') }}
       />
-      <BadgeGrid badges={[...shownEarned, ...locked].slice(0, columnCount)} />
+      <BadgeGrid badges={[...shownEarned, ...locked].slice(0, columnCount)} columnCount={columnCount} />
     </Card>
   );
 }

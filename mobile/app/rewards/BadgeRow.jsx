@@ -11,6 +11,7 @@ import { describeBadgeRule } from './descriptions';
 export default function BadgeRow({ badge }) {
   const { t } = useTranslation();
   const { name, earnedAt, progress, threshold } = badge;
+  const hasProgress = !earnedAt && threshold > 1;
   return (
     <View style={styles.row}>
       <BadgeEmblem badge={badge} locked={!earnedAt} size={48} />
@@ -18,13 +19,14 @@ export default function BadgeRow({ badge }) {
         <View style={styles.title}>
           <Text variant="label">{name}</Text>
           <Text tabular variant="meta" color="textSecondary">
-            {earnedAt ? formatDate(earnedAt) : t('rewards.badges.progress', { progress, threshold })}
+            {earnedAt ? formatDate(earnedAt) : null}
+            {hasProgress ? t('rewards.badges.progress', { progress, threshold }) : null}
           </Text>
         </View>
         <Text variant="meta" color="textSecondary">
           {describeBadgeRule(badge)}
         </Text>
-        {earnedAt ? null : <ProgressBar progress={progress / threshold} label={name} style={styles.bar} />}
+        {hasProgress ? <ProgressBar progress={progress / threshold} label={name} style={styles.bar} /> : null}
       </View>
     </View>
   );

@@ -80,6 +80,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.control,
   },
   code: { letterSpacing: 1.5 },
-  buttons: { flexGrow: 1, flexDirection: 'row', gap: 8 },
+  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   copyButton: { flexGrow: 1 },
 }));

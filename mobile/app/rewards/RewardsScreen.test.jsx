@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test';
 import { createBadge, createRewards } from '../../test/rewardsFactories';
+import BadgesCard from './BadgesCard';
 import BadgesScreen from './BadgesScreen';
 import Celebrations from './Celebrations';
 import RewardsScreen from './RewardsScreen';
@@ -36,6 +37,21 @@ it('shows the progress of a locked badge', async () => {
   await renderScreen(BadgesScreen, { routes: { 'GET /me/rewards': createRewards({ badges }) } });
 
   expect(await screen.findByText('7 of 20')).toBeOnTheScreen();
+});
+
+it("shows a profile's fifth badge only after See all", async () => {
+  const badges = [1, 2, 3, 4, 5].map((number) =>
+    createBadge({ code: `badge_${number}`, name: `Badge ${number}`, earnedAt: '2027-03-01T12:00:00Z' }),
+  );
+  await renderScreen(() => <BadgesCard userId="user-tom" />, {
+    routes: { 'GET /users/user-tom/rewards': { xp: 500, level: 3, badges } },
+  });
+  const expandButton = await screen.findByText('See all 5');
+  expect(screen.queryByText('Badge 5')).toBeNull();
+
+  fireEvent.press(expandButton);
+
+  expect(screen.getByText('Badge 5')).toBeOnTheScreen();
 });
 
 it('celebrates a badge that is earned while the app is open', async () => {

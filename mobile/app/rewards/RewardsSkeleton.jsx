@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Skeleton from '../../components/Skeleton';
 import SkeletonSection from '../../components/SkeletonSection';
-import { useBadgeColumnCount } from './BadgeGrid';
+import { useBadgeColumnCount } from './useBadgeColumnCount';
 
 function DiscCard({ discCount, discSize }) {
   return (
