@@ -1,9 +1,20 @@
 import { captureScreen, test } from '../support';
 import { createButtonSteps } from '../support/createButtonSteps';
-import { ACKNOWLEDGEMENT_LABEL } from '../support/sites';
+import { ACKNOWLEDGEMENT_LABEL, createSite } from '../support/sites';
+import { createHiddenUser } from '../support/users';
 
 function captureOperatorScreen(path, steps) {
   return captureScreen({ user: 'tom', path, steps });
+}
+
+async function createEmptySiteOwner() {
+  const owner = await createHiddenUser();
+  await createSite(owner, { name: 'North gate' });
+  return owner;
+}
+
+function captureEmptySite(path) {
+  return captureScreen({ user: createEmptySiteOwner, path, states: false });
 }
 
 function createCheckInPath(visitorName) {
@@ -25,7 +36,7 @@ async function searchOperators(page) {
 }
 
 test('visitors', captureOperatorScreen('/visitors'));
-test('visitors-first-run', captureScreen({ user: 'maya', path: '/visitors', states: false }));
+test('visitors-new-site', captureEmptySite('/visitors'));
 test(
   'visitors-search',
   captureOperatorScreen('/visitors', (page) => page.getByRole('searchbox').fill('mar')),
@@ -56,11 +67,13 @@ test('check-in-site-picker', captureOperatorScreen('/check-in', createButtonStep
 test('check-in-open-visit', captureScreen({ user: 'tom', path: createCheckInPath('Nadia'), states: false }));
 test('check-in-visitor-picker', captureOperatorScreen('/check-in', createButtonSteps('Visitor')));
 test('on-site', captureOperatorScreen('/on-site'));
+test('on-site-new-site', captureEmptySite('/on-site'));
 test('roll-call', captureOperatorScreen('/roll-call'));
 test('roll-call-progress', captureOperatorScreen('/roll-call', createCheckboxStep('Henrik Aalto')));
 test('roll-call-dialog', captureOperatorScreen('/roll-call', createButtonSteps('Finish roll call')));
 test('visitor-log', captureOperatorScreen('/visitor-log'));
 test('visitor-log-entry', captureOperatorScreen('/visitor-log', createButtonSteps(/^Anaïs Roche/)));
+test('visitor-log-new-site', captureEmptySite('/visitor-log'));
 test('visitor-log-dates', captureOperatorScreen('/visitor-log', createButtonSteps('Dates')));
 test('site-editor', captureScreen({ user: 'tom', path: '/edit-site', states: false }));
 test(

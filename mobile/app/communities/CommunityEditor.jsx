@@ -77,7 +77,7 @@ export default function CommunityEditor({ community }) {
       }
       footer={footer}
     >
-      <Illustration name="hero-sail" contentPosition="bottom" style={styles.art} />
+      {community ? null : <Illustration name="hero-sail" contentPosition="bottom" style={styles.art} />}
       <TextField
         control={control}
         name="name"

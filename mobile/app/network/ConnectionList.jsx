@@ -21,7 +21,7 @@ export default function ConnectionList() {
 
   const header = (
     <>
-      {count ? (
+      {count !== 0 ? (
         <SearchField
           value={searchText}
           onChangeText={setSearchText}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import QueryList from '../../components/QueryList';
 import SectionHeader from '../../components/SectionHeader';
+import SkeletonRow from '../../components/SkeletonRow';
 import OrganizationRow from '../organizations/OrganizationRow';
 import { useManagedOrganizations, useOrganizations } from '../organizations/queries';
 
@@ -26,11 +27,11 @@ export default function FollowingList() {
       {managedOrganizations.length > 0 ? (
         <>
           <SectionHeader title={t('network.following.managed')} />
-          <Card divided>
+          <View>
             {managedOrganizations.map((organization) => (
               <OrganizationRow key={organization.id} organization={organization} />
             ))}
-          </Card>
+          </View>
           <SectionHeader title={t('network.following.followed')} />
         </>
       ) : null}
@@ -42,6 +43,7 @@ export default function FollowingList() {
       variant="rows"
       query={query}
       header={header}
+      skeleton={<SkeletonRow tile />}
       empty={{
         title: t('network.following.emptyTitle'),
         message: t('network.following.emptyMessage'),

@@ -11,7 +11,7 @@ import UserName from '../../components/UserName';
 import { useCatalog } from '../catalog/queries';
 import { useChangeConnection } from './queries';
 
-const CARD_WIDTH = 156;
+export const CARD_WIDTH = 156;
 const MAX_WIDTH_SCALE = 1.6;
 
 /** @param {{user: import('../../services/api/schema').SuggestedUser}} props */

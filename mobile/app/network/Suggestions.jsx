@@ -2,15 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import SectionHeader from '../../components/SectionHeader';
+import Skeleton from '../../components/Skeleton';
 import { createStyles } from '../../context/ThemeContext';
 import { useSuggestedUsers } from './queries';
-import SuggestionCard from './SuggestionCard';
+import SuggestionCard, { CARD_WIDTH } from './SuggestionCard';
+
+const SKELETON_KEYS = [1, 2, 3];
 
 export default function Suggestions() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const users = useSuggestedUsers().data?.items ?? [];
-  if (users.length === 0) return null;
+  const { data, isLoading } = useSuggestedUsers();
+  const users = data?.items ?? [];
+  if (users.length === 0 && !isLoading) return null;
 
   return (
     <>
@@ -21,6 +25,9 @@ export default function Suggestions() {
         style={styles.list}
         contentContainerStyle={styles.content}
       >
+        {isLoading
+          ? SKELETON_KEYS.map((key) => <Skeleton key={key} width={CARD_WIDTH} height={200} />)
+          : null}
         {users.map((user) => (
           <SuggestionCard key={user.id} user={user} />
         ))}

@@ -26,11 +26,6 @@ function getFormValues(site, visitor) {
   };
 }
 
-/** `initialRole` comes first, so that the selection is visible without scrolling. */
-function getRoleOptions(site, initialRole) {
-  return [...new Set([initialRole, ...site.roles])].map((role) => ({ value: role, label: role }));
-}
-
 /** @param {{site: import('../../services/api/schema').SiteDetail, navigation: object, route: object}} props */
 export default function CheckInScreen({ site, navigation, route }) {
   const { t } = useTranslation();
@@ -108,12 +103,10 @@ export default function CheckInScreen({ site, navigation, route }) {
       ) : (
         <>
           <ChoiceField
-            key={visitorId}
-            scroll
             control={control}
             name="role"
             label={t('sites.checkIn.role')}
-            options={getRoleOptions(site, values.role)}
+            options={site.roles.map((role) => ({ value: role, label: role }))}
           />
           {site.rules.length > 0 ? <RulesAcknowledgement control={control} rules={site.rules} /> : null}
         </>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/Button';
 import MetaItem from '../../components/MetaItem';
+import OnlineButton from '../../components/OnlineButton';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import UserRow from '../../components/UserRow';
@@ -19,7 +19,7 @@ export default function ExpectedVisitorRow({ siteId, expectedVisitor }) {
   const openCheckInScreen = useOpenCheckInScreen();
 
   const action = expectedToday ? (
-    <Button
+    <OnlineButton
       size="small"
       label={t('sites.checkIn.action')}
       aria-label={t('sites.expected.checkIn', { name: user.name })}

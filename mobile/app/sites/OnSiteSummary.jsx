@@ -35,7 +35,7 @@ export default function OnSiteSummary({ site }) {
             {data?.items.length}
           </Text>
         </Text>
-        <Text variant="meta" color="textSecondary" numberOfLines={2}>
+        <Text variant="meta" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {joinDetails(
             site.name,
             overnightCount > 0 && t('sites.onSite.overnightCount', { count: overnightCount }),

@@ -29,14 +29,14 @@ function PeopleSkeleton() {
  * @param {ReturnType<typeof import('./queries').useSites>} props.query
  * @param {string} props.titleKey
  * @param {'surface'|'background'} [props.background]
- * @param {boolean} [props.hasSearchField] Whether the loaded screen's header has one.
+ * @param {number} [props.headerContentHeight] The height of what the loaded header has below its title.
  * @param {React.ComponentType} [props.skeletonComponent] Defaults to a list of people.
  */
 export default function SitePlaceholderScreen({
   query,
   titleKey,
   background = 'surface',
-  hasSearchField = false,
+  headerContentHeight = 0,
   skeletonComponent: BodySkeleton = PeopleSkeleton,
   ...headerProps
 }) {
@@ -44,7 +44,7 @@ export default function SitePlaceholderScreen({
   const navigation = useNavigation();
   const header = (
     <Header title={t(titleKey)} {...headerProps}>
-      {hasSearchField && query.isLoading ? <Skeleton height={44} /> : null}
+      {headerContentHeight > 0 && query.isLoading ? <Skeleton height={headerContentHeight} /> : null}
     </Header>
   );
   const action = {

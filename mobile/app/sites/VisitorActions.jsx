@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import OnlineButton from '../../components/OnlineButton';
 import { useUserId } from '../../stores/session';
 import CheckOutButton from './CheckOutButton';
 import { useRestoreVisitor } from './mutations';
@@ -23,7 +23,7 @@ export default function VisitorActions({ visitor }) {
     if (openCheckIn) return <CheckOutButton siteId={siteId} checkIn={openCheckIn} />;
     if (visitor.archived) {
       return (
-        <Button
+        <OnlineButton
           size="small"
           variant="outline"
           icon="arrow-undo-outline"
@@ -34,7 +34,7 @@ export default function VisitorActions({ visitor }) {
       );
     }
     return (
-      <Button
+      <OnlineButton
         size="small"
         icon="log-in-outline"
         label={t('sites.checkIn.action')}

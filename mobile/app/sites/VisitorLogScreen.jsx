@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
 import Header from '../../components/Header';
+import OnlineButton from '../../components/OnlineButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { formatDate, formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { useOnlineAction } from '../../utils/useOnlineAction';
 import { getSiteDate } from './formatting';
 import LogRangeChips from './LogRangeChips';
 import { getRecentRange } from './logRanges';
@@ -28,7 +27,6 @@ export default function VisitorLogScreen({ site }) {
   const range = chosenRange ?? getRecentRange(site.today, INITIAL_DAY_COUNT);
   const query = useCheckInLog(site.id, range);
   const exportLog = useExportLog(site);
-  const handleExport = useOnlineAction(() => exportLog.mutate(range));
 
   function renderVisit({ item: checkIn, index }) {
     const date = getSiteDate(checkIn.inAt);
@@ -55,11 +53,11 @@ export default function VisitorLogScreen({ site }) {
       <Text variant="meta" color="textSecondary" align="center" numberOfLines={1}>
         {joinDetails(formatDateRange(range.start, range.end), site.name)}
       </Text>
-      <Button
+      <OnlineButton
         icon="share-outline"
         label={t('sites.log.export')}
         loading={exportLog.isPending}
-        onPress={handleExport}
+        onPress={() => exportLog.mutate(range)}
       />
     </>
   );

@@ -24,7 +24,6 @@ export default function VisitorsScreen({ site }) {
   const [formSheetProps, setFormSheetProps] = useState(null);
   const query = useDebouncedValue(searchText.trim());
   const visitorsQuery = useVisitors(site.id, { ...filters, query });
-  const isFiltered = query !== '' || Object.values(filters).some(Boolean);
   const addAction = {
     label: t('sites.visitors.add'),
     icon: 'person-add-outline',
@@ -37,6 +36,23 @@ export default function VisitorsScreen({ site }) {
   function clearFilters() {
     setSearchText('');
     setFilters({});
+  }
+
+  function getEmptyState() {
+    const noMatches = { icon: 'search-outline', title: t('sites.visitors.noMatchTitle') };
+    const clearAction = { label: t('sites.visitors.showAll'), onPress: clearFilters };
+    if (query) {
+      const message = t('sites.visitors.noMatchMessage');
+      return { ...noMatches, message, action: addAction, secondaryAction: clearAction };
+    }
+    if (Object.values(filters).some(Boolean)) {
+      return { ...noMatches, message: t('sites.visitors.noFilterMatchMessage'), action: clearAction };
+    }
+    return {
+      title: t('sites.visitors.emptyTitle'),
+      message: t('sites.visitors.emptyMessage'),
+      action: addAction,
+    };
   }
 
   const header = (
@@ -59,15 +75,6 @@ export default function VisitorsScreen({ site }) {
       <VisitorFilterChips site={site} filters={filters} onChange={setFilters} />
     </>
   );
-  const emptyState = isFiltered
-    ? {
-        icon: 'search-outline',
-        title: t('sites.visitors.noMatchTitle'),
-        message: t('sites.visitors.noMatchMessage'),
-        action: addAction,
-        secondaryAction: { label: t('sites.visitors.showAll'), onPress: clearFilters },
-      }
-    : { title: t('sites.visitors.emptyTitle'), message: t('sites.visitors.emptyMessage'), action: addAction };
 
   return (
     <Screen header={header} offlineDetail={t('sites.offlineDetail')}>
@@ -75,7 +82,7 @@ export default function VisitorsScreen({ site }) {
         query={visitorsQuery}
         skeleton={<VisitorCardSkeleton />}
         header={listHeader}
-        empty={emptyState}
+        empty={getEmptyState()}
         renderItem={({ item: visitor }) => (
           <VisitorCard visitor={visitor} onEdit={() => setFormSheetProps({ visitor })} />
         )}

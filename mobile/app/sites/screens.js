@@ -15,7 +15,7 @@ export default {
     titleKey: 'sites.visitors.title',
     leading: 'menu',
     background: 'background',
-    hasSearchField: true,
+    headerContentHeight: 44,
     skeletonComponent: VisitorsSkeleton,
   }),
   CheckIn: withSelectedSite(CheckInScreen, {
@@ -23,8 +23,12 @@ export default {
     skeletonComponent: CheckInSkeleton,
   }),
   OnSite: withSelectedSite(OnSiteScreen, { titleKey: 'sites.onSite.title' }),
-  RollCall: withSelectedSite(RollCallScreen, { titleKey: 'sites.rollCall.title', tone: 'navy' }),
-  VisitorLog: withSelectedSite(VisitorLogScreen, { titleKey: 'sites.log.title' }),
+  RollCall: withSelectedSite(RollCallScreen, {
+    titleKey: 'sites.rollCall.title',
+    tone: 'navy',
+    headerContentHeight: 104,
+  }),
+  VisitorLog: withSelectedSite(VisitorLogScreen, { titleKey: 'sites.log.title', headerContentHeight: 36 }),
   SiteOperators: withSelectedSite(SiteOperatorsScreen, { titleKey: 'sites.operators.title' }),
   EditSite: withSelectedSite(SiteEditorScreen, {
     titleKey: 'sites.editor.editTitle',
