@@ -22,10 +22,11 @@ export default function PhotoButtons({ hasPhoto, mutation, isSquare = false }) {
       <Button
         variant="secondary"
         size="small"
-        icon="image-outline"
+        icon={hasPhoto ? undefined : 'image-outline'}
         label={t(hasPhoto ? 'profiles.photo.change' : 'profiles.photo.add')}
         loading={mutation.isPending}
         onPress={pickPhoto}
+        style={styles.pickButton}
       />
       {hasPhoto ? (
         <IconButton
@@ -41,5 +42,6 @@ export default function PhotoButtons({ hasPhoto, mutation, isSquare = false }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  pickButton: { flexShrink: 1 },
 });
