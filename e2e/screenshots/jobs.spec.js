@@ -34,6 +34,7 @@ test(
       for (const name of ['Temporary', 'Deckhand', 'Tender driver', 'STCW']) {
         await page.getByRole('checkbox', { name, exact: true }).click();
       }
+      await page.getByText('Job type').scrollIntoViewIfNeeded();
     },
   }),
 );

@@ -7,7 +7,8 @@ import Illustration from './Illustration';
 import Text from './Text';
 
 const MIN_HEIGHT_FOR_FULL_ART = 700;
-const TEXT_WIDTH = 280;
+const CONTENT_WIDTH = 310;
+const TEXT_WIDTH_UNDER_ART = 280;
 
 /**
  * @param {object} props
@@ -34,6 +35,7 @@ export default function EmptyState({
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = compact || height / fontScale < MIN_HEIGHT_FOR_FULL_ART;
+  const textWidth = icon ? CONTENT_WIDTH : TEXT_WIDTH_UNDER_ART;
   return (
     <View style={[styles.container, style]}>
       {icon ? (
@@ -41,7 +43,7 @@ export default function EmptyState({
       ) : (
         <Illustration name={art} style={isCompact ? styles.compactArt : styles.art} />
       )}
-      <View style={[styles.section, { maxWidth: TEXT_WIDTH * fontScale }]}>
+      <View style={[styles.section, { maxWidth: textWidth * fontScale }]}>
         <Text role="heading" aria-level={2} variant={icon ? 'title' : 'titleLarge'} align="center">
           {title}
         </Text>
@@ -67,5 +69,5 @@ const useStyles = createStyles(({ radii }) => ({
   compactArt: { width: 110, height: 100 },
   disc: { borderRadius: radii.round },
   section: { width: '100%', gap: 8 },
-  actions: { maxWidth: 310, marginTop: 4 },
+  actions: { maxWidth: CONTENT_WIDTH, marginTop: 4 },
 }));
