@@ -62,7 +62,7 @@ export default function UrgentJobEditor({ header, defaults }) {
       <PrimaryRoleField control={control} name="role" label={t('daywork.form.role')} />
       <StartFields form={form} startTimes={defaults.startTimes} />
       <LocationField control={control} name="location" label={t('daywork.form.port')} allowFreeText={false} />
-      <PayFields hasFixedUnit control={control} />
+      <PayFields hasFixedUnit form={form} />
       <OrganizationField optional control={control} name="organizationId" />
       <TagsField
         optional

@@ -18,8 +18,9 @@ import { MAX_MIN_EXPERIENCE } from './jobForm';
 import PayFields from './PayFields';
 
 /** @param {{form: import('react-hook-form').UseFormReturn}} props */
-export default function JobFields({ form: { control, trigger } }) {
+export default function JobFields({ form }) {
   const { t } = useTranslation();
+  const { control, trigger } = form;
   const { field: typeField } = useController({ control, name: 'type' });
   return (
     <>
@@ -45,7 +46,7 @@ export default function JobFields({ form: { control, trigger } }) {
         minDate={getToday()}
         onChange={() => trigger('endDate')}
       />
-      <PayFields control={control} />
+      <PayFields form={form} />
       <OrganizationField optional control={control} name="organizationId" />
       <FieldRow>
         <StepperField

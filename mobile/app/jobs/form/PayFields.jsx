@@ -20,8 +20,8 @@ import PayoutLine from './PayoutLine';
 
 const RATE_UNITS = ['hour', 'day', 'month', 'fixed'];
 
-/** @param {{control: import('react-hook-form').Control, hasFixedUnit?: boolean}} props */
-export default function PayFields({ control, hasFixedUnit = false }) {
+/** @param {{form: import('react-hook-form').UseFormReturn, hasFixedUnit?: boolean}} props */
+export default function PayFields({ form: { control, getFieldState, trigger }, hasFixedUnit = false }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { currencies } = useCatalog();
@@ -33,6 +33,11 @@ export default function PayFields({ control, hasFixedUnit = false }) {
   const organizations = useManagedOrganizations().data?.items ?? [];
   const isCommercial = organizations.some(({ id, commercial }) => id === organizationId && commercial);
   const employerCoversFee = isCommercial || feeField.value;
+
+  /** A rate such as `$180` is valid in one currency only. */
+  function handleCurrencyChange() {
+    if (getFieldState('rate').invalid) trigger('rate');
+  }
 
   const unitSelect = hasFixedUnit ? (
     <Text variant="bodySmall" color="textSecondary">
@@ -81,6 +86,7 @@ export default function PayFields({ control, hasFixedUnit = false }) {
         label={t('jobs.form.currency')}
         icon="cash-outline"
         options={currencies.map(({ code }) => ({ value: code, label: code }))}
+        onChange={handleCurrencyChange}
       />
       <ListRow
         title={t('jobs.form.coverFee')}

@@ -56,6 +56,19 @@ it('shows an error as soon as the start date is moved past the end date', async 
   expect(await screen.findByText('End date can’t be before the start date.')).toBeOnTheScreen();
 });
 
+it('clears the error of a rate when its currency is selected', async () => {
+  await renderForm({ jobId: 'job-1' });
+  fireEvent.changeText(screen.getByLabelText('Rate'), '$180');
+  fireEvent.press(screen.getByText('Save changes'));
+  await screen.findByText('Check the highlighted fields.');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Currency: EUR' }));
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'USD' })));
+
+  await screen.findByText('Crew receive $162 a day after the 10% fee.');
+  expect(screen.queryByText('Check the highlighted fields.')).toBeNull();
+});
+
 it('shows a field error of the server', async () => {
   const refusal = createErrorResponse('job_start_in_past', {
     status: 422,
