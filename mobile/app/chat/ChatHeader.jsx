@@ -34,7 +34,7 @@ export default function ChatHeader({ conversation }) {
     <Header
       title={
         <Touchable role="link" onPress={openProfile} style={styles.identity}>
-          <Avatar user={peer} size={40} showOnline={isOnline} />
+          <Avatar user={peer} size={40} />
           <View style={styles.text}>
             <UserName user={peer} maxFontSizeMultiplier={1.4} />
             <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>

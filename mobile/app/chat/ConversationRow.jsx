@@ -28,7 +28,7 @@ function ConversationRow({ conversation }) {
           <Text variant="headline" numberOfLines={1} style={styles.fill}>
             {peer.name}
           </Text>
-          <Text variant="caption" color={isUnread ? 'primaryText' : 'textTertiary'}>
+          <Text variant="caption" color={isUnread ? 'primaryText' : 'textSecondary'}>
             {formatListTime(lastMessage.sentAt)}
           </Text>
         </View>

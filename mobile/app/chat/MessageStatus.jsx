@@ -28,7 +28,7 @@ function MessageStatus({ row, isOwn }) {
   return (
     <View style={[styles.status, isOwn && styles.own]}>
       {leadingIcon ? <Icon name={leadingIcon} size={14} color={color} /> : null}
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} style={styles.text}>
         {text}
       </Text>
       {trailingIcon ? <Icon name={trailingIcon} size={15} color="primary" /> : null}
@@ -40,5 +40,6 @@ export default memo(MessageStatus);
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: 2 },
+  text: { flexShrink: 1 },
   own: { justifyContent: 'flex-end' },
 });
