@@ -1,15 +1,41 @@
 import { createStaff, createUser, expect, readSignInCode, registerStaff, test } from '../support';
+import { createApiClient } from '../support/api';
 import { uploadCredential } from '../support/credentials';
 
-test('staff sign in with an emailed code', async ({ openAdmin }) => {
-  const email = await registerStaff();
-  const page = await openAdmin(null);
+const CODES_PER_HOUR = 10;
 
+async function signInAsStaff(page, email) {
   await page.getByLabel('Staff email').fill(email);
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Six-digit code')).toBeFocused();
   await page.keyboard.type(await readSignInCode(email));
   await page.keyboard.press('Enter');
+}
+
+async function exhaustCodeRequests(email) {
+  const requestCode = () => createApiClient(null).post('/auth/codes', { channel: 'email', recipient: email });
+  await Promise.allSettled(Array.from({ length: CODES_PER_HOUR }, requestCode));
+  await expect(requestCode()).rejects.toThrow('rate_limited');
+}
+
+test('staff sign in with an emailed code', async ({ openAdmin }) => {
+  const page = await openAdmin(null);
+
+  await signInAsStaff(page, await registerStaff());
+
+  await expect(page.getByRole('heading', { name: 'Credential queue' })).toBeVisible();
+});
+
+test('a known browser signs in after other clients exhaust the code requests', async ({ openAdmin }) => {
+  const email = await registerStaff();
+  const page = await openAdmin(null);
+  await signInAsStaff(page, email);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByLabel('Staff email').waitFor();
+  await page.reload();
+  await exhaustCodeRequests(email);
+
+  await signInAsStaff(page, email);
 
   await expect(page.getByRole('heading', { name: 'Credential queue' })).toBeVisible();
 });

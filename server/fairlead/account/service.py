@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 
 from fairlead.account.errors import CurrentCodeRequiredError, RecipientTakenError
 from fairlead.account.schemas import AccountSettings, SignedInDevice, SignInAddressInput
-from fairlead.auth.codes import consume_primary_code, delete_codes, verify_code
+from fairlead.auth.codes import consume_primary_code, delete_code, verify_code
 from fairlead.auth.models import AuthSession, User
 from fairlead.auth.recipients import normalize_recipient
 from fairlead.auth.schemas import Channel
@@ -55,7 +55,7 @@ async def set_sign_in_address(uow: UnitOfWork, *, user_id: UUID, address: SignIn
                 f"changing the primary address of user_id={user_id} needs currentCode"
             )
         await consume_primary_code(uow, user, address.current_code)
-    await delete_codes(uow, recipient)
+    await delete_code(uow, recipient)
 
     uow.run_after_commit(
         partial(send_address_alert, uow.runtime, email=user.email, phone=user.phone, new_recipient=recipient)

@@ -1,12 +1,12 @@
 """One-time codes that prove control of an email address or a phone number.
 
-A recipient has one code and one set of limits for the devices that have signed in to its account, and
-another for all other clients. A client that exhausts the second set cannot lock those devices out.
+A recipient has one code. It has one set of rate limits for known devices, which have signed in to its
+account, and another for all other clients. A client that exhausts the second set cannot lock the first out.
 """
 
 import asyncio
 import secrets
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from passlib.hash import pbkdf2_sha256
@@ -55,19 +55,22 @@ async def send_code(
     code = f"{secrets.randbelow(1_000_000):06d}"
     expires_at = uow.now + timedelta(minutes=CODE_TTL_MINUTES)
     code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
-    values = {"code_hash": code_hash, "attempt_count": 0, "expires_at": expires_at}
     # The code is committed before delivery, and a delivery failure still reaches the caller.
     async with begin_unit_of_work(uow.runtime) as code_uow:
         is_known_device = await is_recipient_of(code_uow, recipient, device_user_id)
         await code_uow.enforce_rate_limit(
             RECIPIENT_RATE_LIMIT, build_rate_limit_key(recipient, is_known_device=is_known_device)
         )
+        values = {
+            "code_hash": code_hash,
+            "attempt_count": 0,
+            "expires_at": expires_at,
+            "is_known_device": is_known_device,
+        }
         await code_uow.session.execute(
             insert(SignInCode)
-            .values(recipient=recipient, is_known_device=is_known_device, **values)
-            .on_conflict_do_update(
-                index_elements=[SignInCode.recipient, SignInCode.is_known_device], set_=values
-            )
+            .values(recipient=recipient, **values)
+            .on_conflict_do_update(index_elements=[SignInCode.recipient], set_=values)
         )
     await deliver_code(uow.runtime, request.channel, recipient, code)
     return CodeReceipt(recipient=recipient, expires_at=expires_at, resend_at=uow.now + RESEND_DELAY)
@@ -84,6 +87,11 @@ async def deliver_code(runtime: Runtime, channel: Channel, recipient: str, code:
         raise ChannelUnavailableError("channel=phone needs SMS_GATEWAY_DOMAIN", field="channel")
 
 
+def is_code_usable(stored_code: SignInCode, now: datetime, *, is_known_device: bool) -> bool:
+    """Only known devices can try the code of a known device, so other clients cannot use its attempts."""
+    return now < stored_code.expires_at and (is_known_device or not stored_code.is_known_device)
+
+
 async def verify_code(
     uow: UnitOfWork, *, recipient: str, code: str, device_user_id: UUID | None
 ) -> SignInCode:
@@ -92,8 +100,8 @@ async def verify_code(
     Call this before any other write: an incorrect code commits `uow`, so that the attempt stays counted.
     """
     is_known_device = await is_recipient_of(uow, recipient, device_user_id)
-    stored_code = await uow.session.get(SignInCode, (recipient, is_known_device), with_for_update=True)
-    if stored_code is None or stored_code.expires_at <= uow.now:
+    stored_code = await uow.session.get(SignInCode, recipient, with_for_update=True)
+    if stored_code is None or not is_code_usable(stored_code, uow.now, is_known_device=is_known_device):
         raise CodeExpiredError("recipient has no unexpired code", field="code")
     if stored_code.attempt_count >= MAX_CODE_ATTEMPTS:
         raise CodeAttemptsExceededError(
@@ -120,5 +128,5 @@ async def consume_primary_code(uow: UnitOfWork, user: User, code: str) -> None:
     await consume_code(uow, recipient=user.email or user.phone or "", code=code, device_user_id=user.id)
 
 
-async def delete_codes(uow: UnitOfWork, recipient: str) -> None:
+async def delete_code(uow: UnitOfWork, recipient: str) -> None:
     await uow.session.execute(delete(SignInCode).where(SignInCode.recipient == recipient))

@@ -68,7 +68,7 @@ class SignInCode(Base):
 
     recipient: Mapped[str] = mapped_column(primary_key=True)
     # Whether the code was requested by a device that has signed in to the recipient's account.
-    is_known_device: Mapped[bool] = mapped_column(primary_key=True, server_default="false")
+    is_known_device: Mapped[bool] = mapped_column(server_default="false")
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

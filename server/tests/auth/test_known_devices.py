@@ -65,14 +65,45 @@ async def test_known_device_gets_a_code_after_others_exhaust_the_requests(known_
     assert (await known_device.post("/auth/codes", json=ADDRESS)).status_code == 200
 
 
-async def test_other_clients_cannot_invalidate_the_code_of_a_known_device(
+async def test_other_clients_cannot_use_the_attempts_of_a_known_device(
     known_device, anonymous_client, request_code
 ):
     code = await request_code(known_device)
 
-    await submit_incorrect_codes(anonymous_client, 5)
+    for _ in range(5):
+        await submit_code(anonymous_client, INCORRECT_CODE)
 
     assert (await submit_code(known_device, code)).status_code == 200
+
+
+async def test_code_of_a_known_device_replaces_that_of_another_client(
+    known_device, anonymous_client, request_code
+):
+    earlier_code = await request_code(anonymous_client)
+
+    await request_code(known_device)
+
+    assert (await submit_code(anonymous_client, earlier_code)).json().get("code") == "code_expired"
+
+
+async def test_code_of_another_client_replaces_that_of_a_known_device(
+    known_device, anonymous_client, request_code
+):
+    earlier_code = await request_code(known_device)
+
+    await request_code(anonymous_client)
+
+    assert (await submit_code(known_device, earlier_code)).json().get("code") == "code_incorrect"
+
+
+async def test_known_device_can_use_the_code_that_replaced_its_own(
+    known_device, anonymous_client, request_code
+):
+    await request_code(known_device)
+
+    latest_code = await request_code(anonymous_client)
+
+    assert (await submit_code(known_device, latest_code)).status_code == 200
 
 
 async def test_token_of_another_account_adds_no_attempts(anonymous_client, crew):
