@@ -1,5 +1,9 @@
-"""Re-encrypts stored bank details with the primary key, in short transactions beside running servers."""
+"""Re-encrypts stored bank details with the primary key, beside running servers.
 
+Each value has its own transaction, which locks one row and therefore cannot deadlock with a request.
+"""
+
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -10,7 +14,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from fairlead.banking.models import BankAccount, IncomingTransfer, OutgoingTransfer
 from fairlead.banking.provider import get_cipher
 from fairlead.core.runtime import Runtime
-from fairlead.core.unit_of_work import UnitOfWork, begin_unit_of_work
+from fairlead.core.unit_of_work import begin_unit_of_work
 
 BATCH_SIZE = 500
 ENCRYPTED_COLUMNS = (
@@ -27,37 +31,39 @@ class RotationCounts:
     unreadable_count: int = 0
 
 
-async def rotate_batch(
-    uow: UnitOfWork, column: InstrumentedAttribute[bytes], after_id: UUID, counts: RotationCounts
-) -> UUID | None:
-    """Rotate `column` in the rows that follow `after_id`. Return the last id, or None if there is no row."""
-    cipher = get_cipher(uow.runtime)
-    model = column.parent.entity
-    last_id = None
-    for row in await uow.session.scalars(
-        select(model)
-        .where(model.id > after_id)
-        .order_by(model.id)
-        .limit(BATCH_SIZE)
-        .with_for_update(key_share=True)
-    ):
-        last_id = row.id
-        ciphertext = getattr(row, column.key)
-        if cipher.uses_primary_key(ciphertext):
-            continue
-        try:
-            setattr(row, column.key, cipher.rotate_ciphertext(ciphertext))
-            counts.rotated_count += 1
-        except InvalidToken:
-            counts.unreadable_count += 1
-    return last_id
+async def iterate_ciphertexts(
+    runtime: Runtime, column: InstrumentedAttribute[bytes]
+) -> AsyncIterator[tuple[UUID, bytes]]:
+    """Yield the id and the value of `column` for every row, without holding a transaction."""
+    id_column = column.parent.entity.id
+    statement = select(id_column, column).order_by(id_column).limit(BATCH_SIZE)
+    last_id = UUID(int=0)
+    while True:
+        async with begin_unit_of_work(runtime) as uow:
+            rows = (await uow.session.execute(statement.where(id_column > last_id))).all()
+        if not rows:
+            return
+        for row_id, ciphertext in rows:
+            yield row_id, ciphertext
+        last_id = rows[-1].id
+
+
+async def rotate_value(runtime: Runtime, column: InstrumentedAttribute[bytes], row_id: UUID) -> None:
+    async with begin_unit_of_work(runtime) as uow:
+        if row := await uow.session.get(column.parent.mapper, row_id, with_for_update={"key_share": True}):
+            setattr(row, column.key, get_cipher(runtime).rotate_ciphertext(getattr(row, column.key)))
 
 
 async def rotate_bank_details(runtime: Runtime) -> RotationCounts:
+    cipher = get_cipher(runtime)
     counts = RotationCounts()
     for column in ENCRYPTED_COLUMNS:
-        after_id: UUID | None = UUID(int=0)
-        while after_id is not None:
-            async with begin_unit_of_work(runtime) as uow:
-                after_id = await rotate_batch(uow, column, after_id, counts)
+        async for row_id, ciphertext in iterate_ciphertexts(runtime, column):
+            if cipher.uses_primary_key(ciphertext):
+                continue
+            try:
+                await rotate_value(runtime, column, row_id)
+                counts.rotated_count += 1
+            except InvalidToken:
+                counts.unreadable_count += 1
     return counts
