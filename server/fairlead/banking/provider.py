@@ -38,6 +38,19 @@ def build_outgoing_result(transfer: OutgoingTransfer) -> TransferResult:
     return TransferResult(state, transfer.reference)
 
 
+async def withdraw_unexported_payout(session: AsyncSession, transfer_id: UUID) -> TransferResult:
+    """Delete the payout unless it is exported. The next release call with an account queues it again."""
+    await session.execute(
+        delete(OutgoingTransfer).where(
+            OutgoingTransfer.id == transfer_id, OutgoingTransfer.state.in_(UNEXPORTED_STATES)
+        )
+    )
+    transfer = await session.get(OutgoingTransfer, transfer_id)
+    if transfer is None:
+        return TransferResult(TransferState.PENDING, provider_ref=None)
+    return build_outgoing_result(transfer)
+
+
 class BankTransferEscrowProvider:
     """An EscrowProvider on the platform's client account. A transfer is pending until staff resolve it."""
 
@@ -67,7 +80,7 @@ class BankTransferEscrowProvider:
     ) -> TransferResult:
         async with self._sessions.begin() as session:
             if payout_account_ref is None:
-                return build_outgoing_result(await session.get_one(OutgoingTransfer, request.idempotency_key))
+                return await withdraw_unexported_payout(session, request.idempotency_key)
             account = await session.get_one(BankAccount, UUID(payout_account_ref))
             return await self._queue_settlement(
                 session, request, hold_ref, fee_minor=fee_minor, account=account
@@ -124,7 +137,27 @@ class BankTransferEscrowProvider:
         account: BankAccount | None,
     ) -> TransferResult:
         """Queue a payout to `account`, or a refund to the sender when `account` is None."""
-        refusal = TransferResult(TransferState.FAILED, hold_ref, FailureReason.INSUFFICIENT_BALANCE)
+        transfer = await session.get(OutgoingTransfer, request.idempotency_key, with_for_update=True)
+        if transfer is None:
+            await self._insert_settlement(session, request, hold_ref, fee_minor=fee_minor, account=account)
+            transfer = await session.get(OutgoingTransfer, request.idempotency_key, with_for_update=True)
+        if transfer is None:
+            return TransferResult(TransferState.FAILED, hold_ref, FailureReason.INSUFFICIENT_BALANCE)
+        if account and transfer.state in UNEXPORTED_STATES:
+            # A payout follows a change of payout account until it is exported.
+            transfer.encrypted_recipient = account.encrypted_details
+        return build_outgoing_result(transfer)
+
+    async def _insert_settlement(
+        self,
+        session: AsyncSession,
+        request: TransferRequest,
+        hold_ref: str,
+        *,
+        fee_minor: int,
+        account: BankAccount | None,
+    ) -> None:
+        """Insert nothing if `hold_ref` has no credit of that amount, or another transfer has its money."""
         credit = await session.scalar(
             select(IncomingTransfer)
             .filter_by(
@@ -134,7 +167,7 @@ class BankTransferEscrowProvider:
             .where(BankHold.reference == hold_ref)
         )
         if credit is None:
-            return refusal
+            return
 
         previous_attempt_id = await session.scalar(
             select(OutgoingTransfer.id)
@@ -158,14 +191,6 @@ class BankTransferEscrowProvider:
             )
             .on_conflict_do_nothing()
         )
-        transfer = await session.get(OutgoingTransfer, request.idempotency_key, with_for_update=True)
-        if transfer is None:
-            # A transfer with another key already has this credit's money.
-            return refusal
-        if account and transfer.state in UNEXPORTED_STATES:
-            # A payout follows a change of payout account until it is exported.
-            transfer.encrypted_recipient = account.encrypted_details
-        return build_outgoing_result(transfer)
 
 
 def get_cipher(runtime: Runtime) -> BankDetailsCipher:

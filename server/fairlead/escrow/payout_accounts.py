@@ -84,10 +84,7 @@ async def remind_users_without_payout_account(uow: UnitOfWork) -> None:
     rows = await uow.session.execute(
         select(Contract.crew_id, func.min(ContractEvent.created_at))
         .join(ContractEvent)
-        .join(User, User.id == Contract.crew_id)
         .where(
-            # A payout can come back after its recipient has deleted their account.
-            User.deleted_at.is_(None),
             ContractEvent.action == ContractAction.ACCEPT,
             or_(
                 Contract.state.in_([ContractState.ACCEPTED, *FUNDED_STATES]),

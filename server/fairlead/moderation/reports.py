@@ -59,7 +59,7 @@ async def close_reports_of_target(uow: UnitOfWork, report: Report, outcome: Repo
 async def delete_resolved_reports(uow: UnitOfWork, user_condition: ColumnElement[bool]) -> None:
     """Delete the resolved reports by or about the users who match `user_condition`.
 
-    An open report stays, so that deleting an account hides nothing from staff.
+    An open report stays for staff to decide, with its copy of the reported text.
     """
     is_party = or_(Report.author_id == User.id, Report.reporter_id == User.id)
     await uow.session.execute(

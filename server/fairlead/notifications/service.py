@@ -2,9 +2,10 @@ from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, or_
+from sqlalchemy import delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
+from fairlead.auth.models import User
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.notifications.models import Notification, NotificationSubject
 from fairlead.notifications.schemas import NotificationSummary
@@ -23,7 +24,12 @@ async def notify_user(
     is_security_alert: bool = False,
     idempotency_key: str | None = None,
 ) -> None:
-    """Add a notification to the inbox of `user_id` and push it. A repeated `idempotency_key` does nothing."""
+    """Add a notification to the inbox of `user_id` and push it.
+
+    Do nothing for a repeated `idempotency_key`, or for a deleted account, which payments and reports outlive.
+    """
+    if await uow.session.scalar(select(User.deleted_at).filter_by(id=user_id)):
+        return
     await notify_users(
         uow,
         [user_id],

@@ -48,7 +48,8 @@ class TransferRequest:
 @dataclass(frozen=True)
 class TransferResult:
     state: TransferState
-    provider_ref: str
+    # None for a pending release that the provider has withdrawn for lack of a payout account.
+    provider_ref: str | None
     failure_reason: FailureReason | None = None
     instructions: TransferInstructions | None = None
 
@@ -78,7 +79,8 @@ class EscrowProvider(Protocol):
     ) -> TransferResult:
         """Pay the amount out and keep `fee_minor`. Together they must equal the hold.
 
-        `payout_account_ref` is None only in a repeated call, after the account was deleted.
+        `payout_account_ref` is None only in a repeated call, after the account was deleted. A payout that
+        has not been sent yet then stays pending until a call names another account.
         """
 
     async def refund(self, request: TransferRequest, *, hold_ref: str) -> TransferResult:

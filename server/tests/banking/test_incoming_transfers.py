@@ -120,3 +120,14 @@ async def test_employer_cannot_confirm_a_payment(employer, crew):
     _, hold_id = await create_pending_hold(employer, crew)
 
     assert (await send_credit(employer, hold_id)).status_code == 403
+
+
+async def test_deleted_employer_is_not_notified_of_a_returned_credit(employer, crew, staff, providers):
+    contract, hold_id = await create_pending_hold(employer, crew)
+    await perform_action(employer, contract, "cancel")
+    await employer.request_json("DELETE", "/account")
+    providers.push.notices.clear()
+
+    await record_credit(staff, hold_id, returnToSender=True)
+
+    assert providers.push.notices == []

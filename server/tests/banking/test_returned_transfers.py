@@ -108,16 +108,60 @@ async def test_return_does_not_delay_the_result_of_another_payout(paid_payout, e
     assert (await fetch_ledger(crew, other_contract))[1] == ("release", "succeeded", 90000)
 
 
-async def test_deleted_crew_is_not_reminded_of_a_returned_payout(
+async def test_return_withdraws_another_queued_payout_to_that_account(
+    paid_payout, employer, crew, staff, run_scheduler
+):
+    other_contract = await create_queued_payout(employer, crew, staff)
+
+    await perform_transfer_action(staff, paid_payout, "returned")
+    await run_scheduler()
+
+    assert await fetch_queue(staff) == []
+    release = (await fetch_contract(crew, other_contract))["transactions"][-1]
+    assert release["status"] == "awaiting_bank_details"
+
+
+async def test_withdrawn_payout_is_queued_again_for_the_new_account(
+    paid_payout, employer, crew, staff, run_scheduler
+):
+    await create_queued_payout(employer, crew, staff)
+    await perform_transfer_action(staff, paid_payout, "returned")
+    await run_scheduler()
+
+    await crew.put_json("/me/payout-account", ACCOUNT_NUMBER_DETAILS)
+    await run_scheduler()
+
+    assert await fetch_queue(staff) == [("payout", 90000, "5678")]
+
+
+async def test_withdrawn_retry_still_needs_its_review(
+    paid_payout, employer, crew, staff, clock, run_scheduler
+):
+    await create_queued_payout(employer, crew, staff)
+    await resolve_queue(staff, "failed")
+    clock.advance_time(minutes=15)
+    await run_scheduler()
+    [retry] = await fetch_transfers(staff, "in_review")
+    await perform_transfer_action(staff, paid_payout, "returned")
+    await run_scheduler()
+
+    await crew.put_json("/me/payout-account", ACCOUNT_NUMBER_DETAILS)
+    await run_scheduler()
+
+    assert retry["id"] in [transfer["id"] for transfer in await fetch_transfers(staff, "in_review")]
+
+
+async def test_deleted_crew_is_not_notified_of_a_returned_payout(
     paid_payout, crew, staff, clock, providers, runtime
 ):
     await crew.request_json("DELETE", "/account")
+    providers.push.notices.clear()
+
     await perform_transfer_action(staff, paid_payout, "returned")
     clock.advance_time(days=7)
-
     await send_payout_account_reminders(runtime)
 
-    assert "Add your bank details to get paid" not in [notice.title for notice in providers.push.notices]
+    assert providers.push.notices == []
 
 
 async def test_staff_cannot_record_the_return_of_their_own_payout(create_user, employer, staff):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.moderation.factories import REPORTED_TEXT, list_reports, send_resolution
+from tests.moderation.factories import REPORTED_TEXT, TARGET_FACTORIES, list_reports, send_resolution
 
 
 @pytest.fixture(params=["author", "reporter"])
@@ -27,7 +27,7 @@ async def test_resolved_report_is_deleted_with_the_account(create_report, party,
     assert await list_reports(staff, state="dismissed") == []
 
 
-@pytest.mark.parametrize("target_type", ["profile", "job", "post", "message"])
+@pytest.mark.parametrize("target_type", TARGET_FACTORIES)
 async def test_report_about_a_deleted_account_is_deleted_once_resolved(
     create_report, employer, staff, run_scheduler, target_type
 ):

@@ -10,6 +10,7 @@ from fairlead.contracts.payments import process_after_commit
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.escrow.models import EscrowTransaction, PayoutAccount
 from fairlead.escrow.payout_accounts import delete_payout_account
+from fairlead.escrow.polling import prioritize_pending_releases
 from fairlead.escrow.results import record_return
 from fairlead.escrow.service import retry_settlement
 
@@ -22,6 +23,8 @@ async def delete_rejected_account(uow: UnitOfWork, payout: OutgoingTransfer, cre
     account = await uow.session.get(PayoutAccount, crew_id, with_for_update=True)
     if account is not None and await has_recipient(uow, payout, account.provider_ref):
         await delete_payout_account(uow, crew_id)
+        # Polling withdraws the other unexported payouts to that account.
+        await prioritize_pending_releases(uow, crew_id)
 
 
 async def reverse_settlement(uow: UnitOfWork, transfer: OutgoingTransfer) -> None:

@@ -4,7 +4,6 @@ from uuid import UUID
 from fairlead.admin.reports.schemas import ReportAction
 from fairlead.admin.users.suspension import update_suspension
 from fairlead.audit.service import record_audit_entry
-from fairlead.auth.models import User
 from fairlead.chat.service import remove_message
 from fairlead.communities.service import remove_community_content
 from fairlead.core.errors import NotFoundError
@@ -45,20 +44,12 @@ CONTENT_LABELS = {
 }
 
 
-async def send_moderation_notice(uow: UnitOfWork, *, user_id: UUID, title: str, body: str) -> None:
-    """An open report outlives the accounts of its author and its reporter."""
-    user = await uow.session.get_one(User, user_id)
-    if user.deleted_at is None:
-        await notify_user(
-            uow, user_id=user_id, subject=NotificationSubject.MODERATION, title=title, body=body
-        )
-
-
 async def remove_reported_content(uow: UnitOfWork, report: Report) -> None:
     await REMOVER_BY_TARGET_TYPE[report.target_type](uow, report.target_id)
-    await send_moderation_notice(
+    await notify_user(
         uow,
         user_id=report.author_id,
+        subject=NotificationSubject.MODERATION,
         title=f"We removed your {CONTENT_LABELS.get(report.target_type, report.target_type)}",
         body=f"It broke Fairlead’s terms. If you disagree, write to {uow.runtime.settings.support_email}.",
     )
@@ -67,9 +58,10 @@ async def remove_reported_content(uow: UnitOfWork, report: Report) -> None:
 async def notify_reporter(uow: UnitOfWork, report: Report) -> None:
     is_dismissed = report.state is ReportState.DISMISSED
     finding = "We found nothing that breaks our terms." if is_dismissed else "We removed what you reported."
-    await send_moderation_notice(
+    await notify_user(
         uow,
         user_id=report.reporter_id,
+        subject=NotificationSubject.MODERATION,
         title="We reviewed your report",
         body=f"{finding} Thank you for telling us.",
     )
