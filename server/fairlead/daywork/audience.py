@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
 
 from fairlead.auth.models import Mode, User
 from fairlead.catalog.models import Location
+from fairlead.contracts.models import Contract, Dispute
 from fairlead.core.pagination import PageRequest
 from fairlead.core.unit_of_work import UnitOfWork
 from fairlead.credentials.queries import PRIVATE_CODES
@@ -62,6 +63,19 @@ def select_capped_user_ids(now: datetime) -> Select[UUID]:
     )
 
 
+def select_disputed_user_ids(employer_id: UUID, work_date: date) -> Select[UUID]:
+    """A dispute frees the contract's dates, but its crew member is not a replacement for themselves."""
+    return (
+        select(Contract.crew_id)
+        .join(Dispute)
+        .where(
+            Contract.employer_id == employer_id,
+            Contract.start_date <= work_date,
+            Contract.end_date >= work_date,
+        )
+    )
+
+
 async def list_audience(
     uow: UnitOfWork, *, employer_id: UUID, details: AudienceInput, location: Location, work_date: date
 ) -> list[AudienceMember]:
@@ -78,6 +92,7 @@ async def list_audience(
         replace(nearby_crew, source=UNBOOSTED_CREW_SOURCE, tags=[], min_match_count=0),
         is_free_on(work_date),
         Profile.user_id.not_in(select_capped_user_ids(uow.now)),
+        Profile.user_id.not_in(select_disputed_user_ids(employer_id, work_date)),
     )
     present = replace(everyone, possible_ids=select_present_user_ids(uow.now))
     page = PageRequest(limit=MAX_INVITATIONS_PER_JOB)

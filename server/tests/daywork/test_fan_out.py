@@ -7,7 +7,7 @@ from fairlead.daywork import audience
 from fairlead.profiles.presence import record_heartbeat
 from tests.chat.factories import create_block
 from tests.clients import get_refusal
-from tests.contracts.factories import create_accepted_contract
+from tests.contracts.factories import create_accepted_contract, create_disputed_contract, perform_action
 from tests.daywork.factories import build_urgent_body, publish_urgent_job
 from tests.jobs.factories import create_vessel, list_notification_titles
 from tests.profiles.factories import set_availability, update_profile
@@ -70,6 +70,31 @@ async def test_availability_must_cover_the_day(employer, crew, day, expected_cou
     await set_availability(crew, ("2027-03-02", "2027-03-05"))
 
     assert await count_notified(employer, day=day) == expected_count
+
+
+async def test_user_in_a_dispute_about_the_day_is_excluded(employer, crew):
+    await create_disputed_contract(employer, crew)
+
+    assert await count_notified(employer) == 0
+
+
+async def test_user_stays_excluded_after_the_dispute_is_refunded(employer, crew, staff):
+    await perform_action(staff, await create_disputed_contract(employer, crew), "refund")
+
+    assert await count_notified(employer) == 0
+
+
+async def test_dispute_with_another_employer_does_not_exclude(employer, crew, unrelated_user):
+    await create_disputed_contract(employer, crew)
+
+    assert await count_notified(unrelated_user) == 1
+
+
+async def test_dispute_about_earlier_days_does_not_exclude(employer, crew, clock):
+    await create_disputed_contract(employer, crew)
+    clock.advance_time(days=5)
+
+    assert await count_notified(employer) == 1
 
 
 async def test_booked_user_is_excluded(employer, crew):
