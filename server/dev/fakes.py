@@ -1,4 +1,4 @@
-"""Providers that record and print what they would send, and a clock that can be moved."""
+"""Providers that record what they would send, and a clock that can be moved."""
 
 import re
 from collections.abc import Collection
