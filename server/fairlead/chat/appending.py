@@ -1,9 +1,10 @@
 """Appends a message to a conversation. The lock on the conversation serializes its sequence numbers."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, false, func, select, update
+from sqlalchemy import BindParameter, bindparam, false, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from uuid_utils.compat import uuid7
 
@@ -25,6 +26,11 @@ class NewMessage:
     system_code: str | None = None
 
 
+def bind_message_column(column_name: str) -> BindParameter[Any]:
+    """The prefix is needed because an UPDATE reserves the names of Conversation's columns."""
+    return bindparam(f"message_{column_name}", type_=Message.__table__.c[column_name].type)
+
+
 LOCKED_CONVERSATION = (
     select(Conversation.id, Conversation.last_sequence)
     .where(has_participants(VIEWER_ID, PEER_ID))
@@ -32,14 +38,12 @@ LOCKED_CONVERSATION = (
     .cte("locked_conversation")
 )
 MESSAGE_VALUES = {
+    "id": bind_message_column("id"),
     "conversation_id": LOCKED_CONVERSATION.c.id,
     "sequence": LOCKED_CONVERSATION.c.last_sequence + 1,
     "sent_at": NOW,
     "removed": false(),
-    **{
-        name: bindparam(f"message_{name}", type_=Message.__table__.c[name].type)
-        for name in ["id", *NewMessage.__annotations__]
-    },
+    **{field.name: bind_message_column(field.name) for field in fields(NewMessage)},
 }
 INSERTED_MESSAGE = (
     insert(Message)
