@@ -11,7 +11,7 @@ test('a profile shows as verified once staff approve its ID', async ({ openApp, 
 
   const adminPage = await openAdmin(await createStaff(), '/credentials');
   await expect(
-    adminPage.getByRole('figure', { name: 'Passport of Maya Lindqvist' }).getByRole('img'),
+    adminPage.getByRole('figure', { name: 'Passport (ID) of Maya Lindqvist' }).getByRole('img'),
   ).toBeVisible();
   await adminPage.getByRole('button', { name: 'Approve', exact: true }).click();
 

@@ -100,7 +100,7 @@ test('Tab leads from the selected row through the document to the decision', asy
   await moveFocus(getQueueRows(page, 'Credentials').first());
 
   expect(await listTabStops(page, 13)).toEqual([
-    'STCW of Maya Lindqvist',
+    'STCW Basic Safety of Maya Lindqvist',
     'Zoom out',
     'Zoom in',
     'Rotate',

@@ -5,7 +5,8 @@ import { apiClient } from './client';
 const EMPTY_CATALOG = { roles: [], licenses: [], currencies: [] };
 
 function findLabel(entries, code) {
-  return entries.find((entry) => entry.code === code)?.label ?? formatCode(code);
+  const entry = entries.find((candidate) => candidate.code === code);
+  return entry?.fullLabel ?? entry?.label ?? formatCode(code);
 }
 
 export function useCatalog() {

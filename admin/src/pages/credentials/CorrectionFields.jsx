@@ -4,7 +4,7 @@ import { LABEL_BY_GROUP } from './GroupSelect';
 
 /** Edits the `{type, expiry}` with which a credential is approved. */
 export default function CorrectionFields({ values, onChange }) {
-  const { licenses } = useCatalog();
+  const { licenses, getLicenseLabel } = useCatalog();
   return (
     <div className="grid grid-cols-2 gap-2">
       <Field
@@ -18,9 +18,9 @@ export default function CorrectionFields({ values, onChange }) {
           <optgroup key={group} label={groupLabel}>
             {licenses
               .filter((license) => license.group === group)
-              .map(({ code, label }) => (
+              .map(({ code }) => (
                 <option key={code} value={code}>
-                  {label}
+                  {getLicenseLabel(code)}
                 </option>
               ))}
           </optgroup>
