@@ -5,9 +5,9 @@ test('a profile shows as verified once staff approve its ID', async ({ openApp, 
   const crew = await createUser({ name: 'Maya Lindqvist' });
   await uploadCredential(crew, { type: 'passport' });
   const profilePage = await openApp(crew, '/profile');
-  const verifiedMark = profilePage.getByRole('img', { name: 'Verified' });
+  const verifiedName = profilePage.getByRole('heading', { name: 'Maya Lindqvist, Verified' });
   await expect(profilePage.getByText('Maya Lindqvist').filter({ visible: true }).first()).toBeVisible();
-  await expect(verifiedMark).toBeHidden();
+  await expect(verifiedName).toBeHidden();
 
   const adminPage = await openAdmin(await createStaff(), '/credentials');
   await expect(
@@ -16,5 +16,5 @@ test('a profile shows as verified once staff approve its ID', async ({ openApp, 
   await adminPage.getByRole('button', { name: 'Approve', exact: true }).click();
 
   await expect(adminPage.getByText('All caught up')).toBeVisible();
-  await expect(verifiedMark).toBeVisible();
+  await expect(verifiedName).toBeVisible();
 });
