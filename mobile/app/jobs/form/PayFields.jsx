@@ -12,6 +12,7 @@ import {
 import ListRow from '../../../components/ListRow';
 import Switch from '../../../components/Switch';
 import Text from '../../../components/Text';
+import { getCurrencySymbol } from '../../../utils/money';
 import { useIsLargeText } from '../../../utils/useIsLargeText';
 import { useCatalog } from '../../catalog/queries';
 import { useManagedOrganizations } from '../../organizations/queries';
@@ -33,6 +34,7 @@ export default function PayFields({ form: { control, getFieldState, trigger }, h
   const organizations = useManagedOrganizations().data?.items ?? [];
   const isCommercial = organizations.some(({ id, commercial }) => id === organizationId && commercial);
   const employerCoversFee = isCommercial || feeField.value;
+  const isRateWide = isLargeText || rateUnit === 'month' || getCurrencySymbol(currency).length > 1;
 
   /** A rate such as `$180` is valid in one currency only. */
   function handleCurrencyChange() {
@@ -62,7 +64,7 @@ export default function PayFields({ form: { control, getFieldState, trigger }, h
             label={t('jobs.form.rate')}
             currency={currency}
             trailing={unitSelect}
-            style={isLargeText ? styles.fullWidth : styles.rate}
+            style={isRateWide ? styles.fullWidth : styles.halfWidth}
           />
           <StepperField
             control={control}
@@ -70,7 +72,7 @@ export default function PayFields({ form: { control, getFieldState, trigger }, h
             label={t('jobs.form.positions')}
             min={1}
             max={MAX_POSITIONS}
-            style={styles.positions}
+            style={styles.halfWidth}
           />
         </View>
         <PayoutLine
@@ -109,7 +111,6 @@ const styles = StyleSheet.create({
   group: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   fullWidth: { width: '100%' },
-  rate: { flexGrow: 3, flexBasis: 190 },
-  positions: { flexGrow: 1, flexBasis: 126 },
+  halfWidth: { flexGrow: 1, flexBasis: 158 },
   fee: { marginVertical: -6 },
 });
