@@ -3,6 +3,7 @@ import { createButtonSteps } from '../support/createButtonSteps';
 import { addPostPhoto } from '../support/feed';
 
 const ITEM_MATCHERS = {
+  'feed-portrait-photo': (item) => item.photoUrl && item.author.name === 'Sipho Maseko',
   'feed-job': (item) => item.kind === 'job' && item.organization?.photoUrl,
   'feed-job-illustration': (item) => item.kind === 'job' && !item.organization?.photoUrl,
   'feed-wide-photo': (item) => item.photoUrl && item.author.name === 'Freya Dunmore',

@@ -26,7 +26,7 @@ export default function JobBackground({ photoUrl, fadeHeight }) {
         // The offset crops the square of open water at the bottom, which leaves the yacht above the details.
         <Illustration name="job" style={[styles.illustration, { width, bottom: -width }]} />
       )}
-      <HeaderScrim fadeHeight={fadeHeight} />
+      <HeaderScrim fadeHeight={fadeHeight * 2} />
       <NavyFade edge="bottom" fadeHeight={fadeHeight} />
     </View>
   );

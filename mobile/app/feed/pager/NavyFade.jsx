@@ -7,7 +7,7 @@ import { useTheme } from '../../../context/ThemeContext';
 export const SCRIM_OPACITY = 0.8;
 
 // Hex alpha values at equal distances. They ease out, because a linear fade shows its edges.
-const FADE_ALPHAS = ['FF', 'E0', 'A3', '61', '2E', '0D', '00'];
+const FADE_ALPHAS = ['FF', 'F5', 'E0', 'C4', 'A3', '82', '61', '45', '2E', '1B', '0D', '04', '00'];
 
 /**
  * A navy gradient along one edge of its parent.
