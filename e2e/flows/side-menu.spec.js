@@ -6,7 +6,7 @@ const EXPECTED_PATHS = {
   Jobs: '/jobs',
   Crew: '/crew',
   Messages: '/messages',
-  'My applications': '/my-applications',
+  Applications: '/my-applications',
   Contracts: '/contracts',
   Saved: '/saved',
   Wallet: '/wallet',

@@ -15,7 +15,7 @@ it('shows the links of the mode that the side menu switches to', async () => {
   fireEvent.press(screen.getByLabelText('Employer'));
 
   expect(await screen.findByText('My jobs')).toBeOnTheScreen();
-  expect(screen.queryByText('My applications')).toBeNull();
+  expect(screen.queryByText('Applications')).toBeNull();
 });
 
 it('hides the screen behind the open side menu from screen readers', async () => {
