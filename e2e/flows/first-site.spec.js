@@ -23,7 +23,7 @@ test('a new operator sets up a site, adds an operator and checks in a new visito
     await clickButton('Site menu');
     await clickButton('Operators');
     await clickButton('Add operator');
-    await page.getByRole('searchbox', { name: 'Search by name' }).fill('sipho');
+    await page.getByRole('searchbox', { name: 'Name or role' }).fill('sipho');
     await clickButton('Add Sipho Maseko');
     await expect(page.getByRole('button', { name: 'Remove Sipho Maseko' })).toBeVisible();
     await clickButton('Back');
