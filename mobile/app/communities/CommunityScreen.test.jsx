@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, renderScreen } from '../../test';
+import { createErrorResponse, pressButton, renderScreen } from '../../test';
 import { createPage } from '../../test/jobFactories';
 import CommunityScreen from './CommunityScreen';
 import EditCommunityScreen from './EditCommunityScreen';
@@ -25,10 +25,6 @@ function renderCommunity(Screen, routes) {
       ...routes,
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveName(name) {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../stores/session';
-import { createCurrentUser, createErrorResponse, renderScreen } from '../../test';
+import { createCurrentUser, createErrorResponse, pressButton, renderScreen } from '../../test';
 import OnboardingScreen from './OnboardingScreen';
 
 const CREATE_ROUTE = 'POST /me/profile';
@@ -11,10 +11,6 @@ function renderOnboarding(routes) {
     currentUser: { ...createCurrentUser(), profile: null },
     routes: { 'GET /config': { termsUrl: 'https://example.com/terms' }, ...routes },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitForm() {

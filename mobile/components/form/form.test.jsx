@@ -3,7 +3,7 @@ import { object } from 'yup';
 
 import { ApiError } from '../../services/api/ApiError';
 import { syncServerClock } from '../../services/serverClock';
-import { renderScreen } from '../../test';
+import { pressButton, renderScreen } from '../../test';
 import Button from '../Button';
 import {
   applyServerErrors,
@@ -49,16 +49,12 @@ async function renderField(
   }
 
   async function submitForm() {
-    pressButton('Save');
+    await pressButton('Save');
     await waitFor(() => expect(onSave).toHaveBeenCalled());
     return onSave.mock.lastCall[0];
   }
 
   return { submitForm, ...(await renderScreen(FormScreen, { permissions })) };
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function typeValue(text) {
@@ -75,13 +71,13 @@ it('counts an emoji as one character', async () => {
 it.each(['1,5', '1.5'])('rejects the fraction %s in a stepper', async (text) => {
   await renderField(StepperField, { rule: createIntegerRule(1, 99), initialValue: null });
   typeValue(text);
-  pressButton('Save');
+  await pressButton('Save');
   expect(await screen.findByText('Enter a whole number from 1 to 99.')).toBeOnTheScreen();
 });
 
 it('finds a port by its name and country', async () => {
   await renderField(LocationField, { initialValue: null });
-  pressButton('Value');
+  await pressButton('Value');
   fireEvent.changeText(await screen.findByLabelText('Search ports'), 'antibes, fr ');
   expect(await screen.findByRole('radio', { name: /^Antibes/ })).toBeOnTheScreen();
   expect(screen.queryByText(/^Use “/)).toBeNull();
@@ -101,7 +97,7 @@ it('shows the parsed amount', async () => {
 
 it('rejects an ambiguous amount with the cause', async () => {
   await renderField(MoneyField, { currency: 'EUR', rule: createMoneyRule(), initialValue: '1.500' });
-  pressButton('Save');
+  await pressButton('Save');
   expect(await screen.findByText(/could be read two ways/)).toBeOnTheScreen();
 });
 
@@ -116,28 +112,28 @@ it.each([
 
 it('finds a tag by its synonym', async () => {
   const { submitForm } = await renderField(TagsField, { kind: 'roles', initialValue: [] });
-  pressButton('Add to Value');
+  await pressButton('Add to Value');
   fireEvent.changeText(await screen.findByLabelText('Search roles'), 'SKIPPER');
   fireEvent.press(await screen.findByRole('checkbox'));
-  pressButton('Done');
+  await pressButton('Done');
   expect(await submitForm()).toEqual(['captain']);
 });
 
 it('reaches a date ten years ahead through the year grid', async () => {
   syncServerClock('2027-03-01T12:00:00Z');
   const { submitForm } = await renderField(DateField, { initialValue: null });
-  pressButton('Value');
-  pressButton('March 2027, choose a year');
+  await pressButton('Value');
+  await pressButton('March 2027, choose a year');
   fireEvent.press(screen.getByLabelText('2037'));
-  pressButton('Tuesday 10 March 2037');
+  await pressButton('Tuesday 10 March 2037');
   expect(await submitForm()).toBe('2037-03-10');
 });
 
 describe('LocationField', () => {
   it('turns the device location into the nearest port', async () => {
     const { submitForm } = await renderField(LocationField, { initialValue: null });
-    pressButton('Value');
-    pressButton('Use my location');
+    await pressButton('Value');
+    await pressButton('Use my location');
     await screen.findByLabelText(/^Value: Antibes/);
     expect(await submitForm()).toEqual({ portCode: 'antibes' });
   });
@@ -147,15 +143,15 @@ describe('LocationField', () => {
       initialValue: null,
       permissions: { location },
     });
-    pressButton('Value');
-    pressButton('Use my location');
+    await pressButton('Value');
+    await pressButton('Use my location');
     fireEvent.press(await screen.findByText('Open settings'));
     expect(adapters.links.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('warns that free text is left out of searches by distance', async () => {
     await renderField(LocationField, { initialValue: null });
-    pressButton('Value');
+    await pressButton('Value');
     fireEvent.changeText(screen.getByLabelText('Search ports'), 'Lake Bled');
     fireEvent.press(screen.getByLabelText('Use “Lake Bled”'));
     expect(await screen.findByText(/won’t show up in searches by distance/)).toBeOnTheScreen();
@@ -166,14 +162,14 @@ describe('applyServerErrors', () => {
   it('shows a field error with its limit', async () => {
     const fields = { value: { code: 'string_too_long', limit: 4000 } };
     await renderField(TextField, { serverError: { code: 'validation_failed', fields } });
-    pressButton('Save');
+    await pressButton('Save');
     expect(await screen.findByText('Use 4,000 characters or fewer.')).toBeOnTheScreen();
   });
 
   it('shows any other failure and keeps the text', async () => {
     await renderField(TextField, { serverError: { code: 'timeout' } });
     typeValue('Relief chef');
-    pressButton('Save');
+    await pressButton('Save');
     expect(await screen.findByText(/connection is too slow/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Value')).toHaveDisplayValue('Relief chef');
   });

@@ -1,15 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createPickedFile, renderScreen } from '../../../test';
+import { createPickedFile, pressButton, renderScreen } from '../../../test';
 import { createPage } from '../../../test/jobFactories';
 import NewPostScreen from './NewPostScreen';
 
 function renderComposer(routes) {
   return renderScreen(NewPostScreen, { routes: { 'GET /communities': createPage(), ...routes } });
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function reopenComposerWithPhoto() {
