@@ -15,7 +15,7 @@ import SkeletonCard from './SkeletonCard';
 import SkeletonRow from './SkeletonRow';
 import { useRefreshControl } from './useRefreshControl';
 
-const SKELETON_KEYS = [1, 2, 3, 4];
+const SKELETON_COUNT = 4;
 
 /**
  * The list of a query whose pages are `{items, nextCursor}`, with its loading, empty, error and offline
@@ -76,7 +76,9 @@ export default function QueryList({
 
   function renderEmpty() {
     if (data) return empty ? <EmptyState {...empty} /> : null;
-    const skeletons = SKELETON_KEYS.map((key) => <Fragment key={key}>{skeleton}</Fragment>);
+    const skeletons = Array.from({ length: SKELETON_COUNT }, (_, index) => (
+      <Fragment key={index}>{skeleton}</Fragment>
+    ));
     return <QueryPlaceholder query={query} skeleton={skeletons} skeletonStyle={styles[variant]} />;
   }
 

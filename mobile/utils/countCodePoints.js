@@ -1,4 +1,4 @@
-/** Return the length of `text` as the server counts it. `String.length` counts an emoji twice. */
+/** Returns the length of `text` as the server counts it. `String.length` counts an emoji twice. */
 export function countCodePoints(text) {
   return Array.from(text).length;
 }

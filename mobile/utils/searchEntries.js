@@ -13,7 +13,7 @@ export function normalizeSearchText(text) {
     .trim();
 }
 
-/** Return 0 for an exact match, 1 for a prefix, 2 for a word prefix, 3 for a substring, else NO_MATCH. */
+/** Returns 0 for an exact match, 1 for a prefix, 2 for a word prefix, 3 for a substring, else NO_MATCH. */
 function rankTerm(term, normalizedQuery) {
   const normalizedTerm = normalizeSearchText(term);
   if (normalizedTerm === normalizedQuery) return 0;
@@ -23,7 +23,7 @@ function rankTerm(term, normalizedQuery) {
 }
 
 /**
- * Return the entries with a term that matches `query`, best match first. Ties keep their order.
+ * Returns the entries with a term that matches `query`, best match first. Ties keep their order.
  *
  * @template Entry
  * @param {Entry[]} entries

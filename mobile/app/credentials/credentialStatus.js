@@ -8,7 +8,7 @@ export function getCredentialStatus({ state, expiresSoon }) {
   return state === 'approved' && expiresSoon ? 'expiring' : state;
 }
 
-/** Return the line under a credential's name, such as "31 May · 21 days left". */
+/** Returns the line under a credential's name, such as "31 May · 21 days left". */
 export function describeCredential(credential) {
   const { expiry, daysLeft, submittedAt, reviewedAt, replacesId } = credential;
   const translate = (key, date) => i18n.t(`credentials.details.${key}`, { date: formatDate(date) });
@@ -27,7 +27,7 @@ export function describeCredential(credential) {
 }
 
 /**
- * Return the credentials that need a new upload: the rejected ones, and the expiring or expired ones whose
+ * Returns the credentials that need a new upload: the rejected ones, and the expiring or expired ones whose
  * type has no other credential that is pending, or approved and not expiring.
  *
  * @param {OwnCredential[]} credentials
@@ -39,7 +39,7 @@ export function listCredentialsNeedingUpload(credentials) {
   return credentials.filter(({ state, type }) => state === 'rejected' || !coveredTypes.includes(type));
 }
 
-/** Return the action that opens the upload form for a renewal or a correction of `credential`. */
+/** Returns the action that opens the upload form for a renewal or a correction of `credential`. */
 export function createReplaceAction(credential, navigation) {
   const isRenewal = ['approved', 'expired'].includes(credential.state);
   const params = { replacesId: credential.id, type: credential.type };

@@ -11,7 +11,7 @@ import ListRow from '../../components/ListRow';
 import Note from '../../components/Note';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import SkeletonRow from '../../components/SkeletonRow';
+import SkeletonRowCard from '../../components/SkeletonRowCard';
 import Switch from '../../components/Switch';
 import Text from '../../components/Text';
 import { joinDetails } from '../../utils/text';
@@ -20,14 +20,6 @@ import { useCurrentUser } from '../auth/queries';
 import { usePublicProfile } from '../profiles/queries';
 import CvContentsCard from './CvContentsCard';
 import { useShareCv } from './queries';
-
-const CONTENTS_SKELETON = (
-  <Card divided>
-    {Array.from({ length: 5 }, (_, index) => (
-      <SkeletonRow key={index} tile />
-    ))}
-  </Card>
-);
 
 export default function VerifiedCvScreen() {
   const { t } = useTranslation();
@@ -60,7 +52,7 @@ export default function VerifiedCvScreen() {
           </Text>
         </View>
       </HeroCard>
-      <QueryView query={profileQuery} skeleton={CONTENTS_SKELETON}>
+      <QueryView query={profileQuery} skeleton={<SkeletonRowCard tile rowCount={5} />}>
         {(profile) => <CvContentsCard profile={profile} />}
       </QueryView>
       <Card divided>

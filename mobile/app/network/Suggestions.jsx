@@ -7,7 +7,7 @@ import { createStyles } from '../../context/ThemeContext';
 import { useSuggestedUsers } from './queries';
 import SuggestionCard, { CARD_WIDTH } from './SuggestionCard';
 
-const SKELETON_KEYS = [1, 2, 3];
+const SKELETON_COUNT = 3;
 
 export default function Suggestions() {
   const { t } = useTranslation();
@@ -26,7 +26,9 @@ export default function Suggestions() {
         contentContainerStyle={styles.content}
       >
         {isLoading
-          ? SKELETON_KEYS.map((key) => <Skeleton key={key} width={CARD_WIDTH} height={200} />)
+          ? Array.from({ length: SKELETON_COUNT }, (_, index) => (
+              <Skeleton key={index} width={CARD_WIDTH} height={200} />
+            ))
           : null}
         {users.map((user) => (
           <SuggestionCard key={user.id} user={user} />

@@ -15,7 +15,8 @@ import { describeBadgeRule } from './descriptions';
 export default function BadgeGrid({ badges, columnCount }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const width = `${100 / columnCount}%`;
+  // Rounded down, because a floating-point sum above 100% would wrap the last column.
+  const width = `${Math.floor(100 / columnCount)}%`;
 
   function describeBadge(badge) {
     const key = badge.earnedAt ? 'rewards.badges.earnedSummary' : 'rewards.badges.lockedSummary';

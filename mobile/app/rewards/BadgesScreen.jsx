@@ -6,22 +6,16 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import Skeleton from '../../components/Skeleton';
-import SkeletonRow from '../../components/SkeletonRow';
+import SkeletonRowCard from '../../components/SkeletonRowCard';
 import BadgeRow from './BadgeRow';
 import { groupBadges } from './groupBadges';
 import { useRewards } from './queries';
-
-const SKELETON_ROW_KEYS = [1, 2, 3, 4, 5, 6];
 
 function BadgeSectionSkeleton() {
   return (
     <>
       <Skeleton width="30%" height={22} />
-      <Card divided>
-        {SKELETON_ROW_KEYS.map((key) => (
-          <SkeletonRow key={key} />
-        ))}
-      </Card>
+      <SkeletonRowCard rowCount={6} />
     </>
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import Card from '../../components/Card';
 import Header from '../../components/Header';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SkeletonCard from '../../components/SkeletonCard';
-import SkeletonRow from '../../components/SkeletonRow';
+import SkeletonRowCard from '../../components/SkeletonRowCard';
 import TabStrip from '../../components/TabStrip';
 import JobAlertCard from './JobAlertCard';
 import { useJobAlerts, useSavedJobs } from './queries';
@@ -14,11 +13,7 @@ import SavedJobCard from './SavedJobCard';
 const TABS = ['jobs', 'alerts'];
 const SKELETONS = {
   jobs: <SkeletonCard footerHeight={16} />,
-  alerts: (
-    <Card divided>
-      <SkeletonRow tile />
-    </Card>
-  ),
+  alerts: <SkeletonRowCard tile />,
 };
 
 /** Route params: `{tab?: 'jobs' | 'alerts'}`. */

@@ -8,7 +8,7 @@ import Note from '../../components/Note';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
-import SkeletonRow from '../../components/SkeletonRow';
+import SkeletonRowCard from '../../components/SkeletonRowCard';
 import ExportRow from './ExportRow';
 import { useDeleteAccount, useDeletionStatus } from './queries';
 import { useConfirmDeletion } from './useConfirmDeletion';
@@ -17,11 +17,7 @@ const EFFECT_ICONS = { erased: 'trash-outline', closed: 'close-circle-outline', 
 const SKELETON = (
   <>
     <Skeleton height={34} radius={8} />
-    <Card divided>
-      {Object.keys(EFFECT_ICONS).map((effect) => (
-        <SkeletonRow key={effect} tile />
-      ))}
-    </Card>
+    <SkeletonRowCard tile rowCount={3} />
   </>
 );
 

@@ -9,14 +9,14 @@ import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import SkeletonRow from '../../components/SkeletonRow';
 
-const SKELETON_ROW_KEYS = [1, 2, 3, 4, 5, 6];
+const SKELETON_COUNT = 6;
 
 function PeopleSkeleton() {
   return (
     <View>
       <Skeleton width="45%" height={16} />
-      {SKELETON_ROW_KEYS.map((key) => (
-        <SkeletonRow key={key} />
+      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
+        <SkeletonRow key={index} />
       ))}
     </View>
   );

@@ -1,11 +1,11 @@
 import { formatMoneyInput, parseMoneyInput } from '../../utils/parseMoneyInput';
 
-/** Return the minor units of a `MoneyField` value, or null when `text` is not a valid amount. */
+/** Returns the minor units of a `MoneyField` value, or null when `text` is not a valid amount. */
 export function getAmountMinor(text, currency) {
   return parseMoneyInput(text ?? '', currency).amountMinor;
 }
 
-/** Return the `MoneyField` value for `amountMinor`. A missing amount is empty text. */
+/** Returns the `MoneyField` value for `amountMinor`. A missing amount is empty text. */
 export function getAmountText(amountMinor, currency) {
   return amountMinor ? formatMoneyInput(amountMinor, currency) : '';
 }

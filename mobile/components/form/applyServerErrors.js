@@ -1,7 +1,7 @@
 import i18n from '../../locales';
 import { getErrorMessage } from '../../services/errors';
 
-/** Return the form field for a server field path, trying `homePort.name` before `homePort`. */
+/** Returns the form field for a server field path, trying `homePort.name` before `homePort`. */
 function findFieldName(form, serverPath, fieldNames) {
   return [serverPath, serverPath.split('.')[0]]
     .map((path) => fieldNames[path] ?? path)
@@ -10,7 +10,7 @@ function findFieldName(form, serverPath, fieldNames) {
 }
 
 /**
- * Show a failed request in `form`: each field error beside its field, and anything else in `FormError`.
+ * Shows a failed request in `form`: each field error beside its field, and anything else in `FormError`.
  *
  * @param {import('react-hook-form').UseFormReturn} form
  * @param {import('../../services/api/ApiError').ApiError} error

@@ -4,7 +4,7 @@ import { normalizeSearchText } from '../../utils/searchEntries';
 /** @typedef {{ portCode: string } | { lat: number, lng: number, name: string } | { name: string }} LocationInput */
 
 /**
- * Convert a location in an API response to the value of a `LocationField`. A response that withholds its
+ * Converts a location in an API response to the value of a `LocationField`. A response that withholds its
  * coordinates gives a value for display only, which must not be sent back.
  *
  * @param {{ name: string, portCode: string | null, lat?: number, lng?: number, hasCoordinates?: boolean } | null} location
@@ -23,7 +23,7 @@ export function isFreeTextLocation(location) {
   return Boolean(location) && !location.portCode && !location.hasCoordinates && location.lat === undefined;
 }
 
-/** Return the display text of a location input, such as "Palma, Spain". */
+/** Returns the display text of a location input, such as "Palma, Spain". */
 export function formatLocationInput(location, catalog) {
   const port = catalog.getPort(location.portCode);
   return port
@@ -35,7 +35,7 @@ export function listPortNames(port) {
   return [port.name, ...port.synonyms, `${port.name} ${port.country}`];
 }
 
-/** Return the ports that `text` names in full, such as "antibes" or "Antibes, France". */
+/** Returns the ports that `text` names in full, such as "antibes" or "Antibes, France". */
 export function findPortsByName(ports, text) {
   const normalizedText = normalizeSearchText(text);
   return ports.filter((port) => listPortNames(port).map(normalizeSearchText).includes(normalizedText));

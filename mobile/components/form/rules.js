@@ -11,7 +11,7 @@ import { countCodePoints } from '../../utils/countCodePoints';
 import { formatMoney, getCurrencyExponent } from '../../utils/money';
 import { parseMoneyInput } from '../../utils/parseMoneyInput';
 
-/** Return a yup message that is translated when the rule fails. */
+/** Returns a yup message that is translated when the rule fails. */
 export function createMessage(key, values) {
   return () => i18n.t(key, values);
 }

@@ -9,7 +9,7 @@ function setDraft(draftKey, values) {
 }
 
 /**
- * Persist the form's unsaved values for the signed-in user, and restore them when the form mounts again.
+ * Persists the form's unsaved values for the signed-in user, and restores them when the form mounts again.
  *
  * @param {string} draftKey Identifies the form and its subject, such as `job.${jobId}`.
  * @param {import('react-hook-form').UseFormReturn} form

@@ -5,7 +5,7 @@ import Divider from '../../../components/Divider';
 import PillRow from '../../../components/PillRow';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonGroup from '../../../components/SkeletonGroup';
-import SkeletonRow from '../../../components/SkeletonRow';
+import SkeletonRowCard from '../../../components/SkeletonRowCard';
 import JobDetailLayout from './JobDetailLayout';
 
 export default function JobDetailSkeleton() {
@@ -42,9 +42,7 @@ export default function JobDetailSkeleton() {
           <Skeleton width="46%" height={14} />
           <Skeleton width="52%" height={14} />
         </Card>
-        <Card divided>
-          <SkeletonRow />
-        </Card>
+        <SkeletonRowCard />
       </JobDetailLayout>
     </SkeletonGroup>
   );
