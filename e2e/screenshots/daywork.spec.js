@@ -1,10 +1,6 @@
 import { captureScreen, test } from '../support';
+import { createHiddenEmployer } from '../support/contracts';
 import { createUrgentJob } from '../support/daywork';
-import { createHiddenUser } from '../support/users';
-
-function createEmployer() {
-  return createHiddenUser({ name: 'Noa Keller', role: 'captain', mode: 'employer' });
-}
 
 function buildUrgentJobPath(screenPath, listPath) {
   return async ({ api }) => {
@@ -23,7 +19,7 @@ test(
 test(
   'urgent-responses-waiting',
   captureScreen({
-    user: createEmployer,
+    user: createHiddenEmployer,
     path: async (user) => `/urgent-responses?jobId=${(await createUrgentJob(user, { role: 'chef' })).jobId}`,
     states: false,
   }),
@@ -44,7 +40,7 @@ test(
     user: 'noor',
     path: '/jobs',
     steps: async (page) => {
-      await createUrgentJob(await createEmployer(), { role: 'steward' });
+      await createUrgentJob(await createHiddenEmployer(), { role: 'steward' });
       await page.getByRole('button', { name: 'I’m available' }).waitFor();
     },
   }),

@@ -1,4 +1,5 @@
 import { captureScreen, test } from '../support';
+import { createButtonSteps } from '../support/createButtonSteps';
 
 function buildFoundJobPath(text) {
   return async ({ api }) => {
@@ -11,12 +12,6 @@ function buildOwnJobPath(screenPath, title) {
   return async ({ api }) => {
     const { items } = await api.get('/me/jobs');
     return `${screenPath}?jobId=${items.find((job) => job.title === title).id}`;
-  };
-}
-
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).click();
   };
 }
 
@@ -51,18 +46,22 @@ test(
   }),
 );
 
-test('jobs-role-filter', captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Role$/) }));
+test('jobs-role-filter', captureScreen({ user: 'maya', path: '/jobs', steps: createButtonSteps('Role') }));
 
 test(
   'jobs-more-roles',
-  captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Role$/, 'More roles') }),
+  captureScreen({ user: 'maya', path: '/jobs', steps: createButtonSteps('Role', 'More roles') }),
 );
 
-test('jobs-date-filter', captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Date$/) }));
+test('jobs-date-filter', captureScreen({ user: 'maya', path: '/jobs', steps: createButtonSteps('Date') }));
 
 test(
   'jobs-port-filter',
-  captureScreen({ user: 'maya', path: '/jobs', steps: pressButtons(/^Filters/, /search from another port/) }),
+  captureScreen({
+    user: 'maya',
+    path: '/jobs',
+    steps: createButtonSteps(/^Filters/, /search from another port/),
+  }),
 );
 
 test('job-detail', captureScreen({ user: 'maya', path: buildFoundJobPath('watersports') }));
@@ -95,7 +94,12 @@ test(
 
 test(
   'job-apply',
-  captureScreen({ user: 'maya', path: buildFoundJobPath('watersports'), steps: pressButtons('Apply') }),
+  captureScreen({ user: 'maya', path: buildFoundJobPath('watersports'), steps: createButtonSteps('Apply') }),
+);
+
+test(
+  'job-withdraw-dialog',
+  captureScreen({ user: 'maya', path: buildFoundJobPath('deck/stew'), steps: createButtonSteps('Withdraw') }),
 );
 
 test('my-applications', captureScreen({ user: 'maya', path: '/my-applications' }));
@@ -118,20 +122,26 @@ test(
   }),
 );
 
-test('post-job-errors', captureScreen({ user: 'tom', path: '/post-job', steps: pressButtons('Publish') }));
+test(
+  'post-job-errors',
+  captureScreen({ user: 'tom', path: '/post-job', steps: createButtonSteps('Publish') }),
+);
 
 test(
   'post-job-vessel',
-  captureScreen({ user: 'maya', path: '/post-job', steps: pressButtons('Vessel or company') }),
+  captureScreen({ user: 'maya', path: '/post-job', steps: createButtonSteps(/^Vessel or company/) }),
 );
 
 test('my-jobs', captureScreen({ user: 'tom', path: '/my-jobs' }));
 
-test('my-jobs-drafts', captureScreen({ user: 'tom', path: '/post-job', steps: pressButtons('Save draft') }));
+test(
+  'my-jobs-drafts',
+  captureScreen({ user: 'tom', path: '/post-job', steps: createButtonSteps('Save draft') }),
+);
 
 test(
   'my-jobs-actions',
-  captureScreen({ user: 'tom', path: '/my-jobs', steps: pressButtons('Actions for Charter deckhand') }),
+  captureScreen({ user: 'tom', path: '/my-jobs', steps: createButtonSteps('Actions for Charter deckhand') }),
 );
 
 test(
@@ -139,11 +149,31 @@ test(
   captureScreen({
     user: 'tom',
     path: '/my-jobs',
-    steps: pressButtons('Actions for Charter deckhand', 'Close job'),
+    steps: createButtonSteps('Actions for Charter deckhand', 'Close job'),
   }),
 );
 
+test(
+  'my-jobs-delete-dialog',
+  captureScreen({
+    user: 'tom',
+    path: '/my-jobs?state=draft',
+    steps: createButtonSteps(/^Actions for/, 'Delete draft'),
+  }),
+);
+
+test('my-jobs-past', captureScreen({ user: 'tom', path: '/my-jobs?state=past' }));
+
 test('applicants', captureScreen({ user: 'tom', path: buildOwnJobPath('/applicants', 'Charter deckhand') }));
+
+test(
+  'applicants-decline-dialog',
+  captureScreen({
+    user: 'tom',
+    path: buildOwnJobPath('/applicants', 'Charter deckhand'),
+    steps: createButtonSteps('Decline'),
+  }),
+);
 
 test('crew', captureScreen({ user: 'tom', path: '/crew' }));
 
@@ -152,4 +182,4 @@ test(
   captureScreen({ user: 'tom', path: '/crew', steps: (page) => page.getByRole('searchbox').fill('pilot') }),
 );
 
-test('crew-filters', captureScreen({ user: 'tom', path: '/crew', steps: pressButtons(/^Filters/) }));
+test('crew-filters', captureScreen({ user: 'tom', path: '/crew', steps: createButtonSteps(/^Filters/) }));
