@@ -10,13 +10,14 @@ from fairlead.contracts.models import FUNDED_STATES, Contract, ContractAction, C
 from fairlead.core.errors import ForbiddenError
 from fairlead.core.rate_limits import RateLimit
 from fairlead.core.unit_of_work import UnitOfWork
-from fairlead.escrow.models import EscrowTransaction, PayoutAccount
+from fairlead.escrow.models import EscrowTransaction, PayoutAccount, TransactionKind
 from fairlead.escrow.polling import prioritize_pending_releases
 from fairlead.escrow.queries import is_awaiting_bank_details
 from fairlead.escrow.schemas import PayoutAccountInput, PayoutAccountSummary
 from fairlead.notifications.models import NotificationSubject
 from fairlead.notifications.service import notify_user
 from fairlead.providers.bank_details import validate_bank_details
+from fairlead.providers.escrow import FailureReason
 
 SAVE_RATE_LIMIT = RateLimit("payout account changes per user", max_count=30, window_minutes=60)
 REMINDER_INTERVAL = timedelta(days=7)
@@ -39,6 +40,18 @@ async def delete_payout_account(uow: UnitOfWork, user_id: UUID) -> None:
         uow.run_after_commit(partial(uow.runtime.providers.escrow.delete_payout_account, provider_ref))
 
 
+async def has_had_payout_account(uow: UnitOfWork, user_id: UUID) -> bool:
+    """An account is deleted when a payout to it is returned, so that payout also counts."""
+    has_account = exists().where(PayoutAccount.user_id == user_id)
+    has_returned_payout = exists().where(
+        Contract.crew_id == user_id,
+        EscrowTransaction.contract_id == Contract.id,
+        EscrowTransaction.kind == TransactionKind.RELEASE,
+        EscrowTransaction.failure_reason == FailureReason.RETURNED,
+    )
+    return (await uow.session.scalars(select(or_(has_account, has_returned_payout)))).one()
+
+
 async def save_payout_account(
     uow: UnitOfWork, *, user_id: UUID, details: PayoutAccountInput
 ) -> PayoutAccountSummary:
@@ -47,7 +60,7 @@ async def save_payout_account(
     bank_details = validate_bank_details(details)
     # The lock keeps two concurrent first saves from both skipping the code.
     user = await uow.session.get_one(User, user_id, with_for_update={"key_share": True})
-    if await get_payout_account(uow, user_id) is not None:
+    if await has_had_payout_account(uow, user_id):
         if details.code is None:
             raise CodeRequiredError(f"replacing the payout account of user_id={user_id} needs a code")
         await consume_primary_code(uow, user, details.code)

@@ -70,10 +70,16 @@ async def test_staff_see_why_a_returned_payout_waits(returned_payout, staff):
     assert (failure["failureNote"], failure["awaitsBankDetails"]) == ("Account closed", True)
 
 
+async def test_new_account_after_a_return_needs_a_code(returned_payout, crew):
+    response = await crew.put("/me/payout-account", json=ACCOUNT_NUMBER_DETAILS)
+
+    assert get_refusal(response) == (403, "code_required")
+
+
 async def test_returned_payout_is_paid_again_to_the_new_account(
     contract, returned_payout, crew, second_staff, run_scheduler
 ):
-    await crew.put_json("/me/payout-account", ACCOUNT_NUMBER_DETAILS)
+    await replace_payout_account(crew)
     await run_scheduler()
     [retry] = await fetch_transfers(second_staff, "in_review")
     await perform_transfer_action(second_staff, retry, "approval")
@@ -128,7 +134,7 @@ async def test_withdrawn_payout_is_queued_again_for_the_new_account(
     await perform_transfer_action(staff, paid_payout, "returned")
     await run_scheduler()
 
-    await crew.put_json("/me/payout-account", ACCOUNT_NUMBER_DETAILS)
+    await replace_payout_account(crew)
     await run_scheduler()
 
     assert await fetch_queue(staff) == [("payout", 90000, "5678")]
@@ -145,7 +151,7 @@ async def test_withdrawn_retry_still_needs_its_review(
     await perform_transfer_action(staff, paid_payout, "returned")
     await run_scheduler()
 
-    await crew.put_json("/me/payout-account", ACCOUNT_NUMBER_DETAILS)
+    await replace_payout_account(crew)
     await run_scheduler()
 
     assert retry["id"] in [transfer["id"] for transfer in await fetch_transfers(staff, "in_review")]
@@ -187,7 +193,7 @@ async def test_returned_money_cannot_also_be_recorded_as_unmatched(returned_payo
 
 
 async def test_corrected_return_frees_its_statement_line(returned_payout, crew, staff, run_scheduler):
-    await create_payout_account(crew)
+    await replace_payout_account(crew)
     await run_scheduler()
     [retry] = await fetch_transfers(staff, "in_review")
 
