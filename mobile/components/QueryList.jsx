@@ -7,7 +7,6 @@ import { createStyles, useTheme } from '../context/ThemeContext';
 import { useIsOnline } from '../stores/connectivity';
 import Divider from './Divider';
 import EmptyState from './EmptyState';
-import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import LoadingIndicator from './LoadingIndicator';
 import Note from './Note';
 import QueryPlaceholder from './QueryPlaceholder';
@@ -28,7 +27,6 @@ const SKELETON_COUNT = 4;
  * @param {React.ReactNode} [props.header] Scrolls with the list and shows in every state.
  * @param {React.ReactNode} [props.footer] Shows after the last page of a non-empty list.
  * @param {React.ReactNode} [props.skeleton] One loading item.
- * @param {boolean} [props.hasFloatingButton] Lets the last item scroll clear of a `FloatingButton`.
  */
 export default function QueryList({
   query,
@@ -37,7 +35,6 @@ export default function QueryList({
   header,
   footer,
   skeleton = variant === 'cards' ? <SkeletonCard /> : <SkeletonRow />,
-  hasFloatingButton = false,
   contentContainerStyle,
   ...listProps
 }) {
@@ -46,8 +43,7 @@ export default function QueryList({
   const { spacing } = useTheme();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch);
-  const paddingBottom =
-    useBottomInset() + spacing.gutter + (hasFloatingButton ? FLOATING_BUTTON_SIZE + spacing.gutter : 0);
+  const paddingBottom = useBottomInset() + spacing.gutter;
   const { data } = query;
   const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
   const hasRefreshError = isOnline && data !== undefined && query.isRefetchError;

@@ -5,11 +5,13 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomInsetContext } from '../context/BottomInsetContext';
 import { Backdrop, createStyles, useTheme } from '../context/ThemeContext';
+import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import OfflineBanner from './OfflineBanner';
 import { useToastAnchor } from './overlay/useToastAnchor';
 import { useRefreshControl } from './useRefreshControl';
@@ -31,6 +33,7 @@ const FOOTER_PADDING = 12;
  * @param {object} [props.contentStyle]
  * @param {React.ReactNode} [props.footer] Stays above the keyboard and the home bar.
  * @param {object} [props.footerStyle]
+ * @param {React.ReactNode} [props.floatingButtons] A row over the bottom right corner of the body.
  */
 export default function Screen({
   header,
@@ -42,20 +45,25 @@ export default function Screen({
   contentStyle,
   footer,
   footerStyle,
+  floatingButtons,
   children,
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
-  const screenInset = hasTabBar ? 0 : insets.bottom;
-  const bodyInset = footer ? 0 : screenInset;
+  const screenInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const homeBarInset = footer ? 0 : screenInset;
+  const bodyInset = homeBarInset + (floatingButtons ? FLOATING_BUTTON_SIZE + spacing.gutter : 0);
   const footerInset = Math.max(screenInset, FOOTER_PADDING);
   // The keyboard covers the home bar, so it can also cover the space that is reserved for it.
   const keyboardOverlap = footer ? footerInset - FOOTER_PADDING : screenInset;
-  const handleBodyLayout = useToastAnchor(bodyInset);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // A fixed body shrinks for the keyboard, but a scrolling one stays behind it.
+  const keyboardInset = scroll ? Math.max(keyboardHeight - keyboardOverlap - (tabBarHeight ?? 0), 0) : 0;
+  const handleBodyLayout = useToastAnchor(bodyInset + keyboardInset);
 
   return (
     <KeyboardAvoidingView
@@ -70,7 +78,11 @@ export default function Screen({
       </View>
       <Backdrop color={background}>
         <BottomInsetContext value={bodyInset}>
-          <View onLayout={handleBodyLayout} style={[styles.fill, !scroll && contentStyle]}>
+          <View
+            testID="screen-body"
+            onLayout={handleBodyLayout}
+            style={[styles.fill, !scroll && contentStyle]}
+          >
             {scroll ? (
               <KeyboardAwareScrollView
                 ref={scrollRef}
@@ -88,6 +100,9 @@ export default function Screen({
             ) : (
               children
             )}
+            {floatingButtons ? (
+              <View style={[styles.floatingButtons, { marginBottom: homeBarInset }]}>{floatingButtons}</View>
+            ) : null}
           </View>
         </BottomInsetContext>
       </Backdrop>
@@ -112,6 +127,14 @@ export default function Screen({
 const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   floatingHeader: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1, pointerEvents: 'box-none' },
+  floatingButtons: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   scrollContainer: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.cardGap, padding: spacing.gutter },
   formContent: { gap: spacing.fieldGap },

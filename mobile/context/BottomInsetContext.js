@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const BottomInsetContext = createContext(0);
 
-/** Returns the safe-area inset that a `Screen` body must clear: 0 above a footer or the tab bar. */
+/** Returns the height that the home bar and the floating buttons cover at the bottom of a `Screen` body. */
 export function useBottomInset() {
   return useContext(BottomInsetContext);
 }

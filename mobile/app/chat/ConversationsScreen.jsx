@@ -69,16 +69,15 @@ export default function ConversationsScreen({ navigation }) {
           </ChipRow>
         </Header>
       }
+      floatingButtons={<FloatingButton {...newMessageButton} />}
     >
       <QueryList
-        hasFloatingButton
         variant="rows"
         query={conversationsQuery}
         skeleton={<ConversationSkeleton />}
         empty={getEmptyState()}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
       />
-      <FloatingButton {...newMessageButton} />
       {isPickingRecipient ? (
         <RecipientSheet onSelect={openChat} onClose={() => setIsPickingRecipient(false)} />
       ) : null}

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { FLOATING_BUTTON_SIZE } from '../../components/FloatingButton';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { createStyles } from '../../context/ThemeContext';
 
-/** Floats at the left of the screen's `FloatingButton`. */
 export default function NeedCrewButton() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,9 +22,6 @@ export default function NeedCrewButton() {
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   button: {
-    position: 'absolute',
-    right: spacing.gutter + FLOATING_BUTTON_SIZE + 8,
-    bottom: spacing.gutter + (FLOATING_BUTTON_SIZE - spacing.touchTarget) / 2,
     minHeight: spacing.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

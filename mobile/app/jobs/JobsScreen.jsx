@@ -54,24 +54,27 @@ export default function JobsScreen({ navigation, route }) {
       <SearchBar search={search} AlertSwitch={AlertSwitch} />
     </Header>
   );
+  const postButtons = (
+    <>
+      <NeedCrewButton />
+      <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />
+    </>
+  );
 
   return (
-    <Screen header={header} offlineDetail={t('jobs.offline')}>
+    <Screen
+      header={header}
+      offlineDetail={t('jobs.offline')}
+      floatingButtons={isEmployer ? postButtons : null}
+    >
       <SearchResults
         key={tab}
         search={search}
         query={queries[tab]}
         AlertSwitch={AlertSwitch}
         skeleton={<SkeletonCard footerHeight={tab === 'picks' ? 24 : 0} />}
-        hasFloatingButton={isEmployer}
         renderItem={({ item }) => <JobResult job={item} />}
       />
-      {isEmployer ? (
-        <>
-          <NeedCrewButton />
-          <FloatingButton icon="add" label={t('jobs.post')} onPress={() => navigation.navigate('PostJob')} />
-        </>
-      ) : null}
     </Screen>
   );
 }

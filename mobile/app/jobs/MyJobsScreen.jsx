@@ -36,17 +36,18 @@ export default function MyJobsScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={<Header title={t('jobs.mine.title')} tabs={tabs} />}>
+    <Screen
+      header={<Header title={t('jobs.mine.title')} tabs={tabs} />}
+      floatingButtons={hasLocalDrafts || query.items.length > 0 ? <FloatingButton {...postAction} /> : null}
+    >
       <QueryList
         key={state}
-        hasFloatingButton
         query={query}
         skeleton={<SkeletonCard footerHeight={32} />}
         header={hasLocalDrafts ? <LocalDraftsCard drafts={localDrafts} /> : null}
         empty={hasLocalDrafts ? null : empty}
         renderItem={({ item }) => <OwnJobCard job={item} />}
       />
-      {hasLocalDrafts || query.items.length > 0 ? <FloatingButton {...postAction} /> : null}
     </Screen>
   );
 }

@@ -75,7 +75,7 @@ export default function OverlayProvider({ children }) {
             {content}
           </View>
         ))}
-        <ToastStack anchorY={toastAnchorY} coveredHeight={toastCoveredHeight}>
+        <ToastStack anchorY={toastAnchorY} coveredHeight={toastCoveredHeight} isAtTop={layers.length > 0}>
           {banner}
           {toast ? <Toast toast={toast} onExpire={contextValue.hideToast} /> : null}
         </ToastStack>

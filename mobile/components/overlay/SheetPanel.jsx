@@ -20,7 +20,8 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const DISMISS_DISTANCE = 80;
 const FOOTER_PADDING = 12;
-const MAX_HEIGHT_FRACTION = 0.9;
+// Leaves the title of the screen's header in view.
+const TOP_MARGIN = 48;
 
 /** The visible part of `Sheet`, which documents the props. */
 export default function SheetPanel({
@@ -36,7 +37,7 @@ export default function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
   // The footer's own padding counts toward the space for the home bar.
   const bottomInset = footer ? Math.max(insets.bottom - FOOTER_PADDING, 0) : insets.bottom;
   const scrollRef = useFocusedInputScroll();

@@ -6,21 +6,22 @@ import { OverlayContext } from '../../context/OverlayContext';
 /**
  * Positions toasts at the bottom of the focused screen's body.
  *
- * @param {number} bottomInset The part of the body that the home bar covers.
+ * @param {number} bottomInset The part of the body that the home bar, floating buttons or keyboard cover.
  * @returns {Function} The `onLayout` handler of the body.
  */
 export function useToastAnchor(bottomInset) {
   const { setToastAnchorY } = useContext(OverlayContext);
   const isFocused = useIsFocused();
-  const anchorYRef = useRef(null);
+  const bodyBottomRef = useRef(null);
 
   useEffect(() => {
-    if (isFocused) setToastAnchorY(anchorYRef.current);
-  }, [isFocused, setToastAnchorY]);
+    const bodyBottom = bodyBottomRef.current;
+    if (isFocused) setToastAnchorY(bodyBottom === null ? null : bodyBottom - bottomInset);
+  }, [bottomInset, isFocused, setToastAnchorY]);
 
   return function handleLayout({ nativeEvent: { layout } }) {
     if (layout.height === 0) return;
-    anchorYRef.current = layout.y + layout.height - bottomInset;
-    if (isFocused) setToastAnchorY(anchorYRef.current);
+    bodyBottomRef.current = layout.y + layout.height;
+    if (isFocused) setToastAnchorY(bodyBottomRef.current - bottomInset);
   };
 }
