@@ -8,11 +8,14 @@ import SkeletonForm from '../../components/SkeletonForm';
 import { useUrgentJobDefaults } from './queries';
 import UrgentJobEditor from './UrgentJobEditor';
 
-export default function UrgentDayworkScreen() {
+/** Route params: `{overrides?}`, which replace the server's defaults. */
+export default function UrgentDayworkScreen({ route }) {
   const { t } = useTranslation();
   const query = useUrgentJobDefaults();
   const header = <Header leading="close" title={t('daywork.title')} />;
-  if (query.data) return <UrgentJobEditor header={header} defaults={query.data} />;
+  if (query.data) {
+    return <UrgentJobEditor header={header} defaults={{ ...query.data, ...route.params?.overrides }} />;
+  }
 
   return (
     <Screen scroll background="surface" header={header}>

@@ -8,8 +8,9 @@ import UrgentDayworkScreen from './UrgentDayworkScreen';
 import UrgentResponsesScreen from './UrgentResponsesScreen';
 
 describe('Need crew now', () => {
-  async function renderForm(routes) {
+  async function renderForm(routes, params) {
     await renderScreen(UrgentDayworkScreen, {
+      params,
       routes: {
         'GET /daywork/defaults': {
           role: 'deckhand',
@@ -35,6 +36,12 @@ describe('Need crew now', () => {
   async function selectTomorrow() {
     await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Tomorrow' })));
   }
+
+  it('prefers the overrides of the route to the defaults', async () => {
+    await renderForm({}, { overrides: { positions: 3 } });
+
+    expect(screen.getByLabelText('Positions')).toHaveDisplayValue('3');
+  });
 
   it('suggests the start time of the selected day', async () => {
     await renderForm();

@@ -40,7 +40,9 @@ export default function ReplacementButton({ contract }) {
     : createAction('applicants', 'people-outline', () => navigation.navigate('Applicants', { jobId }));
   const actions = [
     jobId !== null && jobAction,
-    createAction('urgent', 'flash-outline', () => navigation.navigate('UrgentDaywork')),
+    createAction('urgent', 'flash-outline', () =>
+      navigation.navigate('UrgentDaywork', { overrides: { positions: 1 } }),
+    ),
     createAction('search', 'search-outline', () => navigation.popTo('Tabs', { screen: 'Crew' })),
   ];
 
