@@ -9,13 +9,10 @@ import {
   getStatePill,
   getTransactionRow,
 } from '../support/contracts';
+import { pressButton } from '../support/controls';
 import { fillJobForm } from '../support/jobs';
 
 const JOB_TITLE = 'Charter deckhand';
-
-function pressButton(container, name) {
-  return container.getByRole('button', { name, exact: true }).click();
-}
 
 async function getTodayLabel() {
   return format(parseISO(await getServerDate()), 'EEEE d MMMM yyyy');
@@ -65,7 +62,6 @@ test('an employer hires a crew member, who is paid 90% of the agreed amount', as
   await test.step('the employer accepts and funds escrow', async () => {
     await pressButton(getOfferCard(employerPage, 2), 'Accept');
     await pressButton(employerPage, 'Review and fund');
-    await pressButton(employerPage, 'Fund escrow');
     await pressButton(employerPage, 'Pay €200.00');
     await expect(getStatePill(employerPage)).toContainText('In progress');
   });

@@ -1,5 +1,6 @@
 import { createUser, expect, getServerDate, test } from '../support';
 import { createParties, getStatePill } from '../support/contracts';
+import { pressButton } from '../support/controls';
 import { createUrgentJob } from '../support/daywork';
 import { createJob } from '../support/jobs';
 
@@ -67,9 +68,8 @@ test('a captain who is a hand short books and funds a deckhand for today', async
   });
 
   await test.step('the employer funds the contract, which starts at once', async () => {
-    for (const name of ['Review and fund', 'Fund escrow', 'Pay €180.00']) {
-      await employerPage.getByRole('button', { name, exact: true }).click();
-    }
+    await pressButton(employerPage, 'Review and fund');
+    await pressButton(employerPage, 'Pay €180.00');
     await expect(getStatePill(employerPage)).toContainText('In progress');
     const { items } = await employer.api.get('/contracts');
     expect(items).toMatchObject([{ state: 'in_progress', startDate: await getServerDate() }]);

@@ -1,7 +1,19 @@
 import { DOCUMENT_PATH } from './credentials';
 
+function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Presses a button in `scope`, a page or a locator. `name` is its whole name or a pattern. */
 export function pressButton(scope, name) {
-  return scope.getByRole('button', { name }).click();
+  return getButton(scope, name).click();
+}
+
+/** Returns a capture's `steps`, which press the first button with each of `names` in turn. */
+export function createButtonSteps(...names) {
+  return async (page) => {
+    for (const name of names) await getButton(page, name).first().click();
+  };
 }
 
 /** Presses the button that opens a picker, and picks `file`: a path or `{name, mimeType, buffer}`. */

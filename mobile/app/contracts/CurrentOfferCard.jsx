@@ -55,7 +55,12 @@ export default function CurrentOfferCard({ contract, offer }) {
             size="small"
             variant={canFund ? 'primary' : 'secondary'}
             label={t(canFund ? 'contracts.offer.reviewAndFund' : 'contracts.offer.viewContract')}
-            onPress={() => navigation.navigate('ContractDetail', { contractId: contract.id })}
+            onPress={() =>
+              navigation.navigate('ContractDetail', {
+                contractId: contract.id,
+                action: canFund ? 'fund' : undefined,
+              })
+            }
           />
         )}
       </View>

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, renderScreen } from '../../test';
+import { createErrorResponse, pressButton, renderScreen } from '../../test';
 import { createContract, createOffer } from '../../test/contractFactories';
 import OfferCard from './OfferCard';
 import socketHandlers from './socketHandlers';
@@ -24,10 +24,6 @@ function renderOfferCard(contract, { version = 1, routes } = {}) {
       ...routes,
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('disables Accept on a superseded version', async () => {

@@ -19,7 +19,14 @@ export default function ResponseButtons({ applicant, job }) {
 
   function renderMainButton() {
     if (contract?.allowedActions.includes('fund')) {
-      return <ContractButton size="small" application={applicant} label={t('daywork.responses.fund')} />;
+      return (
+        <ContractButton
+          size="small"
+          application={applicant}
+          action="fund"
+          label={t('contracts.offer.reviewAndFund')}
+        />
+      );
     }
     if (applicant.contractId)
       return <ContractButton size="small" variant="outline" application={applicant} />;

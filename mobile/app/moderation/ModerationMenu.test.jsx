@@ -30,7 +30,7 @@ describe('ModerationMenu', () => {
 
     await userEvent.press(await screen.findByRole('button', { name: 'Block' }));
 
-    await screen.findByText('Hugo is blocked');
+    await screen.findByText('Hugo is blocked.');
     expect(api.getRequests('PUT /blocks/hugo')).toHaveLength(1);
   });
 

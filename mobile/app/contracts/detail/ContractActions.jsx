@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,8 @@ import ReplacementButton from './ReplacementButton';
 export default function ContractActions({ contract, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sheetAction, setSheetAction] = useState(null);
+  const opensFundSheet = useRoute().params.action === 'fund' && actions.includes('fund');
+  const [sheetAction, setSheetAction] = useState(opensFundSheet ? 'fund' : null);
   const closeSheet = () => setSheetAction(null);
   const canOnlyDispute = actions.length === 1 && actions[0] === 'dispute';
 

@@ -61,6 +61,7 @@ function renderCards(contract) {
   );
 }
 
+/** Route params: `{contractId, action?: 'fund'}`. The action's sheet starts open. */
 export default function ContractDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = useContract(route.params.contractId);

@@ -5,9 +5,9 @@ import { createErrorResponse, renderScreen } from '../../../test';
 import { createContract, createTransaction } from '../../../test/contractFactories';
 import ContractDetailScreen from './ContractDetailScreen';
 
-function renderContract(overrides, routes) {
+function renderContract(overrides, routes, action) {
   return renderScreen(ContractDetailScreen, {
-    params: { contractId: 'contract-1' },
+    params: { contractId: 'contract-1', action },
     routes: {
       'GET /contracts/contract-1': createContract({ allowedActions: [], ...overrides }),
       'GET /contracts/contract-1/reviews': { state: 'open', closesAt: '2037-05-30T12:00:00Z' },
@@ -120,7 +120,7 @@ it('copies the IBAN of a bank transfer without spaces', async () => {
 
   fireEvent.press(await screen.findByLabelText('Copy IBAN'));
 
-  await screen.findByText('IBAN copied');
+  await screen.findByText('IBAN copied.');
   expect(adapters.clipboard.copyText).toHaveBeenCalledWith('GB33BUKB2020');
 });
 
@@ -166,4 +166,17 @@ it.each([
   await renderContract({ state: 'cancelled', cancelReason: 'by_crew', deadlineAt: null, viewerRole });
 
   expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+});
+
+it('opens the payment sheet for the fund action', async () => {
+  await renderContract({ state: 'accepted', viewerRole: 'employer', allowedActions: ['fund'] }, {}, 'fund');
+
+  expect(await screen.findByRole('button', { name: 'Pay €1,000.00' })).toBeOnTheScreen();
+});
+
+it('ignores the fund action once the contract is funded', async () => {
+  await renderContract({ state: 'funded', viewerRole: 'employer', allowedActions: ['dispute'] }, {}, 'fund');
+
+  await screen.findByRole('button', { name: 'Dispute' });
+  expect(screen.queryByRole('button', { name: 'Pay €1,000.00' })).toBeNull();
 });
