@@ -24,7 +24,7 @@ async function moveFocus(control, key = 'Tab') {
   await expect(control).toHaveCSS('outline', /solid 2px/);
 }
 
-async function pressButton(scope, name, key) {
+async function activateButton(scope, name, key) {
   const button = scope.getByRole('button', { name, exact: true });
   await moveFocus(button, key);
   await button.page().keyboard.press('Enter');
@@ -70,7 +70,7 @@ async function openCredentialQueue(openAdmin) {
 async function openSuspensionDialog(openAdmin) {
   const member = await createUser();
   const page = await openAdmin(await createStaff(), `/users/${member.id}`);
-  await pressButton(page, 'Suspend');
+  await activateButton(page, 'Suspend');
   await expect(page.getByLabel('Note for the log')).toBeFocused();
   return page;
 }
@@ -86,7 +86,7 @@ test('a verifier clears the credential queue', async ({ openAdmin }) => {
   await page.getByRole('figure', { name: 'STCW' }).waitFor();
   await page.keyboard.press('n');
   await page.keyboard.type('A corner is missing');
-  await pressButton(page, 'Reject with note');
+  await activateButton(page, 'Reject with note');
 
   await expect(page.getByRole('heading', { name: 'All caught up' })).toBeFocused();
   expect((await crew.api.get('/credentials')).items).toMatchObject([
@@ -129,7 +129,7 @@ test('an arrow key moves the focus with the selection', async ({ openAdmin }) =>
 test('a decision moves the focus to the next item', async ({ openAdmin }) => {
   const { page } = await openCredentialQueue(openAdmin);
 
-  await pressButton(page, 'Approve');
+  await activateButton(page, 'Approve');
 
   await expect(getQueueRows(page, 'Credentials').filter({ hasText: 'VHF' })).toBeFocused();
 });
@@ -140,9 +140,9 @@ test('a verifier clears the dispute queue', async ({ openAdmin }) => {
   await employer.api.post(`/contracts/${contract.id}/dispute`, { statement: 'Maya never arrived.' });
   const page = await openAdmin(await createStaff(), '/disputes');
 
-  await pressButton(page, 'Refund');
+  await activateButton(page, 'Refund');
   await page.keyboard.type('No work was done.');
-  await pressButton(page, 'Refund €1,000.00');
+  await activateButton(page, 'Refund €1,000.00');
 
   await expect(page.getByRole('heading', { name: 'No open disputes' })).toBeFocused();
   expect((await fetchContract(employer, contract)).state).toBe('refunded');
@@ -153,9 +153,9 @@ test('a verifier clears the report queue', async ({ openAdmin }) => {
   await crew.api.post('/reports', { targetType: 'profile', targetId: employer.id, reason: 'scam' });
   const page = await openAdmin(await createStaff(), '/reports');
 
-  await pressButton(page, 'Dismiss');
+  await activateButton(page, 'Dismiss');
   await page.keyboard.type('Nothing found');
-  await pressButton(page.getByRole('dialog'), 'Dismiss');
+  await activateButton(page.getByRole('dialog'), 'Dismiss');
 
   await expect(page.getByRole('heading', { name: 'No open reports' })).toBeFocused();
 });
@@ -169,20 +169,20 @@ test('a verifier clears the payment queues', async ({ openAdmin }) => {
   await employer.api.post(`/contracts/${contract.id}/fund`);
   const page = await openAdmin(await createStaff(), '/payments');
 
-  await pressButton(page, 'Record transfer');
+  await activateButton(page, 'Record transfer');
   await typeFields(page, ['1000', 'GBP', 'FP-1042', 'Halcyon Reach Ltd', 'DE89370400440532013000']);
   await page.keyboard.press('Enter');
   await expect(page.locator(':focus')).toContainText('No transfers expected');
   await crew.api.post(`/contracts/${contract.id}/submit`);
   await employer.api.post(`/contracts/${contract.id}/confirm`);
 
-  await pressButton(page, /^To export/, 'Shift+Tab');
-  await pressButton(page, 'Export 1 as CSV');
-  await pressButton(page, 'Download CSV');
+  await activateButton(page, /^To export/, 'Shift+Tab');
+  await activateButton(page, 'Export 1 as CSV');
+  await activateButton(page, 'Download CSV');
   await expect(page.getByText('Nothing to export')).toBeVisible();
 
-  await pressButton(page, 'At the bank 1', 'Shift+Tab');
-  await pressButton(page.getByRole('table'), 'Paid');
+  await activateButton(page, 'At the bank 1', 'Shift+Tab');
+  await activateButton(page.getByRole('table'), 'Paid');
   await page.keyboard.type('DB-2210');
   await page.keyboard.press('Enter');
   await expect(page.locator(':focus')).toContainText('Nothing at the bank');

@@ -1,12 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { createUser, expect, test } from '../support';
+import { pressButton } from '../support/controls';
 import { DOCUMENT_PATH } from '../support/credentials';
 import { addPostPhoto, scrollToFeedItem } from '../support/feed';
 import { createJob } from '../support/jobs';
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
 
 function createCaptain() {
   return createUser({ name: 'Tom Hale', role: 'captain', mode: 'employer' });

@@ -80,7 +80,7 @@ test('a credential is replaced and then deleted', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Upload again' }).click();
   await page.getByRole('button', { name: 'Document type: STCW' }).click();
   await page.getByRole('radio', { name: 'ENG1' }).click();
-  await chooseFile(page, 'Choose a file');
+  await chooseFile(page, /^Choose a file/);
   await page.getByRole('button', { name: 'Send for review' }).click();
 
   await page.getByRole('button', { name: /^ENG1/ }).click();

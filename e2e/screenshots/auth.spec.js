@@ -6,7 +6,7 @@ import {
   signInUser,
   test,
 } from '../support';
-import { blockPermission, pressButton } from '../support/controls';
+import { blockPermission, createButtonSteps, pressButton } from '../support/controls';
 import { createHiddenUser } from '../support/users';
 
 function captureSignIn(steps) {
@@ -67,10 +67,7 @@ test(
   'onboarding',
   captureOnboarding((page) => fillOnboarding(page)),
 );
-test(
-  'onboarding-errors',
-  captureOnboarding((page) => pressButton(page, 'Continue')),
-);
+test('onboarding-errors', captureOnboarding(createButtonSteps('Continue')));
 test(
   'onboarding-free-text-port',
   captureOnboarding(async (page) => {
@@ -95,10 +92,7 @@ test(
     await pressButton(page, 'Agree and join');
   }),
 );
-test(
-  'onboarding-leave',
-  captureOnboarding((page) => pressButton(page, 'Back')),
-);
+test('onboarding-leave', captureOnboarding(createButtonSteps('Back')));
 test(
   'onboarding-profile',
   captureScreen({ user: createHiddenUser, path: '/edit-profile?isOnboarding=true', states: false }),

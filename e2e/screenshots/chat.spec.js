@@ -6,7 +6,7 @@ import {
   createHiddenEmployer,
   createOffer,
 } from '../support/contracts';
-import { pressButton } from '../support/pressButton';
+import { createButtonSteps, pressButton } from '../support/controls';
 
 function getChatPath(name) {
   return async ({ api }) => {
@@ -29,7 +29,7 @@ async function queueMessageOffline(page) {
   await page.context().setOffline(true);
   await page.getByText('Messages will send when you reconnect.').waitFor();
   await sendChatMessage(page, 'Leaving the yard now. No signal in the shed, with you in 15.');
-  await pressButton(/^Offer$/)(page);
+  await pressButton(page, 'Offer');
 }
 
 async function sendRefusedMessage(page, { api }) {
@@ -72,14 +72,17 @@ test(
     steps: (page) => page.getByRole('radio', { name: 'Offers' }).click(),
   }),
 );
-test('new-message', captureScreen({ user: 'tom', path: '/messages', steps: pressButton('New message') }));
+test(
+  'new-message',
+  captureScreen({ user: 'tom', path: '/messages', steps: createButtonSteps('New message') }),
+);
 test('chat-offer', captureScreen({ user: 'maya', path: getChatPath('Tom Averill') }));
 test('chat-offline', captureScreen({ user: 'maya', path: getChatPath('Sipho'), steps: queueMessageOffline }));
 test('chat-completed', captureScreen({ user: 'maya', path: getChatPath('Dana'), states: false }));
 test('chat-first', captureScreen({ user: 'ben', path: getChatPath('Dana'), states: false }));
 test(
   'chat-menu',
-  captureScreen({ user: 'maya', path: getChatPath('Dana'), steps: pressButton('More actions') }),
+  captureScreen({ user: 'maya', path: getChatPath('Dana'), steps: createButtonSteps('More actions') }),
 );
 test(
   'chat-message-actions',
@@ -105,6 +108,6 @@ test(
 );
 test('chat-own-offer', captureNewChat(createDeclinedAndOwnOffers));
 test('chat-changed-terms', captureNewChat(createChangedTerms));
-test('chat-decline-dialog', captureNewChat(createOffer, pressButton('Decline')));
-test('chat-overlap-dialog', captureNewChat(createOverlappingOffer, pressButton('Accept')));
-test('chat-payout-dialog', captureNewChat(createOffer, pressButton('Accept')));
+test('chat-decline-dialog', captureNewChat(createOffer, createButtonSteps('Decline')));
+test('chat-overlap-dialog', captureNewChat(createOverlappingOffer, createButtonSteps('Accept')));
+test('chat-payout-dialog', captureNewChat(createOffer, createButtonSteps('Accept')));

@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { createButtonSteps } from '../support/createButtonSteps';
+import { createButtonSteps } from '../support/controls';
 
 function captureCommunity(routePath, { user = 'sipho', query = 'riviera', ...screen } = {}) {
   async function getPath({ api }) {

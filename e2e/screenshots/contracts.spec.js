@@ -9,7 +9,7 @@ import {
   findContract,
   getContractPath,
 } from '../support/contracts';
-import { pressButton } from '../support/pressButton';
+import { createButtonSteps, pressButton } from '../support/controls';
 
 /** Captures the user's newest seeded contract in `state`. States load and fail alike, so one has the data variants. */
 function captureSeededContract(user, state, steps) {
@@ -61,8 +61,8 @@ async function createFailedRelease(crew) {
 }
 
 async function cancelContract(page) {
-  await pressButton('Cancel contract')(page);
-  await pressButton('Cancel contract')(page.getByRole('alertdialog'));
+  await pressButton(page, 'Cancel contract');
+  await pressButton(page.getByRole('alertdialog'), 'Cancel contract');
   await page.getByText('The contract was cancelled').waitFor();
 }
 
@@ -80,20 +80,23 @@ test('contracts-past', captureGroup('Past'));
 test('contract-offer', captureSeededContract('maya', 'countered'));
 test('contract-declined', captureSeededContract('tom', 'declined'));
 test('contract-accepted', captureSeededContract('tom', 'accepted'));
-test('contract-fund-sheet', captureSeededContract('tom', 'accepted', pressButton('Fund escrow')));
+test('contract-fund-sheet', captureSeededContract('tom', 'accepted', createButtonSteps('Fund escrow')));
 test('contract-funded', captureSeededContract('maya', 'funded'));
 test('contract-in-progress', captureSeededContract('sipho', 'in_progress'));
 test('contract-in-progress-employer', captureSeededContract('tom', 'in_progress'));
-test('contract-submit-dialog', captureSeededContract('sipho', 'in_progress', pressButton('Mark done')));
+test('contract-submit-dialog', captureSeededContract('sipho', 'in_progress', createButtonSteps('Mark done')));
 test('contract-submitted', captureSeededContract('tom', 'submitted'));
 test('contract-submitted-early', captureNewContract(createSubmittedContract));
-test('contract-release-dialog', captureSeededContract('tom', 'submitted', pressButton('Confirm complete')));
-test('contract-dispute-sheet', captureSeededContract('tom', 'submitted', pressButton('Dispute')));
+test(
+  'contract-release-dialog',
+  captureSeededContract('tom', 'submitted', createButtonSteps('Confirm complete')),
+);
+test('contract-dispute-sheet', captureSeededContract('tom', 'submitted', createButtonSteps('Dispute')));
 test('contract-disputed', captureSeededContract('tom', 'disputed'));
-test('contract-reply-sheet', captureSeededContract('tom', 'disputed', pressButton('Give your side')));
+test('contract-reply-sheet', captureSeededContract('tom', 'disputed', createButtonSteps('Give your side')));
 test(
   'contract-replacement-sheet',
-  captureNewContract(createNoShowDispute, pressButton('Find a replacement')),
+  captureNewContract(createNoShowDispute, createButtonSteps('Find a replacement')),
 );
 test('contract-dispute-decided', captureNewContract(createDecidedDispute));
 test('contract-completed', captureSeededContract('maya', 'completed'));
@@ -108,7 +111,7 @@ test(
 );
 
 test('contract-hold-transfer', captureHold('pending'));
-test('contract-cancel-dialog', captureHold('pending', pressButton('Cancel contract')));
+test('contract-cancel-dialog', captureHold('pending', createButtonSteps('Cancel contract')));
 test('contract-hold-closed', captureHold('pending', cancelContract));
 test('contract-hold-timed-out', captureHold('timeout'));
 test('contract-hold-failed', captureHold('fail'));

@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { blockPermission, chooseFile, pressButton } from '../support/controls';
+import { blockPermission, chooseFile, createButtonSteps, pressButton } from '../support/controls';
 
 const OVERSIZED_PDF = {
   name: 'ENG1 scan.pdf',
@@ -21,10 +21,7 @@ async function choosePassportAction(page, name) {
 }
 
 test('credentials', captureList());
-test(
-  'credential-actions',
-  captureList((page) => pressButton(page, /^STCW/)),
-);
+test('credential-actions', captureList(createButtonSteps(/^STCW/)));
 test(
   'credential-document',
   captureList((page) => choosePassportAction(page, 'View document')),
@@ -34,29 +31,23 @@ test(
   captureList((page) => choosePassportAction(page, 'Delete')),
 );
 test('upload-credential', captureUpload());
-test(
-  'date-picker',
-  captureUpload((page) => pressButton(page, 'Expiry date')),
-);
-test(
-  'document-camera',
-  captureUpload((page) => pressButton(page, 'Take a photo')),
-);
+test('date-picker', captureUpload(createButtonSteps(/^Expiry date/)));
+test('document-camera', captureUpload(createButtonSteps(/^Take a photo/)));
 test(
   'upload-credential-photo',
   captureUpload(async (page) => {
-    await pressButton(page, 'Take a photo');
+    await pressButton(page, /^Take a photo/);
     await pressButton(page, 'Take photo');
   }),
 );
 test(
   'upload-credential-too-large',
-  captureUpload((page) => chooseFile(page, 'Choose a file', OVERSIZED_PDF)),
+  captureUpload((page) => chooseFile(page, /^Choose a file/, OVERSIZED_PDF)),
 );
 test(
   'upload-credential-no-camera',
   captureUpload(async (page) => {
     await blockPermission(page, 'camera');
-    await chooseFile(page, 'Take a photo', []);
+    await chooseFile(page, /^Take a photo/, []);
   }),
 );

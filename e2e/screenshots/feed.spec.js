@@ -1,5 +1,5 @@
 import { captureScreen, getSeededUser, test } from '../support';
-import { createButtonSteps } from '../support/createButtonSteps';
+import { createButtonSteps } from '../support/controls';
 import { addPostPhoto } from '../support/feed';
 
 const ITEM_MATCHERS = {

@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { createButtonSteps } from '../support/createButtonSteps';
+import { createButtonSteps } from '../support/controls';
 
 function buildFoundJobPath(text) {
   return async ({ api }) => {

@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { createButtonSteps } from '../support/createButtonSteps';
+import { createButtonSteps } from '../support/controls';
 
 function captureConnections(steps) {
   return captureScreen({ user: 'maya', path: '/network', steps });

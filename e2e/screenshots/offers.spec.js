@@ -1,5 +1,6 @@
 import { captureScreen, test } from '../support';
 import { createHiddenCrew, createHiddenEmployer, findContract } from '../support/contracts';
+import { createButtonSteps } from '../support/controls';
 
 /** Returns a `path` function that opens the composer from the user's newest seeded contract in `state`. */
 function getComposerPath(state, buildQuery) {
@@ -26,7 +27,7 @@ test(
   captureScreen({
     user: 'tom',
     path: getNewOfferPath,
-    steps: (page) => page.getByRole('button', { name: /^Job/ }).click(),
+    steps: createButtonSteps(/^Job/),
   }),
 );
 test(

@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { pressButton } from '../support/controls';
+import { createButtonSteps } from '../support/controls';
 
 function createHalcyonPathResolver(route) {
   return async ({ api }) => {
@@ -14,7 +14,7 @@ test(
   captureScreen({
     user: 'tom',
     path: '/organizations',
-    steps: (page) => pressButton(page, 'Add a vessel or company'),
+    steps: createButtonSteps('Add a vessel or company'),
   }),
 );
 test('organization', captureScreen({ user: 'tom', path: createHalcyonPathResolver('/organization') }));
@@ -23,7 +23,7 @@ test(
   captureScreen({
     user: 'tom',
     path: createHalcyonPathResolver('/organization'),
-    steps: (page) => pressButton(page, 'Add manager'),
+    steps: createButtonSteps('Add manager'),
   }),
 );
 test(

@@ -1,5 +1,5 @@
 import { captureScreen, getSeededUser, test } from '../support';
-import { chooseFile, pressButton } from '../support/controls';
+import { chooseFile, createButtonSteps, pressButton } from '../support/controls';
 import { createHiddenUser } from '../support/users';
 
 function capturePublicProfile(steps) {
@@ -22,10 +22,7 @@ function scrollToHeading(page, name) {
 
 test('profile', captureScreen({ user: 'maya', path: '/profile' }));
 test('public-profile', capturePublicProfile());
-test(
-  'public-profile-dates',
-  capturePublicProfile((page) => pressButton(page, 'Show dates')),
-);
+test('public-profile-dates', capturePublicProfile(createButtonSteps('Show dates')));
 test(
   'public-profile-about',
   capturePublicProfile((page) => scrollToHeading(page, 'About')),
@@ -58,16 +55,7 @@ test(
     await pressButton(page, 'Save');
   }),
 );
-test(
-  'role-picker',
-  captureEditor((page) => pressButton(page, 'Add to Roles')),
-);
-test(
-  'port-picker',
-  captureEditor((page) => pressButton(page, 'Home port')),
-);
-test(
-  'earlier-vessel',
-  captureEditor((page) => pressButton(page, /^M\/Y Solvind/)),
-);
+test('role-picker', captureEditor(createButtonSteps('Add to Roles')));
+test('port-picker', captureEditor(createButtonSteps(/^Home port/)));
+test('earlier-vessel', captureEditor(createButtonSteps(/^M\/Y Solvind/)));
 test('availability', captureScreen({ user: 'maya', path: '/edit-profile?tab=availability' }));

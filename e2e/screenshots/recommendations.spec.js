@@ -1,4 +1,5 @@
 import { captureScreen, test } from '../support';
+import { createButtonSteps } from '../support/controls';
 
 test('job-picks', captureScreen({ user: 'maya', path: '/jobs?tab=picks' }));
 
@@ -9,6 +10,6 @@ test(
   captureScreen({
     user: 'tom',
     path: '/crew?order=picks',
-    steps: (page) => page.getByRole('button', { name: /Picks for/ }).click(),
+    steps: createButtonSteps(/Picks for/),
   }),
 );

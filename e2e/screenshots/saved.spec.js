@@ -1,4 +1,5 @@
 import { captureScreen, test } from '../support';
+import { createButtonSteps } from '../support/controls';
 
 test('saved-jobs', captureScreen({ user: 'maya', path: '/saved' }));
 
@@ -16,7 +17,7 @@ test(
   captureScreen({
     user: 'tom',
     path: '/shortlist',
-    steps: (page) => page.getByRole('button', { name: /^Calm on the lines/ }).click(),
+    steps: createButtonSteps(/^Calm on the lines/),
   }),
 );
 

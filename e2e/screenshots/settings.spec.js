@@ -1,5 +1,5 @@
 import { captureScreen, signInUser, test } from '../support';
-import { pressButton } from '../support/controls';
+import { createButtonSteps, pressButton } from '../support/controls';
 import { createHiddenUser } from '../support/users';
 
 async function createUserWithTwoDevices() {
@@ -35,7 +35,7 @@ test(
   captureScreen({
     user: 'maya',
     path: '/settings',
-    steps: (page) => pressButton(page, 'Sign out'),
+    steps: createButtonSteps('Sign out'),
   }),
 );
 test('settings-devices', captureScreen({ user: createUserWithTwoDevices, path: '/devices' }));
@@ -53,6 +53,6 @@ test(
   captureScreen({
     user: createHiddenUser,
     path: '/delete-account',
-    steps: (page) => pressButton(page, 'Delete my account'),
+    steps: createButtonSteps('Delete my account'),
   }),
 );

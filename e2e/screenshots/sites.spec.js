@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { createButtonSteps } from '../support/createButtonSteps';
+import { createButtonSteps } from '../support/controls';
 import { ACKNOWLEDGEMENT_LABEL, createSite } from '../support/sites';
 import { createHiddenUser } from '../support/users';
 

@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support';
-import { pressButton } from '../support/pressButton';
+import { createButtonSteps } from '../support/controls';
 
 test('wallet', captureScreen({ user: 'maya', path: '/wallet' }));
 test('wallet-employer', captureScreen({ user: 'tom', path: '/wallet', states: false }));
@@ -7,14 +7,20 @@ test('wallet-no-account', captureScreen({ user: 'ben', path: '/wallet', states: 
 test('wallet-entries', captureScreen({ user: 'maya', path: '/wallet-entries' }));
 test(
   'wallet-transactions',
-  captureScreen({ user: 'kiri', path: '/wallet', steps: pressButton('Hull inspection') }),
+  captureScreen({ user: 'kiri', path: '/wallet', steps: createButtonSteps(/Hull inspection/) }),
 );
 test(
   'wallet-returned',
-  captureScreen({ user: 'sean', path: '/wallet', steps: pressButton('Generator service') }),
+  captureScreen({ user: 'sean', path: '/wallet', steps: createButtonSteps(/Generator service/) }),
 );
-test('wallet-currencies', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Currency') }));
-test('wallet-statement', captureScreen({ user: 'maya', path: '/wallet', steps: pressButton('Statement') }));
+test(
+  'wallet-currencies',
+  captureScreen({ user: 'maya', path: '/wallet', steps: createButtonSteps(/^Currency/) }),
+);
+test(
+  'wallet-statement',
+  captureScreen({ user: 'maya', path: '/wallet', steps: createButtonSteps(/^Statement/) }),
+);
 test('payout-account', captureScreen({ user: 'ben', path: '/payout-account' }));
 test(
   'payout-account-errors',

@@ -1,13 +1,12 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { chooseFile } from './controls';
 
 const PHOTO_PATH = path.resolve(__dirname, '../../server/dev/seed/photos/tern.jpg');
 
 /** Adds a photo in the open New post screen. */
 export async function addPostPhoto(page) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add a photo' }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFile(page, 'Add a photo', PHOTO_PATH);
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
 }
 
