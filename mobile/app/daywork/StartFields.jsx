@@ -1,10 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Field, TimeField } from '../../components/form';
+import { Field, FieldRow, TimeField } from '../../components/form';
 import SegmentedControl from '../../components/SegmentedControl';
-import { useIsLargeText } from '../../utils/useIsLargeText';
 import { trimSeconds } from '../jobs/jobRules';
 
 const DAYS = ['today', 'tomorrow'];
@@ -18,7 +17,6 @@ const DAYS = ['today', 'tomorrow'];
  */
 export default function StartFields({ form: { control, getValues, setValue }, startTimes }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { field: dayField } = useController({ control, name: 'day' });
   const label = t('daywork.form.day');
 
@@ -29,8 +27,8 @@ export default function StartFields({ form: { control, getValues, setValue }, st
   }
 
   return (
-    <View style={styles.row}>
-      <Field label={label} style={isLargeText ? styles.fullWidth : styles.day}>
+    <FieldRow>
+      <Field label={label}>
         <SegmentedControl
           label={label}
           options={DAYS.map((value) => ({ value, label: t(`daywork.form.days.${value}`) }))}
@@ -39,15 +37,11 @@ export default function StartFields({ form: { control, getValues, setValue }, st
           style={styles.segments}
         />
       </Field>
-      <TimeField control={control} name="startTime" label={t('jobs.form.startTime')} style={styles.time} />
-    </View>
+      <TimeField control={control} name="startTime" label={t('jobs.form.startTime')} />
+    </FieldRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  fullWidth: { width: '100%' },
-  day: { flexGrow: 3, flexBasis: 190 },
   segments: { minHeight: 48 },
-  time: { flexGrow: 1, flexBasis: 126 },
 });
