@@ -71,6 +71,7 @@ export default function JobsScreen({ navigation, route }) {
         key={tab}
         search={search}
         query={queries[tab]}
+        emptyTitle={isEmployer ? t('search.jobs.employerEmptyTitle') : undefined}
         AlertSwitch={AlertSwitch}
         skeleton={<SkeletonCard footerHeight={tab === 'picks' ? 24 : 0} />}
         renderItem={({ item }) => <JobResult job={item} />}

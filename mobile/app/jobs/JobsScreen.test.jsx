@@ -92,3 +92,12 @@ it('ignores remembered dates that have passed', async () => {
   await screen.findByText('Charter deckhand');
   expect([getLastParams().roles, getLastParams().dateFrom]).toEqual([['captain'], undefined]);
 });
+
+it('tells an employer that an empty search leaves out their own jobs', async () => {
+  await renderScreen(JobsScreen, {
+    currentUser: createCurrentUser({ mode: 'employer' }),
+    routes: { 'GET /search/jobs': createPage() },
+  });
+
+  expect(await screen.findByText('No jobs from others')).toBeOnTheScreen();
+});

@@ -19,9 +19,10 @@ import { useOriginName } from './useSearch';
  * @param {import('./useSearch').Search} props.search
  * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
  * @param {React.ReactNode} [props.header] Shown under the chips.
+ * @param {string} [props.emptyTitle] Replaces the default title of the empty state.
  * @param {React.ComponentType} [props.AlertSwitch] Shown where the results run out, and receives `search`.
  */
-export default function SearchResults({ search, query, header, AlertSwitch, ...listProps }) {
+export default function SearchResults({ search, query, header, emptyTitle, AlertSwitch, ...listProps }) {
   const { t } = useTranslation();
   const { kind, filters, updateFilters, text, setText } = search;
   const formatDistance = useFormatDistance();
@@ -79,7 +80,11 @@ export default function SearchResults({ search, query, header, AlertSwitch, ...l
           {isEmpty ? alertSwitch : null}
         </>
       }
-      empty={{ title: t(`search.${kind}.emptyTitle`), compact: Boolean(AlertSwitch), ...getEmptyState() }}
+      empty={{
+        title: emptyTitle ?? t(`search.${kind}.emptyTitle`),
+        compact: Boolean(AlertSwitch),
+        ...getEmptyState(),
+      }}
       footer={
         <>
           {endOfRadius}
