@@ -60,13 +60,13 @@ async def load_ranks(uow: UnitOfWork, candidates: Candidates, page: PageRequest)
 
         statement: Executable = select_by_sorting(candidates.source)
         if match_count >= 0 and len(counts_by_id) <= page.limit:
-            # For a word that it believes to be rare, PostgreSQL would repeat one GIN scan at every location.
-            await disable_gin_indexes(uow.session)
             by_location = select_by_location(candidates)
             statement = (
                 union_all(select_by_sorting(candidates.source), by_location) if counts_by_id else by_location
             )
             match_count -= 1
+        # For a word that it believes to be rare, PostgreSQL would repeat one GIN scan at every location.
+        await disable_gin_indexes(uow.session)
         ranks += await uow.session.execute(statement, parameters)
     return ranks[: page.limit + 1]
 
