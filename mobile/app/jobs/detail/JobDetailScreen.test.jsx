@@ -17,6 +17,19 @@ it('shows the payout that the server quotes', async () => {
   expect(await screen.findByText('€810 for 5 days')).toBeOnTheScreen();
 });
 
+it('opens the upload form for the first license without a document', async () => {
+  const licenses = [
+    { code: 'stcw', state: 'pending' },
+    { code: 'eng1', state: 'missing' },
+  ];
+  const checklist = { licenses, experience: null, hasDateConflict: false, metCount: 0, totalCount: 2 };
+  const { onNavigate } = await renderJob(createJob({ checklist }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Upload your ENG1' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('UploadCredential', { type: 'eng1' });
+});
+
 it('offers no Apply button on an ended job', async () => {
   await renderJob(createJob({ ended: true }));
 

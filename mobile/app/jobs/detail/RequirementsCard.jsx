@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -5,6 +6,7 @@ import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import SectionHeader from '../../../components/SectionHeader';
+import TextButton from '../../../components/TextButton';
 import { useCatalog } from '../../catalog/queries';
 import RequirementChecklist from '../../credentials/RequirementChecklist';
 
@@ -15,11 +17,22 @@ import RequirementChecklist from '../../credentials/RequirementChecklist';
  */
 export default function RequirementsCard({ job: { checklist, licenseTags, minExperience } }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { getLicenseLabel } = useCatalog();
   if (checklist) {
+    const licenseToUpload = checklist.licenses.find(({ state }) => !['verified', 'pending'].includes(state));
     return (
       <Card style={styles.card}>
         <RequirementChecklist isOwn checklist={checklist} />
+        {licenseToUpload ? (
+          <TextButton
+            inline
+            icon="cloud-upload-outline"
+            label={t('credentials.checklist.upload', { license: getLicenseLabel(licenseToUpload.code) })}
+            onPress={() => navigation.navigate('UploadCredential', { type: licenseToUpload.code })}
+            style={styles.upload}
+          />
+        ) : null}
       </Card>
     );
   }
@@ -41,4 +54,5 @@ export default function RequirementsCard({ job: { checklist, licenseTags, minExp
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14 },
+  upload: { alignSelf: 'flex-start' },
 });
