@@ -20,14 +20,14 @@ it('shows the payout that the server quotes', async () => {
 it('opens the upload form for the first license without a document', async () => {
   const licenses = [
     { code: 'stcw', state: 'pending' },
-    { code: 'eng1', state: 'missing' },
+    { code: 'tender', state: 'missing' },
   ];
   const checklist = { licenses, experience: null, hasDateConflict: false, metCount: 0, totalCount: 2 };
   const { onNavigate } = await renderJob(createJob({ checklist }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Upload your ENG1' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Upload proof of Tender' }));
 
-  expect(onNavigate).toHaveBeenCalledWith('UploadCredential', { type: 'eng1' });
+  expect(onNavigate).toHaveBeenCalledWith('UploadCredential', { type: 'tender' });
 });
 
 it('offers no Apply button on an ended job', async () => {
