@@ -1,4 +1,5 @@
-const TRANSPARENT_TEXT_STYLE = '* { -webkit-text-fill-color: transparent !important }';
+// The shadow of a toast or a floating button is not the background of the text that it partly covers.
+const BACKGROUND_STYLE = '* { -webkit-text-fill-color: transparent !important; box-shadow: none !important }';
 
 // Runs in the page. `backgroundPng` is a screenshot of the page without its text.
 async function measureContrasts(elements, backgroundPng) {
@@ -68,6 +69,6 @@ async function measureContrasts(elements, backgroundPng) {
  * @param {import('@playwright/test').JSHandle<Element[]>} elements
  */
 export async function findLowContrastText(page, elements) {
-  const backgroundPng = await page.screenshot({ style: TRANSPARENT_TEXT_STYLE, animations: 'disabled' });
+  const backgroundPng = await page.screenshot({ style: BACKGROUND_STYLE, animations: 'disabled' });
   return elements.evaluate(measureContrasts, new Uint8Array(backgroundPng));
 }
