@@ -44,6 +44,7 @@ class RedisSocketRelay(AsyncPubSubManager):  # type: ignore[misc]
         self.subscribed = asyncio.Event()
         self._redis = Redis.from_pool(create_redis_pool(redis_url))
         self._on_message_loss = on_message_loss
+        self._has_unannounced_loss = False
         self._loss_notice_task: asyncio.Task[None] | None = None
 
     async def _publish(self, data: dict[str, Any]) -> None:
@@ -51,20 +52,20 @@ class RedisSocketRelay(AsyncPubSubManager):  # type: ignore[misc]
             await self._redis.publish(CHANNEL, json.dumps(data))
         except RedisError as error:
             logger.warning("socket event not relayed", error_type=type(error).__name__)
-            # The notice must follow the latest loss, so an earlier attempt is replaced.
-            if self._loss_notice_task:
-                self._loss_notice_task.cancel()
-            self._loss_notice_task = asyncio.create_task(self._publish_loss_notice())
+            self._has_unannounced_loss = True
+            if self._loss_notice_task is None or self._loss_notice_task.done():
+                self._loss_notice_task = asyncio.create_task(self._publish_loss_notice())
 
     async def _publish_loss_notice(self) -> None:
-        """Retry until Redis accepts the notice, for the processes whose subscription never failed."""
-        while True:
+        """Repeat until a notice follows the latest loss, for processes whose subscription never failed."""
+        while self._has_unannounced_loss:
+            self._has_unannounced_loss = False
             try:
                 await self._redis.publish(CHANNEL, LOSS_NOTICE)
-                logger.info("socket event loss announced")
-                return
             except RedisError:
+                self._has_unannounced_loss = True
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
+        logger.info("socket event loss announced")
 
     async def _listen(self) -> AsyncIterator[bytes]:
         while True:
